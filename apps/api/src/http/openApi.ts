@@ -1,0 +1,39 @@
+import type { z } from 'zod';
+import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
+import { errorResponseSchema } from '../schemas/common.ts';
+import { getSuccessStatus, type Route, type RouteDefinition } from './defineRoute.ts';
+
+function describeJson(schema: z.ZodType) {
+  return { content: { 'application/json': { schema } } };
+}
+
+function describeOperation(definition: RouteDefinition): ZodOpenApiOperationObject {
+  const { summary, access, params, query, body, response } = definition;
+  return {
+    summary,
+    'x-access': access,
+    security: access === 'public' ? [] : [{ session: [] }],
+    // zod-openapi throws on a key whose value is undefined.
+    requestParams: { ...(params && { path: params }), ...(query && { query }) },
+    ...(body && { requestBody: { required: true, ...describeJson(body) } }),
+    responses: {
+      [getSuccessStatus(definition)]: { description: 'Success', ...(response && describeJson(response)) },
+      default: { description: 'Error', ...describeJson(errorResponseSchema) },
+    },
+  };
+}
+
+/** Builds the contract. `schemas` are the components that no route refers to, such as socket payloads. */
+export function createOpenApiDocument(routes: Route[], schemas: Record<string, z.ZodType>): object {
+  const paths: ZodOpenApiPathsObject = {};
+  for (const { definition } of routes) {
+    const path = definition.path.replace(/:(\w+)/g, '{$1}');
+    paths[path] = { ...paths[path], [definition.method]: describeOperation(definition) };
+  }
+  return createDocument({
+    openapi: '3.1.0',
+    info: { title: 'Dossard API', version: '1.0.0' },
+    paths,
+    components: { schemas, securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+  });
+}

@@ -1,0 +1,3 @@
+import type { Task } from './defineTask.ts';
+
+export const accountTasks: Task[] = [];

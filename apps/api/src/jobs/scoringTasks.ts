@@ -1,0 +1,9 @@
+import { rebuildRace, scoreRace } from '../services/scoring/scoreRace.ts';
+import { enqueueOutdatedRaces, rebuildRaceJob, scoreRaceJob } from '../services/scoring/scoringRequests.ts';
+import { defineScheduledTask, defineTask, EVERY_MINUTE } from './defineTask.ts';
+
+export const scoringTasks = [
+  defineTask(scoreRaceJob, (context, { raceId }) => scoreRace(context, raceId)),
+  defineTask(rebuildRaceJob, (context, { raceId }) => rebuildRace(context, raceId)),
+  defineScheduledTask('enqueue_outdated_races', EVERY_MINUTE, ({ db }) => enqueueOutdatedRaces(db)),
+];

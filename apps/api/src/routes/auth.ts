@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { defineRoute } from '../http/defineRoute.ts';
+import { emailSchema, localeSchema, sessionSchema } from '../schemas/accounts.ts';
+import { revokeSession } from '../services/sessions.ts';
+import { signInWithCode } from '../services/signIn.ts';
+import { sendSignInCode } from '../services/signInCodes.ts';
+
+export const authRoutes = [
+  defineRoute(
+    {
+      method: 'post',
+      path: '/auth/code/request',
+      summary: 'E-mail a sign-in code',
+      access: 'public',
+      body: z.object({ email: emailSchema, locale: localeSchema.optional() }),
+    },
+    ({ context, body, ipAddress }) =>
+      sendSignInCode(context, { email: body.email, locale: body.locale ?? 'en', ipAddress }),
+  ),
+  defineRoute(
+    {
+      method: 'post',
+      path: '/auth/code/verify',
+      summary: 'Exchange a sign-in code for a session',
+      access: 'public',
+      body: z.object({ email: emailSchema, code: z.string().trim().max(20) }),
+      response: sessionSchema,
+    },
+    ({ context, body }) => signInWithCode(context, body.email, body.code),
+  ),
+  defineRoute(
+    { method: 'post', path: '/auth/signout', summary: 'Revoke the session', access: 'account' },
+    ({ context, caller }) => revokeSession(context, caller),
+  ),
+];

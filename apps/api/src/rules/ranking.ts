@@ -1,0 +1,88 @@
+// Every array in this module has one element per player, in sign-up order: a "player index" is a
+// position in that order. Typed arrays keep a million players within a few megabytes.
+import { MAX_STAGE_POINTS } from './constants.ts';
+import { calculateStagePoints, isExactWinner } from './points.ts';
+
+export interface StageScores {
+  /** The pick's points, before joker and tokens. */
+  basePoints: Uint8Array;
+  /** 1 where the player's joker is on this stage. */
+  jokerFlags: Uint8Array;
+}
+
+export interface Totals {
+  points: Int32Array;
+  exactWinnerCounts: Int32Array;
+}
+
+/** The totals now, and before the latest scored stage. `previous` is null when no stage precedes it. */
+export interface Standings {
+  current: Totals;
+  previous: Totals | null;
+}
+
+export function createTotals(playerCount: number, initialPoints = 0): Totals {
+  return {
+    points: new Int32Array(playerCount).fill(initialPoints),
+    exactWinnerCounts: new Int32Array(playerCount),
+  };
+}
+
+export function copyTotals({ points, exactWinnerCounts }: Totals): Totals {
+  return { points: points.slice(), exactWinnerCounts: exactWinnerCounts.slice() };
+}
+
+/** Adds `values` to `sums`, element by element. */
+export function addValues(sums: Int32Array, values: ArrayLike<number>): void {
+  for (let index = 0; index < sums.length; index += 1) {
+    sums[index] = (sums[index] ?? 0) + (values[index] ?? 0);
+  }
+}
+
+export function addTotals(sums: Totals, totals: Totals): void {
+  addValues(sums.points, totals.points);
+  addValues(sums.exactWinnerCounts, totals.exactWinnerCounts);
+}
+
+function addStage({ points, exactWinnerCounts }: Totals, stage: StageScores): void {
+  for (let index = 0; index < points.length; index += 1) {
+    const basePoints = stage.basePoints[index] ?? MAX_STAGE_POINTS;
+    points[index] = (points[index] ?? 0) + calculateStagePoints(basePoints, stage.jokerFlags[index] === 1);
+    if (isExactWinner(basePoints)) exactWinnerCounts[index] = (exactWinnerCounts[index] ?? 0) + 1;
+  }
+}
+
+/** Sums a race without tokens. `stages` is in racing order; `jerseyPoints` is null until the race is finished. */
+export function calculateRaceStandings(
+  playerCount: number,
+  stages: StageScores[],
+  jerseyPoints: Uint8Array | null,
+): Standings {
+  const current = createTotals(playerCount);
+  for (const stage of stages.slice(0, -1)) addStage(current, stage);
+  const previous = stages.length > 1 ? copyTotals(current) : null;
+  for (const stage of stages.slice(-1)) addStage(current, stage);
+  if (jerseyPoints) addValues(current.points, jerseyPoints);
+  return { current, previous };
+}
+
+/** Returns the player indexes from first to last: lowest total, most exact winners, earliest sign-up. */
+export function sortByRank({ points, exactWinnerCounts }: Totals): Int32Array {
+  return points
+    .map((_, index) => index)
+    .sort(
+      (a, b) =>
+        (points[a] ?? 0) - (points[b] ?? 0) ||
+        (exactWinnerCounts[b] ?? 0) - (exactWinnerCounts[a] ?? 0) ||
+        a - b,
+    );
+}
+
+/** Returns each player's rank, from 1. Ranks are unique. */
+export function calculateRanks(totals: Totals): Int32Array {
+  const ranks = new Int32Array(totals.points.length);
+  sortByRank(totals).forEach((playerIndex, rankIndex) => {
+    ranks[playerIndex] = rankIndex + 1;
+  });
+  return ranks;
+}

@@ -1,0 +1,11 @@
+import { z } from 'zod';
+import { raceDetailSchema } from './races.ts';
+
+export const homeSchema = z
+  .object({
+    races: z
+      .array(raceDetailSchema)
+      .meta({ description: 'The live and imminent races, or the next upcoming ones when none is live' }),
+  })
+  .meta({ id: 'Home' });
+export type Home = z.infer<typeof homeSchema>;

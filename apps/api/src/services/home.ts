@@ -1,0 +1,32 @@
+import { readSnapshot } from '../db/client.ts';
+import type { Context } from '../dependencies.ts';
+import { addMilliseconds, DAY_MS } from '../rules/time.ts';
+import type { Home } from '../schemas/home.ts';
+import type { Race } from '../schemas/races.ts';
+import { loadRaceDetail } from './raceDetails.ts';
+import { listRaces } from './races.ts';
+
+const MAX_UPCOMING_RACE_COUNT = 3;
+/** A race this close to its first deadline joins the live ones, or players would miss its first stage. */
+const IMMINENT_RACE_WINDOW_MS = 2 * DAY_MS;
+
+function selectHomeRaces(races: Race[], now: Date): Race[] {
+  const liveRaces = races.filter(({ status }) => status === 'live');
+  const upcomingRaces = races.filter(({ status }) => status === 'upcoming').slice(0, MAX_UPCOMING_RACE_COUNT);
+  if (liveRaces.length === 0) return upcomingRaces;
+  const windowEnd = addMilliseconds(now, IMMINENT_RACE_WINDOW_MS);
+  return [
+    ...liveRaces,
+    ...upcomingRaces.filter(({ firstDeadline }) => firstDeadline !== null && firstDeadline <= windowEnd),
+  ];
+}
+
+export function getHome({ db, now }: Context, playerKey: number): Promise<Home> {
+  return readSnapshot(db, async (tx) => {
+    const races = [];
+    for (const race of selectHomeRaces(await listRaces(tx, now), now)) {
+      races.push(await loadRaceDetail(tx, now, playerKey, race));
+    }
+    return { races };
+  });
+}

@@ -1,0 +1,129 @@
+import { and, type Column, eq, type SQL, sql } from 'drizzle-orm';
+import { type Database, equalsAny } from '../../db/client.ts';
+import { jerseyPicks, jokers, picks } from '../../db/schema/picks.ts';
+import { MAX_STAGE_POINTS } from '../../rules/constants.ts';
+import { calculateJerseyPoints } from '../../rules/points.ts';
+import type { StageScores } from '../../rules/ranking.ts';
+import type { Roster } from '../rankings/roster.ts';
+import { pickSelectionId } from '../stages.ts';
+import type { RaceOutcome, ScoredStage } from './raceOutcome.ts';
+
+/** Bounds the memory of one query's result, while a small roster still loads a race in one query. */
+const MAX_PICKS_PER_QUERY = 500_000;
+
+export interface RosterStage extends ScoredStage, StageScores {
+  /** How many of the roster picked each rider or team, by id. */
+  pickCounts: Map<string, number>;
+}
+
+/** What each player of a roster scored in a race, before tokens. */
+export interface RaceScores {
+  stages: RosterStage[];
+  /** Null until the race is finished. */
+  jerseyPoints: Uint8Array | null;
+}
+
+/** Fetching one array per group is several times faster than fetching one row per player. */
+function aggregateKeys(playerKey: Column): SQL<number[]> {
+  return sql`to_json(array_agg(${playerKey}))`;
+}
+
+function matchRoster(playerKey: Column, roster: Roster): SQL | undefined {
+  return roster.hasAllPlayers ? undefined : equalsAny(playerKey, [...roster.playerKeys]);
+}
+
+async function fillPicks(db: Database, roster: Roster, stages: RosterStage[]): Promise<void> {
+  const groups = await db
+    .select({
+      stageId: picks.stageId,
+      selectionId: pickSelectionId,
+      playerKeys: aggregateKeys(picks.playerKey),
+    })
+    .from(picks)
+    .where(
+      and(
+        equalsAny(
+          picks.stageId,
+          stages.map(({ id }) => id),
+        ),
+        matchRoster(picks.playerKey, roster),
+      ),
+    )
+    .groupBy(picks.stageId, picks.riderId, picks.teamId);
+  for (const stage of stages) {
+    for (const { selectionId, playerKeys } of groups.filter(({ stageId }) => stageId === stage.id)) {
+      const points = stage.pointsBySelection[selectionId] ?? MAX_STAGE_POINTS;
+      for (const playerKey of playerKeys) stage.basePoints[roster.findIndex(playerKey)] = points;
+      stage.pickCounts.set(selectionId, playerKeys.length);
+    }
+  }
+}
+
+async function fillJokers(db: Database, roster: Roster, stages: RosterStage[]): Promise<void> {
+  const groups = await db
+    .select({ stageId: jokers.stageId, playerKeys: aggregateKeys(jokers.playerKey) })
+    .from(jokers)
+    .where(
+      and(
+        equalsAny(
+          jokers.stageId,
+          stages.map(({ id }) => id),
+        ),
+        matchRoster(jokers.playerKey, roster),
+      ),
+    )
+    .groupBy(jokers.stageId);
+  for (const stage of stages) {
+    const playerKeys = groups.find(({ stageId }) => stageId === stage.id)?.playerKeys ?? [];
+    for (const playerKey of playerKeys) stage.jokerFlags[roster.findIndex(playerKey)] = 1;
+  }
+}
+
+async function loadJerseyPoints(
+  db: Database,
+  roster: Roster,
+  { raceId, jerseyWinners }: RaceOutcome,
+): Promise<Uint8Array> {
+  const correctPickCounts = new Uint8Array(roster.playerKeys.length);
+  for (const { jersey, riderId } of jerseyWinners) {
+    const [group] = await db
+      .select({ playerKeys: aggregateKeys(jerseyPicks.playerKey) })
+      .from(jerseyPicks)
+      .where(
+        and(
+          eq(jerseyPicks.raceId, raceId),
+          eq(jerseyPicks.jersey, jersey),
+          eq(jerseyPicks.riderId, riderId),
+          matchRoster(jerseyPicks.playerKey, roster),
+        ),
+      )
+      .groupBy(jerseyPicks.jersey);
+    for (const playerKey of group?.playerKeys ?? []) {
+      const index = roster.findIndex(playerKey);
+      correctPickCounts[index] = (correctPickCounts[index] ?? 0) + 1;
+    }
+  }
+  return correctPickCounts.map((correctPickCount) =>
+    calculateJerseyPoints(jerseyWinners.length, correctPickCount),
+  );
+}
+
+export async function loadRaceScores(
+  db: Database,
+  roster: Roster,
+  outcome: RaceOutcome,
+): Promise<RaceScores> {
+  const playerCount = roster.playerKeys.length;
+  const stages = outcome.stages.map((stage) => ({
+    ...stage,
+    basePoints: new Uint8Array(playerCount).fill(MAX_STAGE_POINTS),
+    jokerFlags: new Uint8Array(playerCount),
+    pickCounts: new Map<string, number>(),
+  }));
+  const stagesPerQuery = Math.ceil(MAX_PICKS_PER_QUERY / Math.max(1, playerCount));
+  for (let start = 0; start < stages.length; start += stagesPerQuery) {
+    await fillPicks(db, roster, stages.slice(start, start + stagesPerQuery));
+  }
+  await fillJokers(db, roster, stages);
+  return { stages, jerseyPoints: outcome.finishedAt && (await loadJerseyPoints(db, roster, outcome)) };
+}
