@@ -24,6 +24,10 @@ export interface RouteDefinition<
   response?: Response;
   /** The status on success. Defaults to 200, or to 204 without a `response`. */
   status?: 201 | 202;
+  /** Replaces the default limit on the size of the JSON body. */
+  maxBodyBytes?: number;
+  /** Set when the handler returns a Buffer that never changes for its URL, instead of JSON. */
+  fileMediaType?: string;
 }
 
 interface RouteInput<Level extends Access, Params, Query, Body> {

@@ -7,8 +7,13 @@ function describeJson(schema: z.ZodType) {
   return { content: { 'application/json': { schema } } };
 }
 
+function describeSuccessBody({ response, fileMediaType }: RouteDefinition) {
+  if (!fileMediaType) return response && describeJson(response);
+  return { content: { [fileMediaType]: { schema: { type: 'string', format: 'binary' } as const } } };
+}
+
 function describeOperation(definition: RouteDefinition): ZodOpenApiOperationObject {
-  const { summary, access, params, query, body, response } = definition;
+  const { summary, access, params, query, body } = definition;
   return {
     summary,
     'x-access': access,
@@ -17,7 +22,7 @@ function describeOperation(definition: RouteDefinition): ZodOpenApiOperationObje
     requestParams: { ...(params && { path: params }), ...(query && { query }) },
     ...(body && { requestBody: { required: true, ...describeJson(body) } }),
     responses: {
-      [getSuccessStatus(definition)]: { description: 'Success', ...(response && describeJson(response)) },
+      [getSuccessStatus(definition)]: { description: 'Success', ...describeSuccessBody(definition) },
       default: { description: 'Error', ...describeJson(errorResponseSchema) },
     },
   };
