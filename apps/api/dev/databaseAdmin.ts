@@ -47,3 +47,14 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
     `drop database if exists ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`,
   );
 }
+
+/** Empties every table in one statement, at whose end foreign keys are checked. It is faster than TRUNCATE. */
+export async function deleteAllRows(pool: pg.Pool): Promise<void> {
+  const { rows } = await pool.query<{ tablename: string }>(
+    `select tablename from pg_tables where schemaname = 'public'`,
+  );
+  const deletions = rows.map(({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`);
+  await pool.query(
+    `with ${deletions.join(', ')} select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,
+  );
+}

@@ -1,3 +1,4 @@
+import { parseArgs } from 'node:util';
 import cors from 'cors';
 import express from 'express';
 import createPrettyStream from 'pino-pretty';
@@ -11,15 +12,29 @@ import { createLogger } from '../src/logger.ts';
 import { startServer } from '../src/server.ts';
 import { readDevConfig } from './config.ts';
 import { createDatabaseIfMissing } from './databaseAdmin.ts';
-import { createDevRouter } from './devRouter.ts';
+import { createDevRouter, PREVIEW_ORIGIN_PATTERN } from './devRouter.ts';
 import { findSignInCode } from './memoryMailer.ts';
-import { seedIfEmpty } from './seed/index.ts';
+import { isSeedNeeded, resetData } from './seed/index.ts';
 import { createStandIns } from './standIns.ts';
+import { listTestLogins } from './testLogins.ts';
 
-/** Only the browser preview needs CORS. Other origins are refused, since /dev exposes sign-in codes. */
-const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+function printInstructions(port: number, hasDemo: boolean): void {
+  const logins = listTestLogins(hasDemo).map(({ label, email }) => `  ${label.padEnd(18)}${email}`);
+  console.log(`
+Dossard is running
+  Browser preview   http://localhost:8082
+  Metro (phone)     http://localhost:8081
+  API               http://localhost:${port}
+  Mail, push, demo  http://localhost:${port}/dev
+
+Test logins (sign-in codes are printed here)
+${logins.join('\n')}
+`);
+}
 
 await runEntryPoint(async () => {
+  const { values: flags } = parseArgs({ options: { 'no-demo': { type: 'boolean' } } });
+  const hasDemo = !flags['no-demo'];
   const config = readDevConfig();
   const logger = createLogger(config.LOG_LEVEL, createPrettyStream({ sync: true }));
   await createDatabaseIfMissing(config.DATABASE_URL);
@@ -28,20 +43,39 @@ await runEntryPoint(async () => {
 
   const standIns = createStandIns((email) => console.log(`Code for ${email.to}: ${findSignInCode(email)}`));
   const dependencies = { config, logger, clock: systemClock, pool, db: createDatabase(pool), ...standIns };
-  await seedIfEmpty(dependencies);
+  if (await isSeedNeeded(dependencies)) {
+    console.log('Seeding the database…');
+    await resetData(dependencies, hasDemo);
+  }
+
+  let worker = await startWorker(dependencies);
+  let pendingReset: Promise<void> | undefined;
+
+  /** The worker pauses, because the seed runs each job itself at the simulated time. */
+  async function resetWithoutWorker(): Promise<void> {
+    await worker.stop();
+    try {
+      await resetData(dependencies, hasDemo);
+    } finally {
+      worker = await startWorker(dependencies);
+      pendingReset = undefined;
+    }
+  }
 
   const app = express();
   app.use(
     cors({ origin: PREVIEW_ORIGIN_PATTERN, exposedHeaders: ['X-Server-Time', 'Retry-After'], maxAge: 600 }),
   );
-  app.use('/dev', createDevRouter(dependencies));
+  app.use(
+    '/dev',
+    createDevRouter(dependencies, { hasDemo, resetDemo: () => (pendingReset ??= resetWithoutWorker()) }),
+  );
   app.use(createApp(dependencies));
 
-  const worker = await startWorker(dependencies);
   const server = await startServer(dependencies, app);
   stopOnSignal(logger, async () => {
     await Promise.all([server.stop(), worker.stop()]);
     await pool.end();
   });
-  console.log(`API: http://localhost:${server.port}`);
+  printInstructions(server.port, hasDemo);
 });

@@ -1,13 +1,13 @@
 import { afterAll, afterEach, beforeAll, beforeEach } from 'vitest';
 import { DEV_SETTINGS } from '../../dev/config.ts';
-import { dropDatabase } from '../../dev/databaseAdmin.ts';
+import { deleteAllRows, dropDatabase } from '../../dev/databaseAdmin.ts';
 import { createStandIns } from '../../dev/standIns.ts';
 import { createApp } from '../../src/app.ts';
 import { configSchema, parseConfig } from '../../src/config.ts';
 import { createDatabase, createPool } from '../../src/db/client.ts';
 import { createLogger } from '../../src/logger.ts';
 import { startServer } from '../../src/server.ts';
-import { createTestDatabase, deleteAllRows } from './database.ts';
+import { createTestDatabase } from './database.ts';
 
 const START_TIME = '2030-07-01T08:00:00.000Z';
 

@@ -12,12 +12,3 @@ export async function createTestDatabase() {
   await createDatabaseIfMissing(databaseUrl, templateUrl);
   return databaseUrl;
 }
-
-/** Empties every table in one statement, at whose end foreign keys are checked. It is faster than TRUNCATE. */
-export async function deleteAllRows(pool) {
-  const { rows } = await pool.query(`select tablename from pg_tables where schemaname = 'public'`);
-  const deletions = rows.map(({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`);
-  await pool.query(
-    `with ${deletions.join(', ')} select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,
-  );
-}

@@ -1,0 +1,65 @@
+import { and, eq } from 'drizzle-orm';
+import Papa from 'papaparse';
+import { z } from 'zod';
+import type { Database } from '../../src/db/client.ts';
+import { teams } from '../../src/db/schema/races.ts';
+import type { Context } from '../../src/dependencies.ts';
+import type { Category } from '../../src/rules/enums.ts';
+import { foldText } from '../../src/rules/text.ts';
+import { importStartList } from '../../src/services/operator/startLists.ts';
+import { loadStartList } from '../../src/services/startLists.ts';
+import { readDataFile } from './dataFiles.ts';
+
+const START_LIST_COLUMNS = ['bib', 'rider', 'team', 'team_code', 'nationality'];
+
+const riderRowSchema = z.object({
+  bib: z.string(),
+  rider: z.string(),
+  team: z.string(),
+  team_code: z.string(),
+  nationality: z.string(),
+  team_color: z.string(),
+  specialty: z.enum(['climber', 'puncheur', 'rouleur', 'sprinter']),
+  level: z.coerce.number(),
+  is_young: z.stringbool(),
+});
+
+export interface DemoRider {
+  riderId: string;
+  teamId: string;
+  abandonedAtStage: number | null;
+  specialty: z.infer<typeof riderRowSchema>['specialty'];
+  /** From 1 to 10, made up for the simulation. */
+  level: number;
+  isYoung: boolean;
+}
+
+export async function importPeloton(context: Context, raceId: string, category: Category): Promise<void> {
+  const rows = readDataFile(`${category}.csv`, riderRowSchema);
+  await importStartList(context, raceId, Papa.unparse(rows, { columns: START_LIST_COLUMNS }));
+  for (const [code, color] of new Map(rows.map((row) => [row.team_code, row.team_color]))) {
+    await context.db
+      .update(teams)
+      .set({ color })
+      .where(and(eq(teams.category, category), eq(teams.code, code)));
+  }
+}
+
+/** Returns a race's start list with each rider's abilities. A rider whom an operator added is average. */
+export async function loadDemoRiders(db: Database, raceId: string, category: Category): Promise<DemoRider[]> {
+  const rowByName = new Map(
+    readDataFile(`${category}.csv`, riderRowSchema).map((row) => [foldText(row.rider), row]),
+  );
+  const { entries } = await loadStartList(db, raceId);
+  return entries.map(({ riderId, teamId, abandonedAtStage, name }) => {
+    const row = rowByName.get(foldText(name));
+    return {
+      riderId,
+      teamId,
+      abandonedAtStage,
+      specialty: row?.specialty ?? 'puncheur',
+      level: row?.level ?? 4,
+      isYoung: row?.is_young ?? false,
+    };
+  });
+}
