@@ -53,6 +53,17 @@ CREATE TABLE "images" (
 	"content" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "failed_invite_attempts" (
+	"player_key" integer NOT NULL,
+	"attempted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "former_members" (
+	"league_id" uuid NOT NULL,
+	"player_key" integer NOT NULL,
+	CONSTRAINT "former_members_league_id_player_key_pk" PRIMARY KEY("league_id","player_key")
+);
+--> statement-breakpoint
 CREATE TABLE "league_bans" (
 	"league_id" uuid NOT NULL,
 	"player_key" integer NOT NULL,
@@ -77,7 +88,24 @@ CREATE TABLE "memberships" (
 	"player_key" integer NOT NULL,
 	"role" "member_role" DEFAULT 'member' NOT NULL,
 	"joined_at" timestamp (3) with time zone NOT NULL,
+	"join_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "memberships_join_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"has_rejoined" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "memberships_league_id_player_key_pk" PRIMARY KEY("league_id","player_key")
+);
+--> statement-breakpoint
+CREATE TABLE "partner_pick_counts" (
+	"league_id" uuid NOT NULL,
+	"stage_id" uuid NOT NULL,
+	"count_by_selection" jsonb NOT NULL,
+	CONSTRAINT "partner_pick_counts_league_id_stage_id_pk" PRIMARY KEY("league_id","stage_id")
+);
+--> statement-breakpoint
+CREATE TABLE "partner_race_summaries" (
+	"league_id" uuid NOT NULL,
+	"race_id" uuid NOT NULL,
+	"medians" jsonb NOT NULL,
+	"last_join_number" integer NOT NULL,
+	CONSTRAINT "partner_race_summaries_league_id_race_id_pk" PRIMARY KEY("league_id","race_id")
 );
 --> statement-breakpoint
 CREATE TABLE "tokens" (
@@ -87,7 +115,7 @@ CREATE TABLE "tokens" (
 	"stage_id" uuid NOT NULL,
 	"kind" "token_kind" NOT NULL,
 	"owner_key" integer,
-	"target_key" integer NOT NULL,
+	"target_key" integer,
 	"used_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -258,16 +286,23 @@ CREATE TABLE "selection_scores" (
 --> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_avatar_image_id_images_id_fk" FOREIGN KEY ("avatar_image_id") REFERENCES "public"."images"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "failed_invite_attempts" ADD CONSTRAINT "failed_invite_attempts_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_members" ADD CONSTRAINT "former_members_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_members" ADD CONSTRAINT "former_members_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "league_bans" ADD CONSTRAINT "league_bans_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "league_bans" ADD CONSTRAINT "league_bans_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leagues" ADD CONSTRAINT "leagues_logo_image_id_images_id_fk" FOREIGN KEY ("logo_image_id") REFERENCES "public"."images"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partner_pick_counts" ADD CONSTRAINT "partner_pick_counts_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partner_pick_counts" ADD CONSTRAINT "partner_pick_counts_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partner_race_summaries" ADD CONSTRAINT "partner_race_summaries_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partner_race_summaries" ADD CONSTRAINT "partner_race_summaries_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_owner_key_profiles_player_key_fk" FOREIGN KEY ("owner_key") REFERENCES "public"."profiles"("player_key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "tokens" ADD CONSTRAINT "tokens_target_key_profiles_player_key_fk" FOREIGN KEY ("target_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tokens" ADD CONSTRAINT "tokens_target_key_profiles_player_key_fk" FOREIGN KEY ("target_key") REFERENCES "public"."profiles"("player_key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jersey_picks" ADD CONSTRAINT "jersey_picks_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jersey_picks" ADD CONSTRAINT "jersey_picks_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jersey_picks" ADD CONSTRAINT "jersey_picks_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -302,14 +337,18 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_created_at_index" ON "sign_in_codes" USING btree ("email","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_ip_address_created_at_index" ON "sign_in_codes" USING btree ("ip_address","created_at");--> statement-breakpoint
+CREATE INDEX "failed_invite_attempts_player_key_index" ON "failed_invite_attempts" USING btree ("player_key");--> statement-breakpoint
+CREATE INDEX "former_members_player_key_index" ON "former_members" USING btree ("player_key");--> statement-breakpoint
 CREATE INDEX "league_bans_player_key_index" ON "league_bans" USING btree ("player_key");--> statement-breakpoint
 CREATE INDEX "leagues_type_index" ON "leagues" USING btree ("type");--> statement-breakpoint
 CREATE INDEX "leagues_logo_image_id_index" ON "leagues" USING btree ("logo_image_id");--> statement-breakpoint
 CREATE INDEX "memberships_player_key_index" ON "memberships" USING btree ("player_key");--> statement-breakpoint
+CREATE INDEX "memberships_league_id_join_number_index" ON "memberships" USING btree ("league_id","join_number");--> statement-breakpoint
+CREATE INDEX "memberships_administrator_index" ON "memberships" USING btree ("league_id") WHERE role <> 'member';--> statement-breakpoint
 CREATE INDEX "tokens_league_id_race_id_index" ON "tokens" USING btree ("league_id","race_id");--> statement-breakpoint
 CREATE INDEX "tokens_stage_id_index" ON "tokens" USING btree ("stage_id");--> statement-breakpoint
-CREATE INDEX "tokens_owner_key_index" ON "tokens" USING btree ("owner_key");--> statement-breakpoint
-CREATE INDEX "tokens_target_key_index" ON "tokens" USING btree ("target_key");--> statement-breakpoint
+CREATE INDEX "tokens_owner_key_race_id_index" ON "tokens" USING btree ("owner_key","race_id");--> statement-breakpoint
+CREATE INDEX "tokens_target_key_league_id_index" ON "tokens" USING btree ("target_key","league_id");--> statement-breakpoint
 CREATE INDEX "jersey_picks_rider_id_race_id_jersey_index" ON "jersey_picks" USING btree ("rider_id","race_id","jersey");--> statement-breakpoint
 CREATE INDEX "jokers_stage_id_index" ON "jokers" USING btree ("stage_id");--> statement-breakpoint
 CREATE INDEX "picks_selection_index" ON "picks" USING btree ("stage_id","rider_id","team_id","player_key");--> statement-breakpoint

@@ -1,4 +1,16 @@
 export const LEAGUE_ERROR_STATUSES = {
   not_member: 403,
   banned: 403,
+  invalid_invite_code: 404,
+  league_full: 422,
+  league_limit_reached: 422,
+  owner_cannot_leave: 422,
+  member_protected: 422,
+  target_not_member: 422,
+  token_allowance_exceeded: 422,
+  bonus_already_used: 422,
+  malus_limit_reached: 422,
+  malus_self_target: 422,
+  malus_final: 422,
+  invalid_image: 422,
 } as const;

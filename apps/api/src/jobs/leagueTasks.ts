@@ -1,3 +1,7 @@
-import type { Task } from './defineTask.ts';
+import { rebuildPartnerLeague } from '../services/leagues/partnerRankings.ts';
+import { rebuildLeagueJob } from '../services/leagues/rebuildRequests.ts';
+import { defineTask } from './defineTask.ts';
 
-export const leagueTasks: Task[] = [];
+export const leagueTasks = [
+  defineTask(rebuildLeagueJob, (context, { leagueId }) => rebuildPartnerLeague(context, leagueId)),
+];

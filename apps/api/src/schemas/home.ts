@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { leagueSummarySchema } from './leagues.ts';
 import { raceDetailSchema } from './races.ts';
 
 export const homeSchema = z
@@ -6,6 +7,7 @@ export const homeSchema = z
     races: z
       .array(raceDetailSchema)
       .meta({ description: 'The live and imminent races, or the next upcoming ones when none is live' }),
+    leagues: z.array(leagueSummarySchema),
   })
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof homeSchema>;

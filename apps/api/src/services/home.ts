@@ -3,6 +3,7 @@ import type { Context } from '../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../rules/time.ts';
 import type { Home } from '../schemas/home.ts';
 import type { Race } from '../schemas/races.ts';
+import { loadLeagueSummaries } from './leagues/leagueSummaries.ts';
 import { loadRaceDetail } from './raceDetails.ts';
 import { listRaces } from './races.ts';
 
@@ -21,12 +22,13 @@ function selectHomeRaces(races: Race[], now: Date): Race[] {
   ];
 }
 
-export function getHome({ db, now }: Context, playerKey: number): Promise<Home> {
+export function getHome({ db, config, now }: Context, playerKey: number): Promise<Home> {
   return readSnapshot(db, async (tx) => {
+    const calendar = await listRaces(tx, now);
     const races = [];
-    for (const race of selectHomeRaces(await listRaces(tx, now), now)) {
+    for (const race of selectHomeRaces(calendar, now)) {
       races.push(await loadRaceDetail(tx, now, playerKey, race));
     }
-    return { races };
+    return { races, leagues: await loadLeagueSummaries(tx, config, playerKey, calendar) };
   });
 }

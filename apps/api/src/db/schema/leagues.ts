@@ -1,5 +1,7 @@
-import { index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { LEAGUE_TYPES, MEMBER_ROLES, TOKEN_KINDS } from '../../rules/enums.ts';
+import type { RaceMedians } from '../../rules/leagueScoring.ts';
 import { defineTimestamp } from '../columns.ts';
 import { definePlayerKey, profiles } from './accounts.ts';
 import { images } from './images.ts';
@@ -39,7 +41,24 @@ export const memberships = pgTable(
     playerKey: definePlayerKey(),
     role: memberRoleEnum().notNull().default('member'),
     joinedAt: defineTimestamp().notNull(),
+    /** Allocated under the league's row lock, so the numbers of one league commit in order. */
+    joinNumber: integer().notNull().generatedAlwaysAsIdentity(),
+    hasRejoined: boolean().notNull().default(false),
   },
+  (table) => [
+    primaryKey({ columns: [table.leagueId, table.playerKey] }),
+    index().on(table.playerKey),
+    index().on(table.leagueId, table.joinNumber),
+    index('memberships_administrator_index')
+      .on(table.leagueId)
+      .where(sql`role <> 'member'`),
+  ],
+);
+
+/** Players whose membership of a league has ended at least once. */
+export const formerMembers = pgTable(
+  'former_members',
+  { leagueId: defineLeagueId(), playerKey: definePlayerKey() },
   (table) => [primaryKey({ columns: [table.leagueId, table.playerKey] }), index().on(table.playerKey)],
 );
 
@@ -68,13 +87,51 @@ export const tokens = pgTable(
     kind: tokenKindEnum().notNull(),
     /** Null once the owner's account is deleted. */
     ownerKey: integer().references(() => profiles.playerKey, { onDelete: 'set null' }),
-    targetKey: definePlayerKey(),
+    /** Null once the target's account is deleted. The row stays, because the malus stays spent. */
+    targetKey: integer().references(() => profiles.playerKey, { onDelete: 'set null' }),
     usedAt: defineTimestamp().notNull(),
   },
   (table) => [
     index().on(table.leagueId, table.raceId),
     index().on(table.stageId),
-    index().on(table.ownerKey),
-    index().on(table.targetKey),
+    index().on(table.ownerKey, table.raceId),
+    index().on(table.targetKey, table.leagueId),
   ],
 );
+
+export const failedInviteAttempts = pgTable(
+  'failed_invite_attempts',
+  { playerKey: definePlayerKey(), attemptedAt: defineTimestamp().notNull() },
+  (table) => [index().on(table.playerKey)],
+);
+
+/** Written with a partner league's race ranking, so that a read scores one member without loading the others. */
+export const partnerRaceSummaries = pgTable(
+  'partner_race_summaries',
+  {
+    leagueId: defineLeagueId(),
+    raceId: uuid()
+      .notNull()
+      .references(() => races.id, { onDelete: 'cascade' }),
+    medians: jsonb().$type<RaceMedians>().notNull(),
+    /** A member with a higher `joinNumber` awaits ranking. */
+    lastJoinNumber: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.leagueId, table.raceId] })],
+);
+
+export const partnerPickCounts = pgTable(
+  'partner_pick_counts',
+  {
+    leagueId: defineLeagueId(),
+    stageId: uuid()
+      .notNull()
+      .references(() => stages.id, { onDelete: 'cascade' }),
+    countBySelection: jsonb().$type<Record<string, number>>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.leagueId, table.stageId] })],
+);
+
+export type LeagueRow = typeof leagues.$inferSelect;
+export type MembershipRow = typeof memberships.$inferSelect;
+export type TokenRow = typeof tokens.$inferSelect;

@@ -1,3 +1,16 @@
 import type { Route } from '../../http/defineRoute.ts';
+import { imageRoutes } from './images.ts';
+import { leagueResourceRoutes } from './leagues.ts';
+import { memberRoutes } from './members.ts';
+import { operatorLeagueRoutes } from './operator.ts';
+import { scoreRoutes } from './scores.ts';
+import { tokenRoutes } from './tokens.ts';
 
-export const leagueRoutes: Route[] = [];
+export const leagueRoutes: Route[] = [
+  ...leagueResourceRoutes,
+  ...memberRoutes,
+  ...scoreRoutes,
+  ...tokenRoutes,
+  ...imageRoutes,
+  ...operatorLeagueRoutes,
+];

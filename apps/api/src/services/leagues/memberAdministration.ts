@@ -1,0 +1,129 @@
+import { and, eq, gt } from 'drizzle-orm';
+import type { Database } from '../../db/client.ts';
+import { profiles } from '../../db/schema/accounts.ts';
+import { leagueBans, type MembershipRow, tokens } from '../../db/schema/leagues.ts';
+import type { Context } from '../../dependencies.ts';
+import { RequestError } from '../../errors/requestError.ts';
+import type { PageQuery } from '../../schemas/common.ts';
+import type { BannedPlayer, League, Page } from '../../schemas/leagues.ts';
+import { publicPlayerColumns } from '../players.ts';
+import { ADMINISTRATOR_ROLES, lockLeagueWithRole, lockPlayer, matchMember, requireRole } from './access.ts';
+import { getLeague } from './leagueViews.ts';
+import {
+  createTargetError,
+  endMembership,
+  findMembership,
+  isFormerMember,
+  setMemberRole,
+} from './memberships.ts';
+import { createPage } from './paging.ts';
+import { refundOpenTokens } from './tokens.ts';
+
+function requireOrdinaryMember({ role, leagueId }: MembershipRow): void {
+  if (role === 'member') return;
+  throw new RequestError('member_protected', `The ${role} of league ${leagueId} cannot be removed or banned`);
+}
+
+async function refundReceivedMaluses(
+  tx: Database,
+  now: Date,
+  leagueId: string,
+  targetKey: number,
+): Promise<void> {
+  await refundOpenTokens(
+    tx,
+    now,
+    and(eq(tokens.leagueId, leagueId), eq(tokens.targetKey, targetKey), eq(tokens.kind, 'malus')),
+  );
+}
+
+export async function removeMember(
+  { db, now }: Context,
+  playerKey: number,
+  leagueId: string,
+  userId: string,
+): Promise<void> {
+  await db.transaction(async (tx) => {
+    const target = await lockPlayer(tx, userId);
+    const league = await lockLeagueWithRole(tx, leagueId, playerKey, ['owner']);
+    const membership = await findMembership(tx, leagueId, target.playerKey);
+    if (!membership) throw createTargetError(leagueId, userId);
+    requireOrdinaryMember(membership);
+    await endMembership(tx, league, target);
+    await refundReceivedMaluses(tx, now, leagueId, target.playerKey);
+  });
+}
+
+/** Bans a current or former member, so that leaving first does not avoid a ban. */
+export async function banMember(
+  { db, now }: Context,
+  playerKey: number,
+  leagueId: string,
+  userId: string,
+): Promise<void> {
+  await db.transaction(async (tx) => {
+    const target = await lockPlayer(tx, userId);
+    const league = await lockLeagueWithRole(tx, leagueId, playerKey, ADMINISTRATOR_ROLES);
+    const membership = await findMembership(tx, leagueId, target.playerKey);
+    if (membership) requireOrdinaryMember(membership);
+    else if (!(await isFormerMember(tx, leagueId, target.playerKey)))
+      throw createTargetError(leagueId, userId);
+
+    await tx
+      .insert(leagueBans)
+      .values({ leagueId, playerKey: target.playerKey, bannedAt: now })
+      .onConflictDoNothing();
+    if (membership) await endMembership(tx, league, target);
+    await refundReceivedMaluses(tx, now, leagueId, target.playerKey);
+  });
+}
+
+export async function unbanPlayer(
+  { db }: Context,
+  playerKey: number,
+  leagueId: string,
+  userId: string,
+): Promise<void> {
+  await db.transaction(async (tx) => {
+    const target = await lockPlayer(tx, userId);
+    await lockLeagueWithRole(tx, leagueId, playerKey, ADMINISTRATOR_ROLES);
+    await tx.delete(leagueBans).where(matchMember(leagueBans, leagueId, target.playerKey));
+  });
+}
+
+export async function listBannedPlayers(
+  { db }: Context,
+  playerKey: number,
+  leagueId: string,
+  { cursor = 0, limit }: PageQuery,
+): Promise<Page<BannedPlayer>> {
+  await requireRole(db, leagueId, playerKey, ADMINISTRATOR_ROLES);
+  const rows = await db
+    .select({
+      playerKey: leagueBans.playerKey,
+      player: { ...publicPlayerColumns, bannedAt: leagueBans.bannedAt },
+    })
+    .from(leagueBans)
+    .innerJoin(profiles, eq(profiles.playerKey, leagueBans.playerKey))
+    .where(and(eq(leagueBans.leagueId, leagueId), gt(leagueBans.playerKey, cursor)))
+    .orderBy(leagueBans.playerKey)
+    .limit(limit + 1);
+  const { entries, nextCursor } = createPage(rows, limit, (row) => row.playerKey);
+  return { entries: entries.map(({ player }) => player), nextCursor };
+}
+
+export async function transferOwnership(
+  context: Context,
+  playerKey: number,
+  leagueId: string,
+  userId: string,
+): Promise<League> {
+  await context.db.transaction(async (tx) => {
+    const target = await lockPlayer(tx, userId);
+    await lockLeagueWithRole(tx, leagueId, playerKey, ['owner']);
+    if (!(await findMembership(tx, leagueId, target.playerKey))) throw createTargetError(leagueId, userId);
+    await setMemberRole(tx, leagueId, playerKey, 'member');
+    await setMemberRole(tx, leagueId, target.playerKey, 'owner');
+  });
+  return getLeague(context, playerKey, leagueId);
+}

@@ -1,0 +1,60 @@
+import { and, count, eq } from 'drizzle-orm';
+import { type Database, equalsAny } from '../../db/client.ts';
+import { type LeagueRow, memberships, partnerPickCounts } from '../../db/schema/leagues.ts';
+import { picks } from '../../db/schema/picks.ts';
+import { pickSelectionId } from '../stages.ts';
+
+/** How many members picked each rider or team, by id. */
+type PickCounts = Map<string, number>;
+
+async function countPicks(db: Database, leagueId: string, stageId: string): Promise<PickCounts> {
+  const rows = await db
+    .select({ selectionId: pickSelectionId, pickCount: count() })
+    .from(memberships)
+    .innerJoin(picks, and(eq(picks.playerKey, memberships.playerKey), eq(picks.stageId, stageId)))
+    .where(eq(memberships.leagueId, leagueId))
+    .groupBy(picks.riderId, picks.teamId);
+  return new Map(rows.map(({ selectionId, pickCount }) => [selectionId, pickCount]));
+}
+
+export async function storePickCounts(
+  tx: Database,
+  leagueId: string,
+  stageId: string,
+  pickCounts: PickCounts,
+): Promise<void> {
+  const countBySelection = Object.fromEntries(pickCounts);
+  await tx
+    .insert(partnerPickCounts)
+    .values({ leagueId, stageId, countBySelection })
+    .onConflictDoUpdate({
+      target: [partnerPickCounts.leagueId, partnerPickCounts.stageId],
+      set: { countBySelection },
+    });
+}
+
+/** Counts the stages that have no stored counts. The others change only with the members, which a rebuild follows. */
+export async function storeMissingPickCounts(
+  tx: Database,
+  leagueId: string,
+  stageIds: string[],
+): Promise<void> {
+  const storedRows = await tx
+    .select({ stageId: partnerPickCounts.stageId })
+    .from(partnerPickCounts)
+    .where(and(eq(partnerPickCounts.leagueId, leagueId), equalsAny(partnerPickCounts.stageId, stageIds)));
+  for (const stageId of stageIds) {
+    if (storedRows.some((row) => row.stageId === stageId)) continue;
+    await storePickCounts(tx, leagueId, stageId, await countPicks(tx, leagueId, stageId));
+  }
+}
+
+/** Returns the counts of a scored stage. */
+export async function loadPickCounts(db: Database, league: LeagueRow, stageId: string): Promise<PickCounts> {
+  if (league.type === 'private') return countPicks(db, league.id, stageId);
+  const [row] = await db
+    .select()
+    .from(partnerPickCounts)
+    .where(and(eq(partnerPickCounts.leagueId, league.id), eq(partnerPickCounts.stageId, stageId)));
+  return new Map(Object.entries(row?.countBySelection ?? {}));
+}
