@@ -10,5 +10,8 @@ export async function createTestDatabase() {
     `${getDatabaseName(templateUrl)}_${randomUUID().slice(0, 8)}`,
   );
   await createDatabaseIfMissing(databaseUrl, templateUrl);
-  return databaseUrl;
+  // Test data need not survive a crash of PostgreSQL, so commits do not wait for the disk.
+  const url = new URL(databaseUrl);
+  url.searchParams.set('options', '-c synchronous_commit=off');
+  return url.href;
 }

@@ -100,3 +100,25 @@ export async function scoreStage(context, stage, finishers, resultFields = {}) {
     .expect(assertSuccess);
   await runJobs(context);
 }
+
+export async function markAbandon(context, race, rider, abandonedAtStage) {
+  const operator = await signInOperator(context);
+  await operator
+    .patch(`/operator/races/${race.id}/start-list/${rider.id}`)
+    .send({ abandonedAtStage })
+    .expect(assertSuccess);
+}
+
+/** Cancels `stage` and runs the jobs. */
+export async function cancelStage(context, stage) {
+  const operator = await signInOperator(context);
+  await operator.post(`/operator/stages/${stage.id}/cancel`).expect(assertSuccess);
+  await runJobs(context);
+}
+
+/** Enters `riderIds`, such as `{ gc: rider.id }`, and runs the jobs. */
+export async function enterJerseyWinners(context, race, riderIds) {
+  const operator = await signInOperator(context);
+  await operator.put(`/operator/races/${race.id}/jersey-winners`).send(riderIds).expect(assertSuccess);
+  await runJobs(context);
+}
