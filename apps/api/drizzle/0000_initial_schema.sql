@@ -162,6 +162,7 @@ CREATE TABLE "riders" (
 	"name" text NOT NULL,
 	"surname" text NOT NULL,
 	"name_key" text NOT NULL,
+	"aliases" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"nationality" text,
 	"team_id" uuid NOT NULL
 );
@@ -186,6 +187,7 @@ CREATE TABLE "start_entries" (
 	"rider_id" uuid NOT NULL,
 	"team_id" uuid NOT NULL,
 	"bib" integer NOT NULL,
+	"is_withdrawn" boolean DEFAULT false NOT NULL,
 	"manual_abandon_stage" integer,
 	"result_abandon_stage" integer,
 	"abandoned_at_stage" integer GENERATED ALWAYS AS (least(manual_abandon_stage, result_abandon_stage)) STORED,
@@ -352,7 +354,7 @@ CREATE INDEX "tokens_target_key_league_id_index" ON "tokens" USING btree ("targe
 CREATE INDEX "jersey_picks_rider_id_race_id_jersey_index" ON "jersey_picks" USING btree ("rider_id","race_id","jersey");--> statement-breakpoint
 CREATE INDEX "jokers_stage_id_index" ON "jokers" USING btree ("stage_id");--> statement-breakpoint
 CREATE INDEX "picks_selection_index" ON "picks" USING btree ("stage_id","rider_id","team_id","player_key");--> statement-breakpoint
-CREATE INDEX "riders_name_key_index" ON "riders" USING btree ("name_key");--> statement-breakpoint
+CREATE INDEX "riders_team_id_index" ON "riders" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "start_entries_rider_id_index" ON "start_entries" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "audit_records_race_id_index" ON "audit_records" USING btree ("race_id");--> statement-breakpoint
 CREATE INDEX "stage_results_rider_id_index" ON "stage_results" USING btree ("rider_id");--> statement-breakpoint

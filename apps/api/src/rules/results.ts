@@ -2,10 +2,20 @@ import { MAX_STAGE_POINTS } from './constants.ts';
 import type { ResultStatus } from './enums.ts';
 import { calculateRiderPoints, calculateTeamPoints } from './points.ts';
 
-export interface ResultRow {
-  riderId: string;
+export interface Placing {
   position: number | null;
   status: ResultStatus;
+}
+
+export interface ResultRow extends Placing {
+  riderId: string;
+}
+
+/** A null side means that the result does not list the rider. */
+export interface PlacingChange {
+  riderId: string;
+  before: Placing | null;
+  after: Placing | null;
 }
 
 /** What picking one rider or one team scores on a stage. */
@@ -38,16 +48,26 @@ export function isResultComplete(rows: ResultRow[], racingRiderIds: string[]): b
   return placedCount >= MAX_STAGE_POINTS || racingRiderIds.every((riderId) => listedRiderIds.has(riderId));
 }
 
-/** Compares two results, ignoring row order. Each lists a rider at most once. */
-export function areResultsEqual(left: ResultRow[], right: ResultRow[]): boolean {
-  const leftByRider = new Map(left.map((row) => [row.riderId, row]));
-  return (
-    left.length === right.length &&
-    right.every(({ riderId, position, status }) => {
-      const leftRow = leftByRider.get(riderId);
-      return leftRow?.position === position && leftRow.status === status;
-    })
-  );
+function mapPlacings(rows: ResultRow[]): Map<string, Placing> {
+  return new Map(rows.map(({ riderId, position, status }) => [riderId, { position, status }]));
+}
+
+function getSortPosition({ before, after }: PlacingChange): number {
+  return after?.position ?? before?.position ?? Number.MAX_SAFE_INTEGER;
+}
+
+/** Lists the riders whose placing differs between two results, best position first. Row order plays no part. */
+export function listPlacingChanges(beforeRows: ResultRow[], afterRows: ResultRow[]): PlacingChange[] {
+  const beforeByRider = mapPlacings(beforeRows);
+  const afterByRider = mapPlacings(afterRows);
+  return [...new Set([...afterByRider.keys(), ...beforeByRider.keys()])]
+    .map((riderId) => ({
+      riderId,
+      before: beforeByRider.get(riderId) ?? null,
+      after: afterByRider.get(riderId) ?? null,
+    }))
+    .filter(({ before, after }) => before?.position !== after?.position || before?.status !== after?.status)
+    .sort((a, b) => getSortPosition(a) - getSortPosition(b));
 }
 
 /** Maps each rider to their first non-finish that no later placing follows. */

@@ -1,20 +1,20 @@
 import { z } from 'zod';
-import { createLineSchema, dateInputSchema, idSchema, timestampInputSchema, yearSchema } from './common.ts';
-import { resultStatusSchema } from './picks.ts';
+import { createLineSchema, dateInputSchema, timestampInputSchema, yearSchema } from './common.ts';
 import {
   categorySchema,
   jerseyColorsSchema,
   jerseySchema,
-  stageStatusSchema,
+  raceSchema,
+  stageSchema,
   stageTypeSchema,
 } from './races.ts';
 
-const MAX_ROW_COUNT = 1000;
-
+export const nameSchema = createLineSchema(1, 80);
 export const stageNumberSchema = z.int().min(0).max(99);
+export const distanceSchema = z.number().positive().max(1000);
 
 export const raceInputSchema = z.object({
-  name: createLineSchema(1, 80),
+  name: nameSchema,
   category: categorySchema,
   year: yearSchema,
   jerseys: z.array(jerseySchema).max(4),
@@ -26,55 +26,57 @@ export const stageInputSchema = z.object({
   number: stageNumberSchema,
   date: dateInputSchema,
   type: stageTypeSchema,
-  distanceKm: z.number().positive().max(1000),
+  distanceKm: distanceSchema,
   deadline: timestampInputSchema,
-  startTown: createLineSchema(1, 80).nullish(),
-  finishTown: createLineSchema(1, 80).nullish(),
+  startTown: nameSchema.nullish(),
+  finishTown: nameSchema.nullish(),
 });
 export type StageInput = z.infer<typeof stageInputSchema>;
 
-const resultRowSchema = z
-  .object({
-    riderId: idSchema,
-    position: z.int().min(1).max(MAX_ROW_COUNT).nullable(),
-    status: resultStatusSchema,
+export const operatorStageSchema = stageSchema
+  .pick({
+    id: true,
+    raceId: true,
+    number: true,
+    date: true,
+    type: true,
+    distanceKm: true,
+    startTown: true,
+    finishTown: true,
+    deadline: true,
+    status: true,
+    isProvisional: true,
+    correctedAt: true,
   })
-  .refine(
-    ({ position, status }) => (position !== null) === (status === 'finished'),
-    'position is null unless status is finished',
-  );
+  .extend({ hasResult: z.boolean().meta({ description: 'True from publication, before scoring ends' }) })
+  .meta({ id: 'OperatorStage' });
+export type OperatorStage = z.infer<typeof operatorStageSchema>;
 
-export const resultInputSchema = z
-  .object({
-    csv: z.string().optional(),
-    riderIds: z.array(idSchema).min(1).max(MAX_ROW_COUNT).optional(),
-    rows: z.array(resultRowSchema).min(1).max(MAX_ROW_COUNT).optional(),
-    isProvisional: z.boolean().optional(),
-    reason: createLineSchema(1, 300).optional(),
+export const jerseyWinnerSchema = z.object({ jersey: jerseySchema, riderId: z.string() });
+export type JerseyWinner = z.infer<typeof jerseyWinnerSchema>;
+
+export const operatorRaceSchema = raceSchema
+  .extend({
+    stages: z.array(operatorStageSchema),
+    jerseyWinners: z.array(jerseyWinnerSchema),
+    withdrawnRiderIds: z
+      .array(z.string())
+      .meta({ description: 'Removed or replaced riders whom the start list keeps as non-starters' }),
+    scoringFailedAt: z.date().nullable(),
   })
-  .refine(
-    ({ csv, riderIds, rows }) => [csv, riderIds, rows].filter((source) => source !== undefined).length === 1,
-    'Give exactly one of csv, riderIds and rows',
-  );
-export type ResultInput = z.infer<typeof resultInputSchema>;
+  .meta({ id: 'OperatorRace' });
+export type OperatorRace = z.infer<typeof operatorRaceSchema>;
 
-const publishedResultSchema = z.object({ rows: z.array(resultRowSchema), isProvisional: z.boolean() });
-export type PublishedResult = z.infer<typeof publishedResultSchema>;
-
-const jerseyWinnersSchema = z.array(z.object({ jersey: jerseySchema, riderId: z.string() }));
-
-export const auditChangeSchema = z.discriminatedUnion('action', [
-  z.object({
-    action: z.literal('publish_result'),
-    before: publishedResultSchema.nullable(),
-    after: publishedResultSchema,
-  }),
-  z.object({ action: z.literal('cancel_stage'), before: stageStatusSchema, after: stageStatusSchema }),
-  z.object({ action: z.literal('move_deadline'), before: z.string(), after: z.string() }),
-  z.object({
-    action: z.literal('enter_jersey_winners'),
-    before: jerseyWinnersSchema,
-    after: jerseyWinnersSchema,
-  }),
-]);
-export type AuditChange = z.infer<typeof auditChangeSchema>;
+export const operatorSummarySchema = z
+  .object({
+    stagesAwaitingResult: z
+      .array(z.object({ race: raceSchema, stage: operatorStageSchema }))
+      .meta({ description: 'Locked stages without a result, and stages with a provisional one' }),
+    racesWithoutStages: z.array(raceSchema),
+    racesWithoutStartList: z.array(raceSchema),
+    missingJerseyWinners: z.array(z.object({ race: raceSchema, jerseys: z.array(jerseySchema) })),
+    failedScorings: z.array(z.object({ race: raceSchema, failedAt: z.date(), message: z.string() })),
+    openReportCount: z.int(),
+  })
+  .meta({ id: 'OperatorSummary' });
+export type OperatorSummary = z.infer<typeof operatorSummarySchema>;

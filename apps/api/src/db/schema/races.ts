@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   date,
   doublePrecision,
   index,
@@ -12,6 +13,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { RiderName } from '../../import/nameWords.ts';
 import {
   CATEGORIES,
   type Jersey,
@@ -76,13 +78,15 @@ export const riders = pgTable(
     surname: text().notNull(),
     /** The words of the name, sorted and without case and accents. */
     nameKey: text().notNull(),
+    /** Former names and other spellings, which pasted text still matches. */
+    aliases: jsonb().$type<RiderName[]>().notNull().default([]),
     nationality: text(),
     /** The latest team. Scores use the start entry's team. */
     teamId: uuid()
       .notNull()
       .references(() => teams.id),
   },
-  (table) => [index().on(table.nameKey)],
+  (table) => [index().on(table.teamId)],
 );
 
 export const startEntries = pgTable(
@@ -98,6 +102,8 @@ export const startEntries = pgTable(
       .notNull()
       .references(() => teams.id),
     bib: integer().notNull(),
+    /** A removed or replaced rider, kept as a non-starter because picks may exist. The bib is free. */
+    isWithdrawn: boolean().notNull().default(false),
     /** The two sources are stored apart, so that a corrected result does not erase an operator's mark. */
     manualAbandonStage: integer(),
     resultAbandonStage: integer(),
@@ -108,3 +114,6 @@ export const startEntries = pgTable(
 
 export type RaceRow = typeof races.$inferSelect;
 export type StageRow = typeof stages.$inferSelect;
+export type TeamRow = typeof teams.$inferSelect;
+export type RiderRow = typeof riders.$inferSelect;
+export type StartEntryRow = typeof startEntries.$inferSelect;

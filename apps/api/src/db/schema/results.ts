@@ -1,6 +1,6 @@
 import { boolean, index, integer, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { RESULT_STATUSES } from '../../rules/enums.ts';
-import type { AuditChange } from '../../schemas/operator.ts';
+import type { StoredChange } from '../../schemas/audit.ts';
 import { defineTimestamp } from '../columns.ts';
 import { profiles } from './accounts.ts';
 import { jerseyEnum, races, riders, stages } from './races.ts';
@@ -55,7 +55,7 @@ export const auditRecords = pgTable(
       .references(() => races.id, { onDelete: 'cascade' }),
     stageId: uuid().references(() => stages.id, { onDelete: 'cascade' }),
     operatorId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
-    change: jsonb().$type<AuditChange>().notNull(),
+    change: jsonb().$type<StoredChange>().notNull(),
     reason: text(),
     createdAt: defineTimestamp().notNull(),
   },

@@ -1,12 +1,8 @@
-import { z } from 'zod';
 import { defineRoute } from '../../http/defineRoute.ts';
-import { createdSchema, idParamsSchema, idSchema } from '../../schemas/common.ts';
-import { raceInputSchema, stageNumberSchema } from '../../schemas/operator.ts';
-import { jerseyRidersSchema } from '../../schemas/picks.ts';
-import { setAbandonStage } from '../../services/operator/abandons.ts';
-import { enterJerseyWinners } from '../../services/operator/jerseyWinners.ts';
-import { createRace } from '../../services/operator/races.ts';
-import { importStartList } from '../../services/operator/startLists.ts';
+import { createdSchema, idParamsSchema } from '../../schemas/common.ts';
+import { operatorRaceSchema, raceInputSchema } from '../../schemas/operator.ts';
+import { getOperatorRace } from '../../services/operator/details.ts';
+import { createRace, deleteRace, updateRace } from '../../services/operator/races.ts';
 
 export const operatorRaceRoutes = [
   defineRoute(
@@ -23,36 +19,34 @@ export const operatorRaceRoutes = [
   ),
   defineRoute(
     {
-      method: 'put',
-      path: '/operator/races/:id/start-list',
-      summary: 'Import the start list',
+      method: 'get',
+      path: '/operator/races/:id',
+      summary: 'Get a race with its stages and jersey winners',
       access: 'operator',
       params: idParamsSchema,
-      body: z.object({ csv: z.string() }),
+      response: operatorRaceSchema,
     },
-    ({ context, params, body }) => importStartList(context, params.id, body.csv),
+    ({ context, params }) => getOperatorRace(context, params.id),
   ),
   defineRoute(
     {
       method: 'patch',
-      path: '/operator/races/:id/start-list/:riderId',
-      summary: 'Mark or unmark an abandon',
+      path: '/operator/races/:id',
+      summary: 'Edit a race',
       access: 'operator',
-      params: idParamsSchema.extend({ riderId: idSchema }),
-      body: z.object({ abandonedAtStage: stageNumberSchema.nullable() }),
+      params: idParamsSchema,
+      body: raceInputSchema.partial(),
     },
-    ({ context, params, body }) => setAbandonStage(context, params.id, params.riderId, body.abandonedAtStage),
+    ({ context, params, body }) => updateRace(context, params.id, body),
   ),
   defineRoute(
     {
-      method: 'put',
-      path: '/operator/races/:id/jersey-winners',
-      summary: 'Replace the jersey winners',
+      method: 'delete',
+      path: '/operator/races/:id',
+      summary: 'Delete a race without picks or results',
       access: 'operator',
       params: idParamsSchema,
-      body: jerseyRidersSchema,
-      status: 202,
     },
-    ({ context, caller, params, body }) => enterJerseyWinners(context, caller.id, params.id, body),
+    ({ context, params }) => deleteRace(context, params.id),
   ),
 ];

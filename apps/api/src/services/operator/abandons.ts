@@ -1,53 +1,77 @@
-import { and, eq } from 'drizzle-orm';
-import type { Database } from '../../db/client.ts';
+import { and, eq, min, type SQL } from 'drizzle-orm';
+import { type Database, equalsAny } from '../../db/client.ts';
 import { defineJob, enqueueJob } from '../../db/jobQueue.ts';
-import { stages, startEntries } from '../../db/schema/races.ts';
+import { stages, startEntries, type StartEntryRow } from '../../db/schema/races.ts';
 import { stageResults } from '../../db/schema/results.ts';
-import type { Context } from '../../dependencies.ts';
-import { requireRow } from '../../errors/requestError.ts';
+import { RequestError } from '../../errors/requestError.ts';
 import { deriveAbandonStages } from '../../rules/results.ts';
 import { racePayloadSchema } from '../scoring/scoringRequests.ts';
 
 /** Alerts the players whose open picks in the race have become ineligible. */
 export const notifyWithdrawalsJob = defineJob('notify_withdrawals', racePayloadSchema);
 
-type AbandonMarks = Pick<typeof startEntries.$inferInsert, 'manualAbandonStage' | 'resultAbandonStage'>;
+type AbandonMarks = Partial<Pick<StartEntryRow, 'manualAbandonStage' | 'resultAbandonStage'>>;
 
-async function updateMarks(
-  tx: Database,
-  raceId: string,
-  riderId: string,
-  marks: AbandonMarks,
-): Promise<void> {
-  const rows = await tx
+async function updateMarks(tx: Database, raceId: string, condition: SQL, marks: AbandonMarks): Promise<void> {
+  const entries = await tx
     .update(startEntries)
     .set(marks)
-    .where(and(eq(startEntries.raceId, raceId), eq(startEntries.riderId, riderId)))
+    .where(and(eq(startEntries.raceId, raceId), condition))
     .returning();
-  const { abandonedAtStage } = requireRow(rows, `Start entry of rider ${riderId} in race ${raceId}`);
-  if (abandonedAtStage !== null) await enqueueJob(tx, notifyWithdrawalsJob, { raceId }, { key: raceId });
+  if (entries.some(({ abandonedAtStage }) => abandonedAtStage !== null)) {
+    await enqueueJob(tx, notifyWithdrawalsJob, { raceId }, { key: raceId });
+  }
 }
 
-/** Sets or clears a rider's abandon, overriding the one derived from results. */
+/** Returns the race's published result rows, or only those of `riderId`. */
+export function loadRaceResults(tx: Database, raceId: string, riderId?: string) {
+  return tx
+    .select({ riderId: stageResults.riderId, position: stageResults.position, stageNumber: stages.number })
+    .from(stageResults)
+    .innerJoin(stages, eq(stages.id, stageResults.stageId))
+    .where(and(eq(stages.raceId, raceId), riderId ? eq(stageResults.riderId, riderId) : undefined));
+}
+
+/** Sets or clears a rider's abandon, overriding the one derived from results. Needs the race's lock. */
 export async function setAbandonStage(
-  { db }: Context,
-  raceId: string,
-  riderId: string,
-  stageNumber: number | null,
+  tx: Database,
+  { raceId, riderId }: StartEntryRow,
+  abandonedAtStage: number | null,
 ): Promise<void> {
-  await db.transaction((tx) =>
-    updateMarks(tx, raceId, riderId, { manualAbandonStage: stageNumber, resultAbandonStage: null }),
+  const results = await loadRaceResults(tx, raceId, riderId);
+  const laterPlacing = results.find(
+    ({ position, stageNumber }) => position !== null && stageNumber >= (abandonedAtStage ?? Infinity),
   );
+  if (laterPlacing) {
+    throw new RequestError(
+      'abandon_contradicts_result',
+      `abandonedAtStage is ${abandonedAtStage}, but the result of stage ${laterPlacing.stageNumber} places rider ${riderId}`,
+    );
+  }
+  await updateMarks(tx, raceId, eq(startEntries.riderId, riderId), {
+    manualAbandonStage: abandonedAtStage,
+    resultAbandonStage: null,
+  });
+}
+
+export async function clearManualMarks(tx: Database, raceId: string, riderIds: string[]): Promise<void> {
+  await updateMarks(tx, raceId, equalsAny(startEntries.riderId, riderIds), { manualAbandonStage: null });
+}
+
+/** Makes the withdrawn riders ineligible from the first stage. Call it again when another stage becomes the first. */
+export async function markWithdrawnRiders(tx: Database, raceId: string): Promise<void> {
+  const [firstStage] = await tx
+    .select({ number: min(stages.number) })
+    .from(stages)
+    .where(eq(stages.raceId, raceId));
+  await updateMarks(tx, raceId, eq(startEntries.isWithdrawn, true), {
+    manualAbandonStage: firstStage?.number ?? 0,
+  });
 }
 
 /** Returns the abandon stage that the race's stored results imply, by rider id. */
 export async function loadResultAbandons(tx: Database, raceId: string): Promise<Map<string, number>> {
-  const rows = await tx
-    .select({ riderId: stageResults.riderId, position: stageResults.position, stageNumber: stages.number })
-    .from(stageResults)
-    .innerJoin(stages, eq(stages.id, stageResults.stageId))
-    .where(eq(stages.raceId, raceId));
-  return deriveAbandonStages(rows);
+  return deriveAbandonStages(await loadRaceResults(tx, raceId));
 }
 
 /** Stores only the differences from `previousAbandons`, so a mark that an operator removed stays removed. */
@@ -59,6 +83,8 @@ export async function updateResultAbandons(
   const abandons = await loadResultAbandons(tx, raceId);
   for (const riderId of new Set([...previousAbandons.keys(), ...abandons.keys()])) {
     if (abandons.get(riderId) === previousAbandons.get(riderId)) continue;
-    await updateMarks(tx, raceId, riderId, { resultAbandonStage: abandons.get(riderId) ?? null });
+    await updateMarks(tx, raceId, eq(startEntries.riderId, riderId), {
+      resultAbandonStage: abandons.get(riderId) ?? null,
+    });
   }
 }

@@ -1,32 +1,24 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import type { StageRow } from '../../db/schema/races.ts';
-import { auditRecords, stagePublications, stageResults } from '../../db/schema/results.ts';
+import { stagePublications, stageResults } from '../../db/schema/results.ts';
 import type { Context } from '../../dependencies.ts';
 import { RequestError } from '../../errors/requestError.ts';
+import { requireValidRows } from '../../import/validation.ts';
 import { MAX_STAGE_POINTS } from '../../rules/constants.ts';
-import { isEligible } from '../../rules/eligibility.ts';
-import { areResultsEqual, isResultComplete, type ResultRow } from '../../rules/results.ts';
-import type { PublishedResult, ResultInput } from '../../schemas/operator.ts';
+import type { PublishedResult, ResultInput } from '../../schemas/operatorResults.ts';
 import { requestScoring } from '../scoring/scoringRequests.ts';
-import { loadStartList } from '../startLists.ts';
-import { loadResultAbandons, updateResultAbandons } from './abandons.ts';
-import { resolveResultRows } from './resultRows.ts';
-import { acquireStage } from './stages.ts';
+import { clearManualMarks, loadResultAbandons, updateResultAbandons } from './abandons.ts';
+import { recordStageChange } from './audit.ts';
+import { loadStageDetail } from './details.ts';
+import { acquireStage } from './locks.ts';
+import { buildResultPreview } from './resultPreview.ts';
 
-async function findPublishedResult(db: Database, stageId: string): Promise<PublishedResult | null> {
-  const [publication] = await db
-    .select()
-    .from(stagePublications)
-    .where(eq(stagePublications.stageId, stageId));
-  if (!publication) return null;
-  const { riderId, position, status } = stageResults;
-  const rows = await db
-    .select({ riderId, position, status })
-    .from(stageResults)
-    .where(eq(stageResults.stageId, stageId))
-    .orderBy(position);
-  return { rows, isProvisional: publication.isProvisional };
+function requireLockedStage({ id, status, deadline }: StageRow): void {
+  if (status === 'cancelled') throw new RequestError('stage_cancelled', `Stage ${id} is cancelled`);
+  if (status === 'open') {
+    throw new RequestError('stage_not_locked', `Stage ${id} is open until ${deadline.toISOString()}`);
+  }
 }
 
 async function storeResult(
@@ -49,18 +41,6 @@ async function storeResult(
   await updateResultAbandons(tx, stage.raceId, previousAbandons);
 }
 
-async function requireCompleteResult(tx: Database, stage: StageRow, rows: ResultRow[]): Promise<void> {
-  const { entries } = await loadStartList(tx, stage.raceId);
-  const racingRiderIds = entries
-    .filter((entry) => isEligible(entry, stage.number))
-    .map(({ riderId }) => riderId);
-  if (isResultComplete(rows, racingRiderIds)) return;
-  throw new RequestError(
-    'result_incomplete',
-    `The result places fewer than ${MAX_STAGE_POINTS} riders and omits some of the ${racingRiderIds.length} still racing; set isProvisional to publish it`,
-  );
-}
-
 export async function publishResult(
   { db, now }: Context,
   operatorId: string,
@@ -69,35 +49,35 @@ export async function publishResult(
 ): Promise<void> {
   await db.transaction(async (tx) => {
     const stage = await acquireStage(tx, now, stageId);
-    if (stage.status === 'cancelled')
-      throw new RequestError('stage_cancelled', `Stage ${stageId} is cancelled`);
-    if (stage.status === 'open') {
+    requireLockedStage(stage);
+    const detail = await loadStageDetail(tx, now, stageId);
+    const preview = await buildResultPreview(tx, detail, input);
+    requireValidRows(preview.validationErrors);
+
+    const before = detail.result;
+    const after = {
+      rows: preview.rows.map(({ riderId, position, status }) => ({ riderId, position, status })),
+      isProvisional: input.isProvisional ?? false,
+    };
+    if (before?.isProvisional === after.isProvisional && preview.changes?.length === 0) return;
+    if (!after.isProvisional && !preview.isComplete) {
       throw new RequestError(
-        'stage_not_locked',
-        `Stage ${stageId} is open until ${stage.deadline.toISOString()}`,
+        'result_incomplete',
+        `The result of stage ${stageId} places fewer than ${MAX_STAGE_POINTS} riders and omits some still racing; set isProvisional to publish it`,
       );
     }
 
-    const before = await findPublishedResult(tx, stageId);
-    const after = {
-      rows: resolveResultRows(input, await loadStartList(tx, stage.raceId)),
-      isProvisional: input.isProvisional ?? false,
-    };
-    if (before?.isProvisional === after.isProvisional && areResultsEqual(before.rows, after.rows)) return;
-
+    const reinstatedRiderIds = preview.reinstatedRiders.map(({ id }) => id);
     await storeResult(tx, now, stage, after, before?.isProvisional === false);
-    // Checked after storing, because the result being replaced may have marked an omitted rider as abandoned.
-    if (!after.isProvisional) await requireCompleteResult(tx, stage, after.rows);
-    await tx
-      .insert(auditRecords)
-      .values({
-        raceId: stage.raceId,
-        stageId,
-        operatorId,
-        createdAt: now,
-        reason: input.reason,
-        change: { action: 'publish_result', before, after },
-      });
+    await clearManualMarks(tx, stage.raceId, reinstatedRiderIds);
+    await recordStageChange(
+      tx,
+      now,
+      operatorId,
+      stage,
+      { action: 'publish_result', before, after },
+      input.reason,
+    );
     await requestScoring(tx, now, stage.raceId);
   });
 }

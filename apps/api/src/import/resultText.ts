@@ -1,0 +1,133 @@
+import type { Placing } from '../rules/results.ts';
+import type { SourceLine } from '../schemas/imports.ts';
+import { splitAtHeader } from './headers.ts';
+import { matchRiders, matchTeams, type Participants, suggestSelections, trimNameSuffix } from './matching.ts';
+import { isParticle } from './nameWords.ts';
+import { findResultColumns, RESULT_LABELS, type ResultColumns } from './resultColumns.ts';
+import { parseBib, parseNonFinish, parsePlacing } from './riderCells.ts';
+import { countFilledCells, getCell, getSourceLine, isMajority, readTable, type TableLine } from './table.ts';
+
+/** A line of an article: a rank, an optional bib, then the name and whatever follows it. */
+const ARTICLE_LINE_PATTERN = /^(\d+\.|\S+ )(?: ?[-–:])? ?(?:(#?\d+) )?([\p{Letter}(].*)$/u;
+const MAX_NAME_WORD_COUNT = 5;
+
+/** One line of a result in any input form, before its rider or team is known. A missing cell is empty. */
+export interface ResultLine extends SourceLine {
+  placing: Placing | null;
+  selectionId?: string;
+  bib?: string;
+  name?: string;
+  team?: string;
+  /** A title or a remark, which takes no position. */
+  isNote?: boolean;
+}
+
+export interface ParsedResult {
+  lines: ResultLine[];
+  usesRowOrder: boolean;
+  isTeamRanking: boolean;
+}
+
+function splitArticleLine(text: string): [rank: string, bib: string, name: string] | null {
+  const [, rank = '', bib = '', name = ''] = ARTICLE_LINE_PATTERN.exec(text) ?? [];
+  return parsePlacing(rank.trim()) ? [rank.trim(), bib, name] : null;
+}
+
+/** Gives the rank and the bib their own cells in a list such as "1. Léa Roux (FRA)". */
+function splitArticleLines(lines: TableLine[]): TableLine[] {
+  const articleLineCount = lines.filter((line) => splitArticleLine(getCell(line, 0))).length;
+  if (articleLineCount < lines.length / 2) return lines;
+  return lines.map((line) => {
+    const [firstCell = '', ...otherCells] = line.cells;
+    return { ...line, cells: [...(splitArticleLine(firstCell) ?? ['', '', firstCell]), ...otherCells] };
+  });
+}
+
+/** A non-finish counts wherever the line states it: as the rank, in a status or time cell, or after the name. */
+function readLine(line: TableLine, columns: ResultColumns): ResultLine {
+  const nameWords = getCell(line, columns.givenName, columns.name).split(' ');
+  const nonFinish = [...line.cells, ...nameWords].map(parseNonFinish).find(Boolean);
+  return {
+    ...getSourceLine(line),
+    placing: nonFinish ?? parsePlacing(getCell(line, columns.position)),
+    bib: getCell(line, columns.bib).replace(/^[-–]$/, ''),
+    name: nameWords.filter((word) => !parseNonFinish(word)).join(' '),
+    team: getCell(line, columns.team) || getCell(line, columns.teamCode),
+  };
+}
+
+function namesParticipant(text: string, isTeamRanking: boolean, { entrants, teams }: Participants): boolean {
+  return (isTeamRanking ? matchTeams(text, teams) : matchRiders(text, entrants).riders).length > 0;
+}
+
+/** Text that may be an unknown or misspelt name is no remark: skipping it would shift every later position. */
+function isRemark(text: string, { entrants, teams }: Participants): boolean {
+  const words = trimNameSuffix(text)
+    .split(' ')
+    .filter((word) => !isParticle(word));
+  if (
+    words.length > MAX_NAME_WORD_COUNT ||
+    /^[^\p{Letter}\d]|\p{Letter} ?:|^(stage|[eé]tape) \d/iu.test(text)
+  )
+    return true;
+  const isSentence = /^\p{Lu}/u.test(text) && words.some((word) => /^\p{Ll}/u.test(word));
+  return (
+    isSentence && suggestSelections(text, [...entrants.map(({ rider }) => rider), ...teams]).length === 0
+  );
+}
+
+function isNote(
+  tableLine: TableLine,
+  columns: ResultColumns,
+  isTeamRanking: boolean,
+  participants: Participants,
+): boolean {
+  const { text, placing, bib = '', name = '', team = '' } = readLine(tableLine, columns);
+  if (parseBib(bib) !== null) return false;
+  const isSingleCell = countFilledCells(tableLine) === 1;
+  if (placing && !isSingleCell) return false;
+
+  // A row with another separator than the rest is one cell, and must be reported rather than skipped.
+  const subject = (isTeamRanking ? team : name) || text.replace(/^[^\p{Letter}]+|[,;\t].*$/gu, '');
+  if (namesParticipant(subject, isTeamRanking, participants)) return false;
+  if (columns.position !== undefined) return true;
+  return isSingleCell && (placing !== null || isRemark(text, participants));
+}
+
+/** Applies a heading such as "DNF" or "Abandons" to the lines below it that state no placing. */
+function applyStatusHeadings(lines: ResultLine[]): ResultLine[] {
+  let headingPlacing: Placing | null = null;
+  return lines.map((line) => {
+    if (line.placing) headingPlacing = parseNonFinish(line.text);
+    return { ...line, placing: line.placing ?? headingPlacing };
+  });
+}
+
+/** Reads a pasted result. Returns null when no column identifies riders or teams. */
+export function parseResultText(text: string, participants: Participants): ParsedResult | null {
+  const table = splitAtHeader(splitArticleLines(readTable(text)), RESULT_LABELS);
+  const columns = findResultColumns(table, participants);
+  const { position, ...identifyingColumns } = columns;
+  if (table.bodyLines.length > 0 && !Object.values(identifyingColumns).some(Number.isInteger)) return null;
+
+  const isTeamRanking = isMajority(
+    table.bodyLines
+      .map((line) => readLine(line, columns))
+      .filter(({ bib, name, team }) => bib || name || team),
+    ({ bib, name }) => !bib && !name,
+  );
+  const titleLines = table.titleLines.map((line) => ({
+    ...getSourceLine(line),
+    placing: null,
+    isNote: true,
+  }));
+  const bodyLines = table.bodyLines.map((line) => ({
+    ...readLine(line, columns),
+    isNote: isNote(line, columns, isTeamRanking, participants),
+  }));
+  return {
+    lines: [...titleLines, ...applyStatusHeadings(bodyLines)],
+    usesRowOrder: position === undefined,
+    isTeamRanking,
+  };
+}

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { createLineSchema, idSchema, pageQuerySchema } from './common.ts';
+import { nameSchema, stageNumberSchema } from './operator.ts';
+import { categorySchema } from './races.ts';
+import { teamSchema } from './startLists.ts';
+
+export const bibSchema = z.int().min(1).max(999);
+export const teamCodeSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z0-9]{3}$/);
+
+export const teamInputSchema = z.object({
+  category: categorySchema,
+  name: nameSchema,
+  code: teamCodeSchema,
+  color: z
+    .string()
+    .toUpperCase()
+    .regex(/^#[0-9A-F]{6}$/)
+    .optional(),
+});
+export type TeamInput = z.infer<typeof teamInputSchema>;
+
+export const teamChangesSchema = teamInputSchema.omit({ category: true }).partial();
+export type TeamChanges = z.infer<typeof teamChangesSchema>;
+
+export const operatorTeamSchema = teamSchema
+  .extend({
+    category: categorySchema,
+    lastYear: z.int().nullable().meta({ description: "The year of the team's latest race" }),
+  })
+  .meta({ id: 'OperatorTeam' });
+export type OperatorTeam = z.infer<typeof operatorTeamSchema>;
+
+export const riderInputSchema = z.object({
+  givenName: createLineSchema(0, 80),
+  surname: nameSchema,
+  nationality: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{2}$/)
+    .nullish(),
+  teamId: idSchema,
+});
+export type RiderInput = z.infer<typeof riderInputSchema>;
+
+export const riderQuerySchema = pageQuerySchema.extend({
+  category: categorySchema.optional(),
+  teamId: idSchema.optional(),
+  search: createLineSchema(0, 80).optional(),
+});
+export type RiderQuery = z.infer<typeof riderQuerySchema>;
+
+export const operatorRiderSchema = z
+  .object({
+    id: z.string(),
+    category: categorySchema,
+    name: z.string(),
+    givenName: z.string(),
+    surname: z.string(),
+    nationality: z.string().nullable(),
+    team: teamSchema,
+  })
+  .meta({ id: 'OperatorRider' });
+export type OperatorRider = z.infer<typeof operatorRiderSchema>;
+
+export const startEntryInputSchema = z.object({ riderId: idSchema, teamId: idSchema, bib: bibSchema });
+export type StartEntryInput = z.infer<typeof startEntryInputSchema>;
+
+export const startEntryChangesSchema = z
+  .object({ abandonedAtStage: stageNumberSchema.nullable(), teamId: idSchema, bib: bibSchema })
+  .partial();
+export type StartEntryChanges = z.infer<typeof startEntryChangesSchema>;
