@@ -1,7 +1,4 @@
-import { rebuildPartnerLeague } from '../services/leagues/partnerRankings.ts';
-import { rebuildLeagueJob } from '../services/leagues/rebuildRequests.ts';
+import { rebuildLeagueJob, runRebuildStep } from '../services/leagues/rebuilds.ts';
 import { defineTask } from './defineTask.ts';
 
-export const leagueTasks = [
-  defineTask(rebuildLeagueJob, (context, { leagueId }) => rebuildPartnerLeague(context, leagueId)),
-];
+export const leagueTasks = [defineTask(rebuildLeagueJob, runRebuildStep)];

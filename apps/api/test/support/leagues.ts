@@ -1,5 +1,5 @@
-import { signInOperator } from './players.ts';
-import { assertSuccess } from './races.ts';
+import { signInOperator, signInPlayers } from './players.ts';
+import { assertSuccess, createOpenStage } from './races.ts';
 
 export async function joinLeague(player, league) {
   await player.post('/leagues/join').send({ code: league.code }).expect(assertSuccess);
@@ -51,4 +51,49 @@ export async function spendBonus(player, league, stage) {
 /** Returns the token's `{ id }`. */
 export async function spendMalus(player, league, stage, target) {
   return (await requestMalus(player, league, stage, target).expect(assertSuccess)).body;
+}
+
+/** Adds `memberCount` members named `member_1` and up, without the cost of signing them in. */
+export async function insertMembers(context, league, memberCount) {
+  await context.pool.query(
+    `with counter as (update counters set value = value + $2 where name = 'player_key' returning value),
+     league as (update leagues set member_count = member_count + $2 where id = $1),
+     players as (
+       insert into profiles (player_key, pseudo, pseudo_key, locale, created_at)
+       select value - $2 + number, 'member_' || number, 'member_' || number, 'en', $3
+       from counter, generate_series(1, $2) as number
+       returning player_key)
+     insert into memberships (league_id, player_key, joined_at) select $1, player_key, $3 from players`,
+    [league.id, memberCount, context.clock.getTime()],
+  );
+}
+
+/** Creates a race, and a league of `type` that Anna runs and Boris and Chloe have joined. */
+export async function createLeagueWithRace(context, { type = 'private', ...raceOptions } = {}) {
+  const fixture = await createOpenStage(context, raceOptions);
+  const [anna, boris, chloe] = await signInPlayers(context, ['Anna', 'Boris', 'Chloe']);
+  const league = await createLeague(context, type, [anna, boris, chloe]);
+  return { ...fixture, league, anna, boris, chloe };
+}
+
+/** `period` is a race or `{ season }`. */
+export async function getLeagueRanking(player, league, period, query = {}) {
+  const response = await player
+    .get(`/leagues/${league.id}/ranking`)
+    .query({ raceId: period.id, season: period.season, ...query })
+    .expect(assertSuccess);
+  return response.body;
+}
+
+export async function getOwnLeaguePoints(player, league, period) {
+  return (await getLeagueRanking(player, league, period)).ownEntry.totalPoints;
+}
+
+/** Returns the player's token allowance in their first league. */
+export async function getAllowance(player, stage) {
+  return (await player.get(`/stages/${stage.id}/tokens`).expect(assertSuccess)).body.allowances[0];
+}
+
+export function listPseudos({ entries }) {
+  return entries.map(({ pseudo }) => pseudo);
 }

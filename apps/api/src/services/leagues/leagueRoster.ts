@@ -24,7 +24,7 @@ export async function loadLeagueRoster(
   const [columns] = await db
     .select({
       playerKeys: aggregateByPlayer(sql`${memberships.playerKey}`),
-      joinTimes: aggregateByPlayer(sql`(extract(epoch from ${memberships.joinedAt}) * 1000)::bigint`),
+      joinTimes: aggregateByPlayer(sql`(date_part('epoch', ${memberships.joinedAt}) * 1000)::bigint`),
       rejoinFlags: aggregateByPlayer(sql`${memberships.hasRejoined}::int`),
       lastJoinNumber: sql<number | null>`max(${memberships.joinNumber})`,
     })

@@ -13,7 +13,7 @@ import {
 import { RequestError } from '../../errors/requestError.ts';
 import { MAX_PRIVATE_LEAGUE_MEMBERS } from '../../rules/constants.ts';
 import { matchMember, type MemberRole, type PlayerIdentity } from './access.ts';
-import { requestLeagueRebuild } from './rebuildRequests.ts';
+import { requestLeagueRebuild } from './rebuilds.ts';
 
 /** Bounds the cost of Home, which ranks the player in each of their leagues. */
 const MAX_LEAGUES_PER_PLAYER = 50;

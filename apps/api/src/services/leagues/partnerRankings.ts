@@ -2,22 +2,18 @@ import { and, eq, lte, min } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { leagues, memberships, partnerRaceSummaries } from '../../db/schema/leagues.ts';
 import { races } from '../../db/schema/races.ts';
-import type { Context } from '../../dependencies.ts';
 import { calculateLeagueStandings, getRaceMedians } from '../../rules/leagueScoring.ts';
+import { findRaceRow } from '../races.ts';
 import { storeRanking } from '../rankings/rankingWriter.ts';
 import type { Roster } from '../rankings/roster.ts';
 import type { Period } from '../rankings/scope.ts';
 import { storeSeasonRanking } from '../rankings/seasonRanking.ts';
 import { createRaceRankingHeader, loadRaceOutcome, type RaceOutcome } from '../scoring/raceOutcome.ts';
 import { loadRaceScores, type RaceScores } from '../scoring/raceScores.ts';
-import { runSeasonTransaction } from '../scoring/seasonTransaction.ts';
 import { type LeagueRoster, loadLeagueRoster } from './leagueRoster.ts';
 import { applyLeagueRules, type BaseScores } from './leagueScores.ts';
-import { listScoredRaces, matchPeriod } from './periodOutcomes.ts';
+import { matchPeriod } from './periodOutcomes.ts';
 import { storeMissingPickCounts, storePickCounts } from './pickCounts.ts';
-
-/** No race has this year. Its ranking lists every member on 0, and serves each period that is not scored yet. */
-export const EMPTY_SEASON = 0;
 
 /** Returns the highest `joinNumber` that every stored race ranking of `period` includes, or null without any. */
 export async function findLastRankedJoinNumber(
@@ -98,33 +94,20 @@ export async function storePartnerRankings(
   }
 }
 
-async function rebuildLeagueRace(tx: Database, roster: LeagueRoster, outcome: RaceOutcome): Promise<void> {
+/** Ranks a partner league's current members again in one period. Call it in `runSeasonTransaction`. */
+export async function rebuildLeagueRanking(
+  tx: Database,
+  leagueId: string,
+  { season, raceId }: Period,
+): Promise<void> {
+  if ((await tx.$count(leagues, eq(leagues.id, leagueId))) === 0) return;
+  const roster = await loadLeagueRoster(tx, leagueId);
+  if (raceId === null) return storeLeagueSeason(tx, roster, season);
+
+  const race = await findRaceRow(tx, raceId);
+  if (!race) return;
+  const outcome = await loadRaceOutcome(tx, race);
   const scores = await loadRaceScores(tx, roster, outcome);
   await storeLeagueRace(tx, roster, outcome, scores);
-  for (const { id, pickCounts } of scores.stages) await storePickCounts(tx, roster.leagueId, id, pickCounts);
-}
-
-/** Ranks a partner league's current members in every season, the latest first. */
-export async function rebuildPartnerLeague({ db, pool }: Context, leagueId: string): Promise<void> {
-  /** Each ranking has its own transaction, so a scoring run waits for one at most. */
-  function runStep(
-    season: number,
-    work: (tx: Database, roster: LeagueRoster) => Promise<void>,
-  ): Promise<void> {
-    return runSeasonTransaction(pool, season, async (tx) => {
-      const [league] = await tx.select({ id: leagues.id }).from(leagues).where(eq(leagues.id, leagueId));
-      if (league) await work(tx, await loadLeagueRoster(tx, leagueId));
-    });
-  }
-
-  const scoredRaces = await listScoredRaces(db);
-  const seasons = new Set([EMPTY_SEASON, ...scoredRaces.map(({ year }) => year).sort((a, b) => b - a)]);
-  for (const season of seasons) {
-    for (const race of scoredRaces.filter(({ year }) => year === season)) {
-      await runStep(season, async (tx, roster) =>
-        rebuildLeagueRace(tx, roster, await loadRaceOutcome(tx, race)),
-      );
-    }
-    await runStep(season, (tx, roster) => storeLeagueSeason(tx, roster, season));
-  }
+  for (const { id, pickCounts } of scores.stages) await storePickCounts(tx, leagueId, id, pickCounts);
 }

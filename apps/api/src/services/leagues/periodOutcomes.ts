@@ -4,29 +4,48 @@ import { races } from '../../db/schema/races.ts';
 import { raceScorings } from '../../db/schema/scores.ts';
 import type { Period } from '../rankings/scope.ts';
 import { loadRaceOutcome, type RaceOutcome } from '../scoring/raceOutcome.ts';
+import { createLruCache } from './lruCache.ts';
+
+const MAX_CACHED_OUTCOMES = 50;
+const outcomeCache = createLruCache<RaceOutcome>(MAX_CACHED_OUTCOMES);
+
+/** Identifies one state of a race's results: whatever changes its outcome changes one of these fields. */
+export interface RaceVersion {
+  id: string;
+  year: number;
+  resultVersion: number;
+  scoredVersion: number;
+}
 
 export function matchPeriod({ season, raceId }: Period): SQL {
   return raceId === null ? eq(races.year, season) : eq(races.id, raceId);
 }
 
 /** Lists the races that have had a scoring run. */
-export function listScoredRaces(db: Database, condition?: SQL) {
+export function listScoredRaces(db: Database, condition?: SQL): Promise<RaceVersion[]> {
+  const { id, year, resultVersion } = races;
   return db
-    .select({ id: races.id, year: races.year })
+    .select({ id, year, resultVersion, scoredVersion: raceScorings.scoredVersion })
     .from(races)
-    .innerJoin(raceScorings, eq(raceScorings.raceId, races.id))
+    .innerJoin(raceScorings, eq(raceScorings.raceId, id))
     .where(condition)
-    .orderBy(races.id);
+    .orderBy(id);
 }
 
 function getLastDeadlineTime({ stages }: RaceOutcome): number {
   return stages.at(-1)?.deadline.getTime() ?? 0;
 }
 
-/** Returns the outcomes of a period's scored races, ending with the race of the latest scored stage. */
-export async function loadPeriodOutcomes(tx: Database, period: Period): Promise<RaceOutcome[]> {
+/** Returns shared outcomes, which callers must not modify, ending with the race of the latest scored stage. */
+export async function loadOutcomes(tx: Database, scoredRaces: RaceVersion[]): Promise<RaceOutcome[]> {
   const outcomes = [];
-  for (const race of await listScoredRaces(tx, matchPeriod(period)))
-    outcomes.push(await loadRaceOutcome(tx, race));
+  for (const race of scoredRaces) {
+    outcomes.push(await outcomeCache.getOrLoad(JSON.stringify(race), () => loadRaceOutcome(tx, race)));
+  }
   return outcomes.sort((a, b) => getLastDeadlineTime(a) - getLastDeadlineTime(b));
+}
+
+/** As `loadOutcomes`, for the scored races of `period`. `tx` must be a snapshot. */
+export async function loadPeriodOutcomes(tx: Database, period: Period): Promise<RaceOutcome[]> {
+  return loadOutcomes(tx, await listScoredRaces(tx, matchPeriod(period)));
 }

@@ -3,8 +3,6 @@ import { type Database, equalsAny } from '../../db/client.ts';
 import { type LeagueRow, memberships } from '../../db/schema/leagues.ts';
 import type { RankingRow } from '../../db/schema/scores.ts';
 import { MAX_PRIVATE_LEAGUE_MEMBERS } from '../../rules/constants.ts';
-import { calculateLeagueStandings } from '../../rules/leagueScoring.ts';
-import { calculateRanks } from '../../rules/ranking.ts';
 import type { RankingEntry } from '../../schemas/rankings.ts';
 import {
   findRanking,
@@ -14,11 +12,11 @@ import {
   type RankedPlayer,
 } from '../rankings/rankingReader.ts';
 import type { Period } from '../rankings/scope.ts';
-import type { RaceOutcome } from '../scoring/raceOutcome.ts';
-import { type LeagueRoster, loadLeagueRoster } from './leagueRoster.ts';
-import { loadRosterScores } from './leagueScores.ts';
-import { EMPTY_SEASON, findLastRankedJoinNumber } from './partnerRankings.ts';
+import { compareRanks, computeLeagueRanking, rankRoster } from './computedRankings.ts';
+import { loadLeagueRoster } from './leagueRoster.ts';
+import { findLastRankedJoinNumber } from './partnerRankings.ts';
 import { loadPeriodOutcomes } from './periodOutcomes.ts';
+import { EMPTY_SEASON } from './rebuilds.ts';
 
 /** A league's ranking for one period, whether computed on read or stored. */
 export interface RankingSource {
@@ -31,32 +29,8 @@ export interface RankingSource {
   listByPlayer(playerKeys: number[]): Promise<RankingEntry[]>;
 }
 
-function compareRanks(left: RankedPlayer, right: RankedPlayer): number {
-  return left.rank - right.rank;
-}
-
-async function rankRoster(
-  tx: Database,
-  roster: LeagueRoster,
-  outcomes: RaceOutcome[],
-): Promise<RankedPlayer[]> {
-  const races = await loadRosterScores(tx, roster, outcomes);
-  const { current, previous } = calculateLeagueStandings(roster.playerKeys.length, races);
-  const previousRanks = previous && calculateRanks(previous);
-  const players = Array.from(calculateRanks(current), (rank, index) => ({
-    playerKey: roster.playerKeys[index] ?? 0,
-    rank,
-    totalPoints: current.points[index] ?? 0,
-    exactWinnerCount: current.exactWinnerCounts[index] ?? 0,
-    movement: (previousRanks?.[index] ?? rank) - rank,
-  }));
-  return players.sort(compareRanks);
-}
-
-async function computeRanking(tx: Database, leagueId: string, period: Period): Promise<RankingSource> {
-  const outcomes = await loadPeriodOutcomes(tx, period);
-  const players = await rankRoster(tx, await loadLeagueRoster(tx, leagueId), outcomes);
-  const stages = outcomes.flatMap((outcome) => outcome.stages);
+async function openComputedRanking(tx: Database, leagueId: string, period: Period): Promise<RankingSource> {
+  const { players, stages } = await computeLeagueRanking(tx, leagueId, period);
   return {
     entryCount: players.length,
     scoredStageCount: stages.length,
@@ -147,5 +121,7 @@ export async function openLeagueRanking(
   period: Period,
 ): Promise<RankingSource> {
   const ranking = await findStoredRanking(tx, league, period);
-  return ranking ? openStoredRanking(tx, league.id, period, ranking) : computeRanking(tx, league.id, period);
+  return ranking
+    ? openStoredRanking(tx, league.id, period, ranking)
+    : openComputedRanking(tx, league.id, period);
 }

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import type { Database } from '../../db/client.ts';
+import { defineJob, enqueueJob } from '../../db/jobQueue.ts';
+import type { LeagueRow } from '../../db/schema/leagues.ts';
+import type { Context } from '../../dependencies.ts';
+import type { Period } from '../rankings/scope.ts';
+import { calculateRebuildDelay } from '../scoring/scoringRequests.ts';
+import { runSeasonTransaction } from '../scoring/seasonTransaction.ts';
+import { rebuildLeagueRanking } from './partnerRankings.ts';
+import { listScoredRaces } from './periodOutcomes.ts';
+
+/** No race has this year. Its ranking lists every member on 0, and serves each period that is not scored yet. */
+export const EMPTY_SEASON = 0;
+
+const rebuildPayloadSchema = z.object({
+  leagueId: z.string(),
+  /** The periods that a rebuild in progress has left. */
+  remainingPeriods: z.array(z.object({ season: z.int(), raceId: z.string().nullable() })).optional(),
+});
+
+export const rebuildLeagueJob = defineJob('rebuild_league', rebuildPayloadSchema, {
+  priority: 10,
+  maxAttempts: 10,
+});
+
+/** Ranks a partner league again after a change of members. A private league stores no ranking. */
+export async function requestLeagueRebuild(
+  tx: Database,
+  { id, type, memberCount }: LeagueRow,
+): Promise<void> {
+  if (type !== 'partner') return;
+  const delayMs = calculateRebuildDelay(memberCount);
+  await enqueueJob(tx, rebuildLeagueJob, { leagueId: id }, { key: id, delayMs });
+}
+
+/** Lists the latest season first, and each season after the races that it sums. */
+async function listRankedPeriods(db: Database): Promise<Period[]> {
+  const scoredRaces = await listScoredRaces(db);
+  const seasons = new Set(scoredRaces.map(({ year }) => year).sort((a, b) => b - a));
+  return [EMPTY_SEASON, ...seasons].flatMap((season) => {
+    const raceIds = scoredRaces.filter(({ year }) => year === season).map(({ id }) => id);
+    return [...raceIds, null].map((raceId) => ({ season, raceId }));
+  });
+}
+
+/** Rebuilds one period and enqueues the rest, so that a scoring run never waits for a whole league. */
+export async function runRebuildStep(
+  { db, pool }: Context,
+  { leagueId, remainingPeriods }: z.infer<typeof rebuildPayloadSchema>,
+): Promise<void> {
+  const [period, ...nextPeriods] = remainingPeriods ?? (await listRankedPeriods(db));
+  if (!period) return;
+  await runSeasonTransaction(pool, period.season, (tx) => rebuildLeagueRanking(tx, leagueId, period));
+  if (nextPeriods.length === 0) return;
+  // The key merges a rebuild into an earlier one that it has caught up with.
+  const key = `${leagueId}:${period.raceId ?? period.season}`;
+  await enqueueJob(db, rebuildLeagueJob, { leagueId, remainingPeriods: nextPeriods }, { key });
+}

@@ -1,0 +1,237 @@
+import { describe, expect, it } from 'vitest';
+import { createContext } from '../../src/dependencies.ts';
+import { scoreRace } from '../../src/services/scoring/scoreRace.ts';
+import { setUpTestContext } from '../support/context.ts';
+import { runJobs } from '../support/jobs.ts';
+import {
+  createLeague,
+  createLeagueWithRace,
+  getLeagueRanking,
+  getOwnLeaguePoints,
+  insertMembers,
+  joinLeague,
+  leaveLeague,
+  listPseudos,
+  spendMalus,
+} from '../support/leagues.ts';
+import { signInPlayer } from '../support/players.ts';
+import {
+  assertSuccess,
+  createOpenStage,
+  enterJerseyWinners,
+  passDeadline,
+  pickRider,
+  scoreStage,
+} from '../support/races.ts';
+
+const context = setUpTestContext();
+
+const SEASON = { season: 2030 };
+
+/** Scores the first stage: Anna 8, Boris 3 and Chloe, without a pick, 50. */
+async function createScoredLeague(options) {
+  const fixture = await createLeagueWithRace(context, options);
+  const { stage, riders, anna, boris } = fixture;
+  await pickRider(anna, stage, riders[7]);
+  await pickRider(boris, stage, riders[2]);
+  await scoreStage(context, stage, riders);
+  return fixture;
+}
+
+describe.each(['private', 'partner'])('a %s league', (type) => {
+  it('lists every member on 0 before any stage is scored', async () => {
+    const { league, race, anna } = await createLeagueWithRace(context, { type });
+
+    const ranking = await getLeagueRanking(anna, league, race);
+
+    expect(ranking.entries).toMatchObject([
+      { rank: 1, pseudo: 'Anna', totalPoints: 0 },
+      { rank: 2, pseudo: 'Boris', totalPoints: 0 },
+      { rank: 3, pseudo: 'Chloe', totalPoints: 0 },
+    ]);
+  });
+
+  it('counts a malus that other leagues and the overall ranking ignore', async () => {
+    const { league, race, stage, riders, anna, boris } = await createLeagueWithRace(context, { type });
+    const otherLeague = await createLeague(context, type, [anna, boris]);
+    await pickRider(boris, stage, riders[9]);
+    await spendMalus(anna, league, stage, boris);
+
+    await scoreStage(context, stage, riders);
+
+    expect(await getOwnLeaguePoints(boris, league, race)).toBe(15);
+    expect(await getOwnLeaguePoints(boris, otherLeague, race)).toBe(10);
+    expect((await boris.get(`/rankings?raceId=${race.id}`)).body.ownEntry.totalPoints).toBe(10);
+  });
+
+  it('pages through the ranks and pins the own entry', async () => {
+    const { league, race, boris } = await createScoredLeague({ type });
+
+    const firstPage = await getLeagueRanking(boris, league, race, { limit: 2 });
+    const lastPage = await getLeagueRanking(boris, league, race, { limit: 2, cursor: firstPage.nextCursor });
+
+    expect([firstPage, lastPage].map(listPseudos)).toEqual([['Boris', 'Anna'], ['Chloe']]);
+    expect(lastPage).toMatchObject({ nextCursor: null, ownEntry: { rank: 1, totalPoints: 3 } });
+  });
+
+  it('finds a member by pseudo, with their rank and points', async () => {
+    const { league, race, boris } = await createScoredLeague({ type });
+
+    const ranking = await getLeagueRanking(boris, league, race, { search: 'ann' });
+
+    expect(ranking.entries).toMatchObject([{ pseudo: 'Anna', rank: 2, totalPoints: 8 }]);
+  });
+
+  it('sums the season and measures movement across its latest stage', async () => {
+    const { league, anna } = await createScoredLeague({ type });
+    const { stage, riders } = await createOpenStage(context);
+    await pickRider(anna, stage, riders[0]);
+    await scoreStage(context, stage, riders);
+
+    const ranking = await getLeagueRanking(anna, league, SEASON);
+
+    expect(ranking.entries).toMatchObject([
+      { pseudo: 'Anna', totalPoints: 9, exactWinnerCount: 1, movement: 1 },
+      { pseudo: 'Boris', totalPoints: 53, exactWinnerCount: 0, movement: -1 },
+      { pseudo: 'Chloe', totalPoints: 100, exactWinnerCount: 0, movement: 0 },
+    ]);
+  });
+
+  it('gives a late member the median of the current members', async () => {
+    const { league, race, chloe } = await createScoredLeague({ type });
+    const lateMember = await signInPlayer(context);
+    await getLeagueRanking(chloe, league, race);
+
+    await leaveLeague(chloe, league);
+    await joinLeague(lateMember, league);
+    await runJobs(context);
+
+    expect((await getLeagueRanking(lateMember, league, race)).ownEntry).toMatchObject({
+      rank: 2,
+      totalPoints: 6,
+    });
+  });
+
+  it('keeps a late member on the median after a correction', async () => {
+    const { league, race, stage, riders } = await createScoredLeague({ type });
+    const lateMember = await signInPlayer(context);
+    await joinLeague(lateMember, league);
+    const pointsBefore = await getOwnLeaguePoints(lateMember, league, race);
+
+    await scoreStage(context, stage, riders.toReversed());
+
+    expect([pointsBefore, await getOwnLeaguePoints(lateMember, league, race)]).toEqual([8, 10]);
+  });
+
+  it('gives the median of the jersey points to a member who joins after the finish', async () => {
+    const { league, race, stage, rider, riders, anna, chloe } = await createLeagueWithRace(context, {
+      type,
+      jerseys: ['gc'],
+    });
+    await leaveLeague(chloe, league);
+    await anna.put(`/races/${race.id}/jersey-picks`).send({ gc: rider.id }).expect(assertSuccess);
+    await scoreStage(context, stage, riders);
+    await enterJerseyWinners(context, race, { gc: rider.id });
+    const lateMember = await signInPlayer(context);
+
+    await joinLeague(lateMember, league);
+
+    expect(await getOwnLeaguePoints(lateMember, league, race)).toBe(60);
+  });
+
+  it('gives a rejoined member the higher of the median and their own points', async () => {
+    const { league, race, boris, chloe } = await createScoredLeague({ type });
+
+    for (const member of [boris, chloe]) {
+      await leaveLeague(member, league);
+      await joinLeague(member, league);
+    }
+
+    expect(await getOwnLeaguePoints(boris, league, race)).toBe(8);
+    expect(await getOwnLeaguePoints(chloe, league, race)).toBe(50);
+  });
+
+  it('drops a member who leaves at once', async () => {
+    const { league, race, anna, boris } = await createScoredLeague({ type });
+    await getLeagueRanking(anna, league, race);
+
+    await leaveLeague(boris, league);
+
+    expect(listPseudos(await getLeagueRanking(anna, league, race))).toEqual(['Anna', 'Chloe']);
+  });
+
+  it('shows the gap to its leader on Home', async () => {
+    const { anna } = await createScoredLeague({ type });
+
+    const response = await anna.get('/home');
+
+    expect(response.body.leagues[0].standing).toMatchObject({
+      ownEntry: { rank: 2 },
+      leader: { pseudo: 'Boris' },
+      pointsBehindLeader: 5,
+      pointsAheadOfSecond: null,
+    });
+  });
+});
+
+describe('the list of own leagues', () => {
+  it("shows the leader's margin", async () => {
+    const { boris } = await createScoredLeague();
+
+    const response = await boris.get('/leagues');
+
+    expect(response.body.leagues[0].standing).toMatchObject({
+      pointsBehindLeader: 0,
+      pointsAheadOfSecond: 5,
+    });
+  });
+
+  it('has no standing before a stage is scored', async () => {
+    const { anna } = await createLeagueWithRace(context);
+
+    const response = await anna.get('/leagues');
+
+    expect(response.body.leagues).toMatchObject([{ name: 'Les Baroudeurs', standing: null }]);
+  });
+});
+
+describe('a new member of a partner league', () => {
+  it('sees their total at once, and their rank after the rebuild', async () => {
+    const { league } = await createScoredLeague({ type: 'partner' });
+    const newMember = await signInPlayer(context);
+    await joinLeague(newMember, league);
+
+    const before = await getLeagueRanking(newMember, league, SEASON);
+    await runJobs(context);
+    const after = await getLeagueRanking(newMember, league, SEASON);
+
+    expect(before.ownEntry).toMatchObject({ rank: null, totalPoints: 8 });
+    expect(after.ownEntry).toMatchObject({ rank: 3, totalPoints: 8 });
+  });
+
+  it('keeps the median of an earlier race when another is scored before the rebuild', async () => {
+    const { league } = await createScoredLeague({ type: 'partner' });
+    const { race, stage, riders, operator } = await createOpenStage(context);
+    const newMember = await signInPlayer(context);
+    await joinLeague(newMember, league);
+    passDeadline(context, stage);
+    const riderIds = riders.map(({ id }) => id);
+    await operator.put(`/operator/stages/${stage.id}/result`).send({ riderIds }).expect(202);
+
+    await scoreRace(createContext(context), race.id);
+
+    expect(await getOwnLeaguePoints(newMember, league, SEASON)).toBe(58);
+  });
+
+  it('is ranked last on 0 in a large league before any stage is scored', async () => {
+    const { league, race } = await createLeagueWithRace(context, { type: 'partner' });
+    await insertMembers(context, league, 200);
+    const newMember = await signInPlayer(context);
+    await joinLeague(newMember, league);
+    await runJobs(context);
+
+    const ranking = await getLeagueRanking(newMember, league, race);
+
+    expect(ranking.ownEntry).toMatchObject({ rank: 204, totalPoints: 0 });
+  });
+});
