@@ -1,0 +1,1 @@
+export { RaceListScreen as default } from '@/features/races/RaceListScreen';

@@ -1,0 +1,3 @@
+export { PlayerNavigator as default } from '@/features/navigation/PlayerNavigator';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,1 @@
+export { PseudoSetupScreen as default } from '@/features/account/PseudoSetupScreen';

@@ -1,0 +1,19 @@
+import { createContext, use } from 'react';
+import type { InAppBrowser } from './inAppBrowser';
+import type { SecureStorage } from './secureStorage';
+import type { ShareSheet } from './shareSheet';
+
+/** The phone services that a browser or a test lacks. Each entry point passes its own to `Root`. */
+export interface Adapters {
+  secureStorage: SecureStorage;
+  shareSheet: ShareSheet;
+  inAppBrowser: InAppBrowser;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (!adapters) throw new Error('useAdapters was called outside AdaptersContext');
+  return adapters;
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useHome } from '@/api/home';
+import type { Home } from '@/api/schema.generated';
+import { QueryFallback } from '@/features/common/QueryFallback';
+import { Screen } from '@/features/common/Screen';
+import { HowToPlayButton } from '@/features/howToPlay/HowToPlayButton';
+import { sortByNextDeadline } from '@/game/stages';
+import { useFormat } from '@/i18n/useFormat';
+import { useDeadlineClock, useServerClock } from '@/stores/serverClock';
+import { spacing } from '@/theme';
+import { Wordmark } from '@/ui/artwork/Wordmark';
+import { PageTitle } from '@/ui/Labels';
+import { Column } from '@/ui/Layout';
+import { EmptyState } from '@/ui/Messages';
+import { ScrollContent } from '@/ui/Scrollables';
+import { Skeleton } from '@/ui/Skeleton';
+import { Text } from '@/ui/Text';
+import { RaceSection } from './RaceSection';
+
+function TodayLabel() {
+  const { formatDate } = useFormat();
+  const dayStart = useServerClock((time) => new Date(time).setHours(0, 0, 0, 0));
+  return <Text variant="label" color="textSecondary" style={styles.today}>{formatDate(dayStart, 'weekdayDayMonth')}</Text>;
+}
+
+function HomeContent({ home: { races } }: { home: Home }) {
+  const { t } = useTranslation();
+  const time = useDeadlineClock(races.flatMap(({ stages }) => stages));
+  if (races.length === 0) {
+    return (
+      <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
+        <HowToPlayButton />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      {races.every(({ status }) => status === 'upcoming') && <PageTitle title={t('home.upcoming')} />}
+      <Column gap="xl">
+        {sortByNextDeadline(races, time).map((race, index) => <RaceSection key={race.id} race={race} time={time} isMain={index === 0} />)}
+      </Column>
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const homeQuery = useHome();
+  return (
+    <Screen isRoot label={<Wordmark size="small" />} action={<TodayLabel />}>
+      <ScrollContent onRefresh={homeQuery.refetch}>
+        {homeQuery.data ? <HomeContent home={homeQuery.data} /> : <QueryFallback query={homeQuery} skeleton={<Skeleton cardHeight={360} rowCount={3} />} />}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ today: { marginRight: spacing.md } });

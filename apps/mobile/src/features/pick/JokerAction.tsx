@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/api/connection';
+import { useSetJoker } from '@/api/joker';
+import type { RaceDetail, Stage } from '@/api/schema.generated';
+import { useErrorMessage } from '@/features/common/useErrorMessage';
+import { getJokerState } from '@/game/joker';
+import { useDeadlineClock } from '@/stores/serverClock';
+import { Button } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
+import { playSuccessHaptic } from '@/ui/haptics';
+import { Column } from '@/ui/Layout';
+import { ErrorText } from '@/ui/Messages';
+import { Sheet } from '@/ui/Sheet';
+
+/** The joker button of Stage pick, and its sheet. */
+export function JokerAction({ race, stage }: { race: RaceDetail; stage: Stage }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isOnline = useIsOnline();
+  const setJoker = useSetJoker(race.id);
+  const error = useErrorMessage(setJoker.error);
+  const { status, stageNumber } = getJokerState(race.stages, stage, useDeadlineClock(race.stages));
+
+  function closeSheet() {
+    setIsSheetOpen(false);
+    setJoker.reset();
+  }
+
+  function toggleJoker() {
+    setJoker.mutate(stage.jokerUsed ? null : stage.id, {
+      onSuccess() {
+        playSuccessHaptic();
+        closeSheet();
+      },
+    });
+  }
+
+  return (
+    <>
+      <Chip
+        fill
+        icon={stage.jokerUsed ? 'check' : 'star'}
+        color={stage.jokerUsed ? 'accentText' : 'textPrimary'}
+        label={t('pick.joker.name')}
+        aria-label={t(stage.jokerUsed ? 'pick.joker.played' : 'pick.joker.name')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Sheet isOpen={isSheetOpen} onClose={closeSheet} label={t('pick.joker.label')} title={t(`pick.joker.titles.${status}`)} message={t(`pick.joker.messages.${status}`, { number: stageNumber })}>
+        <Column inset gap="sm">
+          {status === 'spent' ? (
+            <Button variant="secondary" label={t('common.close')} onPress={closeSheet} />
+          ) : (
+            <>
+              <ErrorText message={isOnline ? error : t('common.needsConnection')} />
+              <Button variant={stage.jokerUsed ? 'secondary' : 'primary'} label={t(`pick.joker.actions.${status}`)} disabled={!isOnline} isLoading={setJoker.isPending} onPress={toggleJoker} />
+            </>
+          )}
+        </Column>
+      </Sheet>
+    </>
+  );
+}

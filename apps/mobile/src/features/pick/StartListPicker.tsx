@@ -1,0 +1,83 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useStartList } from '@/api/races';
+import type { Selection, Stage } from '@/api/schema.generated';
+import { QueryFallback } from '@/features/common/QueryFallback';
+import { groupByTeam, searchStartList, type StartListItem } from '@/game/startList';
+import { spacing } from '@/theme';
+import { Button } from '@/ui/Button';
+import { playSelectionHaptic } from '@/ui/haptics';
+import { SectionHeader } from '@/ui/Labels';
+import { Column } from '@/ui/Layout';
+import { EmptyState } from '@/ui/Messages';
+import { List } from '@/ui/Scrollables';
+import { SearchField } from '@/ui/TextField';
+import { OptionRow } from './OptionRow';
+
+interface StartListPickerProps {
+  /** Riders who do not start this stage cannot be selected. */
+  stage: Pick<Stage, 'id' | 'raceId' | 'number'>;
+  kind: Selection['kind'];
+  selectedId: string | undefined;
+  onSelect: (selection: Selection) => void;
+}
+
+/** A searchable start list that fills the rest of its screen. */
+export function StartListPicker({ stage, kind, selectedId, onSelect }: StartListPickerProps) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const listRef = useRef<FlashListRef<StartListItem>>(null);
+  const startListQuery = useStartList(stage.raceId);
+  const teams = startListQuery.data && groupByTeam(startListQuery.data);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [query, kind]);
+
+  function selectOption(selection: Selection) {
+    Keyboard.dismiss();
+    playSelectionHaptic();
+    onSelect(selection);
+  }
+
+  function renderItem({ item }: { item: StartListItem }) {
+    if (item.kind === 'header') return <SectionHeader label={item.team.name} />;
+    return <OptionRow option={item} stageNumber={stage.number} isSelected={item.selection.id === selectedId} onSelect={selectOption} />;
+  }
+
+  if (teams?.length === 0) {
+    return (
+      <Column fill>
+        <EmptyState title={t('pick.noStartListTitle')} message={t('pick.noStartListMessage')} />
+      </Column>
+    );
+  }
+  return (
+    <Column fill>
+      <Column inset style={styles.search}>
+        <SearchField placeholder={t('pick.search')} value={query} onChangeText={setQuery} />
+      </Column>
+      {teams ? (
+        <List
+          ref={listRef}
+          data={searchStartList(teams, kind, query)}
+          keyExtractor={(item) => (item.kind === 'header' ? `header:${item.team.id}` : item.selection.id)}
+          getItemType={(item) => item.kind}
+          renderItem={renderItem}
+          onRefresh={startListQuery.refetch}
+          ListEmptyComponent={
+            <EmptyState title={t('pick.noMatchTitle')} message={t('pick.noMatchMessage')}>
+              <Button variant="secondary" label={t('common.clearSearch')} onPress={() => setQuery('')} />
+            </EmptyState>
+          }
+        />
+      ) : (
+        <QueryFallback query={startListQuery} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingTop: spacing.md, paddingBottom: spacing.xs } });

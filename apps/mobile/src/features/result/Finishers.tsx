@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStageResult } from '@/api/races';
+import type { Stage } from '@/api/schema.generated';
+import { QueryFallback } from '@/features/common/QueryFallback';
+import { SelectionBib } from '@/features/pick/SelectionBib';
+import { SectionHeader } from '@/ui/Labels';
+import { ListRow, RowText } from '@/ui/ListRow';
+import { Text } from '@/ui/Text';
+
+export function Finishers({ stage: { id, pick } }: { stage: Stage }) {
+  const { t } = useTranslation();
+  const resultQuery = useStageResult(id);
+  return (
+    <View>
+      <SectionHeader label={t('result.top')} />
+      {!resultQuery.data && <QueryFallback query={resultQuery} />}
+      {resultQuery.data?.finishers.map(({ position, rider }) => {
+        const isPicked = rider.id === pick?.riderId || (rider.team.id === pick?.teamId && position === pick.position);
+        return (
+          <ListRow key={rider.id} isHighlighted={isPicked}>
+            <Text variant="number" style={styles.position}>{position}</Text>
+            <SelectionBib selection={rider} />
+            <RowText title={rider.name} subtitle={rider.team.name} />
+            {isPicked && <Text variant="label" color="accentText" align="right" style={styles.pickLabel}>{t('pick.yourPick')}</Text>}
+          </ListRow>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ position: { minWidth: 20 }, pickLabel: { maxWidth: '24%' } });

@@ -1,0 +1,32 @@
+import { refetchActiveQueries } from '@/api/queryClient';
+import { useRace } from '@/api/races';
+import { FallbackScreen } from '@/features/common/QueryFallback';
+import { Screen } from '@/features/common/Screen';
+import { StagePickScreen } from '@/features/pick/StagePickScreen';
+import { useRaceText } from '@/features/races/useRaceText';
+import { Column } from '@/ui/Layout';
+import { ScrollContent } from '@/ui/Scrollables';
+import { Finishers } from './Finishers';
+import { PointsBreakdown } from './PointsBreakdown';
+import { ResultHeadline } from './ResultHeadline';
+
+export function StageResultScreen({ raceId, stageId }: { raceId: string; stageId: string }) {
+  const { getStageHeading } = useRaceText();
+  const raceQuery = useRace(raceId);
+  const race = raceQuery.data;
+  if (!race) return <FallbackScreen query={raceQuery} />;
+
+  const stage = race.stages.find(({ id }) => id === stageId);
+  if (stage?.status !== 'scored') return <StagePickScreen raceId={raceId} stageId={stageId} />;
+  return (
+    <Screen label={getStageHeading(stage)}>
+      <ScrollContent onRefresh={refetchActiveQueries}>
+        <Column gap="lg">
+          <ResultHeadline stage={stage} category={race.category} />
+          <PointsBreakdown stage={stage} />
+        </Column>
+        <Finishers stage={stage} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Selection, StartEntry, StartList, Team } from '@/api/schema.generated';
+import { splitSearchWords } from './search';
+
+export interface RiderOption {
+  kind: 'rider';
+  selection: Selection;
+  nationality: string | null;
+  searchText: string;
+}
+
+export interface TeamOption {
+  kind: 'team';
+  selection: Selection;
+  riders: RiderOption[];
+}
+
+export type StartListItem = RiderOption | TeamOption | { kind: 'header'; team: Team };
+
+function createRiderOption({ riderId, name, surname, bib, abandonedAtStage, nationality }: StartEntry, team: Team): RiderOption {
+  return {
+    kind: 'rider',
+    selection: { kind: 'rider', id: riderId, name, shortName: surname, bib, team, abandonedAtStage },
+    nationality,
+    searchText: splitSearchWords(`${name} ${team.name} ${team.code}`).join(' '),
+  };
+}
+
+/** Groups a start list by team, and prepares the text that a search reads. */
+export function groupByTeam({ teams, entries }: StartList): TeamOption[] {
+  return teams.map((team) => {
+    const teamEntries = entries.filter(({ teamId }) => teamId === team.id);
+    const abandonStages = teamEntries.flatMap((entry) => entry.abandonedAtStage ?? []);
+    const abandonedAtStage = abandonStages.length === teamEntries.length ? Math.max(...abandonStages) : null;
+    return {
+      kind: 'team',
+      selection: { kind: 'team', id: team.id, name: team.name, shortName: team.name, bib: null, team, abandonedAtStage },
+      riders: teamEntries.map((entry) => createRiderOption(entry, team)),
+    };
+  });
+}
+
+/** Returns the rows for `query`, each word of which must be a rider's bib or part of the name or team. */
+export function searchStartList(teams: TeamOption[], kind: Selection['kind'], query: string): StartListItem[] {
+  const words = splitSearchWords(query);
+  return teams.flatMap((team): StartListItem[] => {
+    const riders = team.riders.filter(({ selection, searchText }) => words.every((word) => word === String(selection.bib) || searchText.includes(word)));
+    if (riders.length === 0) return [];
+    return kind === 'team' ? [team] : [{ kind: 'header', team: team.selection.team }, ...riders];
+  });
+}

@@ -1,0 +1,15 @@
+export const home = {
+  "stageLabel": "{{race}} · {{stage}}",
+  "closesIn": "Picks close in",
+  "makePick": "Make my pick",
+  "changePick": "Change my pick",
+  "rank": "Rank",
+  "points": "Points",
+  "upcoming": "Coming up",
+  "openRace": "See the race",
+  "noOpenStage": "All picks are closed. The last results are on their way.",
+  "awaitingResult": "{{stage}} · awaiting result",
+  "pickJerseys": "Pick your jerseys",
+  "emptyTitle": "The peloton is resting",
+  "emptyMessage": "No race is on the calendar yet. The next one will appear here."
+};

@@ -1,0 +1,23 @@
+export const ranking = {
+  "title": "Overall ranking",
+  "playerCount_one": "{{count, number}} player",
+  "playerCount_other": "{{count, number}} players",
+  "season": "Season {{year}}",
+  "chooseRace": "Choose a race",
+  "leader": "Leader",
+  "exactWinners_one": "{{count}} exact winner",
+  "exactWinners_other": "{{count}} exact winners",
+  "afterStage": "After stage {{number}}",
+  "afterStages_one": "After {{count}} stage",
+  "afterStages_other": "After {{count}} stages",
+  "beforeStart": "On the start line",
+  "columns": "Gap · points",
+  "entry": "{{rank}}, {{name}}, {{points}}",
+  "unranked": "Not ranked yet",
+  "gained_one": "up {{count}} place",
+  "gained_other": "up {{count, number}} places",
+  "lost_one": "down {{count}} place",
+  "lost_other": "down {{count, number}} places",
+  "emptyTitle": "Nobody has started yet",
+  "emptyMessage": "The ranking opens with the season’s first race."
+};

@@ -1,0 +1,23 @@
+export const ranking = {
+  "title": "Classement général",
+  "playerCount_one": "{{count, number}} joueur",
+  "playerCount_other": "{{count, number}} joueurs",
+  "season": "Saison {{year}}",
+  "chooseRace": "Choisis une course",
+  "leader": "En tête",
+  "exactWinners_one": "{{count}} vainqueur trouvé",
+  "exactWinners_other": "{{count}} vainqueurs trouvés",
+  "afterStage": "Après l’étape {{number}}",
+  "afterStages_one": "Après {{count}} étape",
+  "afterStages_other": "Après {{count}} étapes",
+  "beforeStart": "Sur la ligne de départ",
+  "columns": "Écart · points",
+  "entry": "{{rank}}, {{name}}, {{points}}",
+  "unranked": "Classement à venir",
+  "gained_one": "gagne {{count}} place",
+  "gained_other": "gagne {{count, number}} places",
+  "lost_one": "perd {{count}} place",
+  "lost_other": "perd {{count, number}} places",
+  "emptyTitle": "Personne n’a pris le départ",
+  "emptyMessage": "Le classement ouvre avec la première course de la saison."
+};

@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import type { Adapters } from './device/adapters';
+import { nativeInAppBrowser } from './device/inAppBrowser';
+import { nativeSecureStorage } from './device/secureStorage';
+import { nativeShareSheet } from './device/shareSheet';
+import { Root } from './Root';
+
+const adapters: Adapters = {
+  secureStorage: nativeSecureStorage,
+  shareSheet: nativeShareSheet,
+  inAppBrowser: nativeInAppBrowser,
+};
+
+function App() {
+  return <Root adapters={adapters} apiUrl={process.env.EXPO_PUBLIC_API_URL} />;
+}
+
+registerRootComponent(App);

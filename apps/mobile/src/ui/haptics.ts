@@ -1,0 +1,14 @@
+import * as Haptics from 'expo-haptics';
+
+export function playSelectionHaptic(): void {
+  void Haptics.selectionAsync();
+}
+
+/** Play it only once the server has confirmed. */
+export function playSuccessHaptic(): void {
+  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+}
+
+export function playErrorHaptic(): void {
+  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
+}
