@@ -5,16 +5,23 @@ import { Skeleton } from '@/ui/Skeleton';
 
 export interface PagedQuery {
   hasNextPage: boolean;
-  isFetching: boolean;
+  isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
-  fetchNextPage: (options: { cancelRefetch: boolean }) => Promise<unknown>;
+  fetchNextPage: () => Promise<unknown>;
   refetch: () => Promise<unknown>;
+}
+
+function NextPageStatus({ query }: { query: PagedQuery }) {
+  const { t } = useTranslation();
+  if (query.isFetchingNextPage) return <Skeleton rowCount={2} />;
+  if (!query.isFetchNextPageError) return null;
+  return <Button variant="plain" icon="refresh-cw" label={t('common.retry')} onPress={() => void query.fetchNextPage()} />;
 }
 
 /** A List that loads the next page of an infinite query near its end. */
 export function PagedList<Item>({ query, ...props }: ListProps<Item> & { query: PagedQuery }) {
-  const { t } = useTranslation();
-  const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });
-  const footer = query.isFetchNextPageError && !query.isFetching ? <Button variant="plain" icon="refresh-cw" label={t('common.retry')} onPress={loadNextPage} /> : <Skeleton rowCount={2} />;
-  return <List onRefresh={query.refetch} onEndReached={query.hasNextPage ? loadNextPage : undefined} onEndReachedThreshold={1} ListFooterComponent={query.hasNextPage ? footer : null} {...props} />;
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) void query.fetchNextPage();
+  }
+  return <List onRefresh={query.refetch} onEndReached={loadNextPage} onEndReachedThreshold={1} ListFooterComponent={<NextPageStatus query={query} />} {...props} />;
 }

@@ -1,0 +1,14 @@
+import { jest } from '@jest/globals';
+
+export function createFakeAdapters() {
+  const secrets = new Map();
+  return {
+    secureStorage: {
+      getItem: async (key) => secrets.get(key) ?? null,
+      setItem: async (key, value) => void secrets.set(key, value),
+      removeItem: async (key) => void secrets.delete(key),
+    },
+    shareSheet: { shareText: jest.fn(async () => {}) },
+    inAppBrowser: { openUrl: jest.fn(async () => {}) },
+  };
+}
