@@ -12,7 +12,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.dossard' },
   android: { package: 'app.dossard' },
-  plugins: ['expo-router', 'expo-font', 'expo-localization', 'expo-secure-store', ['expo-splash-screen', { backgroundColor: ACCENT_COLOR }]],
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-localization',
+    'expo-secure-store',
+    ['expo-splash-screen', { backgroundColor: ACCENT_COLOR }],
+  ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 

@@ -32,7 +32,11 @@ module.exports = defineConfig(
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: HERMES_MESSAGE },
-        ...['RelativeTimeFormat', 'DisplayNames', 'ListFormat', 'Segmenter', 'Locale'].map((property) => ({ object: 'Intl', property, message: HERMES_MESSAGE })),
+        ...['RelativeTimeFormat', 'DisplayNames', 'ListFormat', 'Segmenter', 'Locale'].map((property) => ({
+          object: 'Intl',
+          property,
+          message: HERMES_MESSAGE,
+        })),
       ],
     },
   },

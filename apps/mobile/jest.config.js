@@ -1,5 +1,13 @@
 /** Packages that ship ES modules or untranspiled source. */
-const TRANSPILED_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', 'standard-navigation', '@formatjs', '@shopify/flash-list'];
+const TRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@formatjs',
+  '@shopify/flash-list',
+];
 
 function createProject(platform) {
   return {
@@ -14,4 +22,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], maxWorkers: 2, testTimeout: 60_000 };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  maxWorkers: 2,
+  testTimeout: 60_000,
+};

@@ -17,7 +17,11 @@ async function fetchTestLogins(): Promise<TestLogin[]> {
 }
 
 async function signInAs({ email }: TestLogin): Promise<void> {
-  const response = await fetch(`${previewApiUrl}/dev/sessions`, { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: JSON.stringify({ email }) });
+  const response = await fetch(`${previewApiUrl}/dev/sessions`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ email }),
+  });
   startSession(await response.json());
 }
 
@@ -34,11 +38,19 @@ export function TestLogins() {
   if (!isSignedOut || logins.length === 0) return null;
   return (
     <Row inset wrap justify="space-around" role="toolbar" aria-label="Test logins" style={styles.strip}>
-      {logins.map((login) => <TextLink key={login.email} label={login.label} onPress={() => void signInAs(login)} />)}
+      {logins.map((login) => (
+        <TextLink key={login.email} label={login.label} onPress={() => void signInAs(login)} />
+      ))}
     </Row>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { rowGap: 0, backgroundColor: colors.surface, borderTopWidth: 1, borderStyle: 'dashed', borderColor: colors.cardBorder },
+  strip: {
+    rowGap: 0,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.cardBorder,
+  },
 }));

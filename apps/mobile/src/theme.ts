@@ -72,8 +72,20 @@ export const textVariants = {
   number: { fontFamily: fonts.mono, fontSize: 16, lineHeight: 22 },
   smallNumber: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 18 },
   countdown: { fontFamily: fonts.mono, fontSize: 24, lineHeight: 30 },
-  label: { fontFamily: fonts.mono, fontSize: 11, lineHeight: 16, letterSpacing: 1.6, textTransform: 'uppercase' },
-  button: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 18, letterSpacing: 2, textTransform: 'uppercase' },
+  label: {
+    fontFamily: fonts.mono,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 1.6,
+    textTransform: 'uppercase',
+  },
+  button: {
+    fontFamily: fonts.mono,
+    fontSize: 13,
+    lineHeight: 18,
+    letterSpacing: 2,
+    textTransform: 'uppercase',
+  },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
@@ -92,7 +104,9 @@ export function useColors(): Colors {
 }
 
 /** Builds a style sheet for each theme, and returns a hook that gives the current one. */
-export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(buildStyles: (colors: Colors) => Styles): () => Styles {
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
   const lightStyles = StyleSheet.create(buildStyles(lightColors));
   const darkStyles = StyleSheet.create(buildStyles(darkColors));
   return function useStyles() {

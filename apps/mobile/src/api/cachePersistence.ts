@@ -31,6 +31,9 @@ export async function persistQueryCache(): Promise<() => void> {
   await queryClient.invalidateQueries();
   return queryClient.getQueryCache().subscribe(({ type, query }) => {
     if ((type !== 'updated' && type !== 'removed') || !isPersisted(query)) return;
-    void persistQueryClientSave({ ...getPersistOptions(), dehydrateOptions: { shouldDehydrateQuery: isPersisted } });
+    void persistQueryClientSave({
+      ...getPersistOptions(),
+      dehydrateOptions: { shouldDehydrateQuery: isPersisted },
+    });
   });
 }

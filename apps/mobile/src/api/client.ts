@@ -35,8 +35,12 @@ async function fetchWithTimeout(request: Request): Promise<{ response: Response;
 
 function parseError({ status, headers }: Response, body: string): ApiError {
   // A proxy in front of the API answers in a format of its own.
-  const { error }: Partial<ErrorResponse> = headers.get('Content-Type')?.includes('json') ? JSON.parse(body) : {};
-  return error?.code ? new ApiError(error.code, error.message, error.details) : new ApiError('service_unavailable', `HTTP ${status}`);
+  const { error }: Partial<ErrorResponse> = headers.get('Content-Type')?.includes('json')
+    ? JSON.parse(body)
+    : {};
+  return error?.code
+    ? new ApiError(error.code, error.message, error.details)
+    : new ApiError('service_unavailable', `HTTP ${status}`);
 }
 
 async function sendRequest(request: Request): Promise<Response> {

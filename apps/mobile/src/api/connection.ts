@@ -26,7 +26,9 @@ export function monitorConnection(): () => void {
     if (isConnected === false) onlineManager.setOnline(false);
     else probeIfOffline();
   });
-  const appStateSubscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  const appStateSubscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
   const probeTimer = setInterval(probeIfOffline, PROBE_INTERVAL_MS);
   return () => {
     unsubscribeFromNetwork();

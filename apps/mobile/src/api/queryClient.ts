@@ -9,7 +9,13 @@ const CACHE_TIME_MS = 7 * 24 * 3_600_000;
 // With networkMode "always", a request made offline fails and says so, where the default would wait silently.
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: 'always', refetchOnReconnect: 'always', retry: false, staleTime: STALE_TIME_MS, gcTime: CACHE_TIME_MS },
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: 'always',
+      retry: false,
+      staleTime: STALE_TIME_MS,
+      gcTime: CACHE_TIME_MS,
+    },
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });

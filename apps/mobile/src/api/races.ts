@@ -15,7 +15,12 @@ export function useRaces() {
 }
 
 export function useRace(raceId: string) {
-  return api.useQuery('get', '/races/{id}', { params: { path: { id: raceId } } }, { refetchInterval: RACE_REFETCH_INTERVAL_MS });
+  return api.useQuery(
+    'get',
+    '/races/{id}',
+    { params: { path: { id: raceId } } },
+    { refetchInterval: RACE_REFETCH_INTERVAL_MS },
+  );
 }
 
 export function useStartList(raceId: string) {
@@ -45,7 +50,10 @@ export async function refreshRace(raceId: string): Promise<RaceDetail> {
     await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data !== undefined });
   }
   const race = await queryClient.fetchQuery({ ...raceOptions, staleTime: 0 });
-  queryClient.setQueryData<Home>(homeKey, (home) => home && { ...home, races: home.races.map((cached) => (cached.id === raceId ? race : cached)) });
+  queryClient.setQueryData<Home>(
+    homeKey,
+    (home) => home && { ...home, races: home.races.map((cached) => (cached.id === raceId ? race : cached)) },
+  );
   await queryClient.invalidateQueries({ queryKey: homeKey, refetchType: 'none' });
   return race;
 }

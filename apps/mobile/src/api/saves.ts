@@ -14,7 +14,13 @@ import { invalidatePaths } from './queryClient';
 import { refreshRace } from './races';
 
 const RETRY_INTERVAL_MS = 15_000;
-const RETRYABLE_CODES: ApiErrorCode[] = ['unreachable', 'service_unavailable', 'internal_error', 'rate_limited', 'unauthenticated'];
+const RETRYABLE_CODES: ApiErrorCode[] = [
+  'unreachable',
+  'service_unavailable',
+  'internal_error',
+  'rate_limited',
+  'unauthenticated',
+];
 
 export type SaveOutcome = 'saved' | 'queued' | 'rejected';
 
@@ -23,12 +29,15 @@ let lastFlush = Promise.resolve();
 
 async function putSave(save: Save): Promise<void> {
   if (save.kind === 'jerseys') {
-    const body = Object.fromEntries(Object.entries(save.choices).map(([jersey, rider]) => [jersey, rider.id]));
+    const body = Object.fromEntries(
+      Object.entries(save.choices).map(([jersey, rider]) => [jersey, rider.id]),
+    );
     await fetchClient.PUT('/races/{id}/jersey-picks', { params: { path: { id: save.raceId } }, body });
     return;
   }
   const { stageId, selection, editedAt } = save;
-  const body = selection.kind === 'rider' ? { riderId: selection.id, editedAt } : { teamId: selection.id, editedAt };
+  const body =
+    selection.kind === 'rider' ? { riderId: selection.id, editedAt } : { teamId: selection.id, editedAt };
   await fetchClient.PUT('/stages/{id}/pick', { params: { path: { id: stageId } }, body });
 }
 

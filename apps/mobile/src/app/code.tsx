@@ -2,6 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { CodeScreen } from '@/features/account/CodeScreen';
 
 export default function CodeRoute() {
-  const { email } = useLocalSearchParams<{ email: string; }>();
+  const { email } = useLocalSearchParams<{ email: string }>();
   return <CodeScreen email={email} />;
 }

@@ -2,7 +2,8 @@ const MINUTE_SECONDS = 60;
 const HOUR_SECONDS = 60 * MINUTE_SECONDS;
 const DAY_SECONDS = 24 * HOUR_SECONDS;
 
-export type CountdownDisplay = { kind: 'days'; days: number; hours: number } | { kind: 'clock'; text: string };
+export type CountdownDisplay =
+  { kind: 'days'; days: number; hours: number } | { kind: 'clock'; text: string };
 
 /** Rounds up, so that the countdown reaches zero at the deadline and not before. */
 export function calculateRemainingSeconds(deadline: string, time: number): number {

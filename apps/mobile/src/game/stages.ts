@@ -8,12 +8,17 @@ export function areJerseysOpen({ status, firstDeadline }: Race, time: number): b
   return status === 'upcoming' && (firstDeadline === null || time < Date.parse(firstDeadline));
 }
 
-export function isEligible({ abandonedAtStage }: { abandonedAtStage: number | null }, stageNumber: number): boolean {
+export function isEligible(
+  { abandonedAtStage }: { abandonedAtStage: number | null },
+  stageNumber: number,
+): boolean {
   return abandonedAtStage === null || stageNumber < abandonedAtStage;
 }
 
 export function findNextOpenStage(stages: Stage[], time: number): Stage | undefined {
-  return stages.filter((stage) => isStageOpen(stage, time)).sort((a, b) => Date.parse(a.deadline) - Date.parse(b.deadline))[0];
+  return stages
+    .filter((stage) => isStageOpen(stage, time))
+    .sort((a, b) => Date.parse(a.deadline) - Date.parse(b.deadline))[0];
 }
 
 export function findLastScoredStage(stages: Stage[]): Stage | undefined {
@@ -22,7 +27,9 @@ export function findLastScoredStage(stages: Stage[]): Stage | undefined {
 
 /** Returns the latest stage that is closed and has no result yet. */
 export function findStageAwaitingResult(stages: Stage[], time: number): Stage | undefined {
-  return stages.findLast((stage) => stage.status === 'locked' || (stage.status === 'open' && !isStageOpen(stage, time)));
+  return stages.findLast(
+    (stage) => stage.status === 'locked' || (stage.status === 'open' && !isStageOpen(stage, time)),
+  );
 }
 
 /** Puts the race with the earliest open deadline first, and races without an open stage last. */
@@ -35,6 +42,9 @@ export function sortByNextDeadline(races: RaceDetail[], time: number): RaceDetai
 }
 
 /** Returns "Pau – Pla d’Adet", or undefined for a stage without towns. */
-export function formatStageTowns({ startTown, finishTown }: Pick<Stage, 'startTown' | 'finishTown'>): string | undefined {
+export function formatStageTowns({
+  startTown,
+  finishTown,
+}: Pick<Stage, 'startTown' | 'finishTown'>): string | undefined {
   return [startTown, finishTown].filter(Boolean).join(' – ') || undefined;
 }

@@ -16,7 +16,10 @@ export interface TeamOption {
 
 export type StartListItem = RiderOption | TeamOption | { kind: 'header'; team: Team };
 
-function createRiderOption({ riderId, name, surname, bib, abandonedAtStage, nationality }: StartEntry, team: Team): RiderOption {
+function createRiderOption(
+  { riderId, name, surname, bib, abandonedAtStage, nationality }: StartEntry,
+  team: Team,
+): RiderOption {
   return {
     kind: 'rider',
     selection: { kind: 'rider', id: riderId, name, shortName: surname, bib, team, abandonedAtStage },
@@ -33,17 +36,31 @@ export function groupByTeam({ teams, entries }: StartList): TeamOption[] {
     const abandonedAtStage = abandonStages.length === teamEntries.length ? Math.max(...abandonStages) : null;
     return {
       kind: 'team',
-      selection: { kind: 'team', id: team.id, name: team.name, shortName: team.name, bib: null, team, abandonedAtStage },
+      selection: {
+        kind: 'team',
+        id: team.id,
+        name: team.name,
+        shortName: team.name,
+        bib: null,
+        team,
+        abandonedAtStage,
+      },
       riders: teamEntries.map((entry) => createRiderOption(entry, team)),
     };
   });
 }
 
 /** Returns the rows for `query`, each word of which must be a rider's bib or part of the name or team. */
-export function searchStartList(teams: TeamOption[], kind: Selection['kind'], query: string): StartListItem[] {
+export function searchStartList(
+  teams: TeamOption[],
+  kind: Selection['kind'],
+  query: string,
+): StartListItem[] {
   const words = splitSearchWords(query);
   return teams.flatMap((team): StartListItem[] => {
-    const riders = team.riders.filter(({ selection, searchText }) => words.every((word) => word === String(selection.bib) || searchText.includes(word)));
+    const riders = team.riders.filter(({ selection, searchText }) =>
+      words.every((word) => word === String(selection.bib) || searchText.includes(word)),
+    );
     if (riders.length === 0) return [];
     return kind === 'team' ? [team] : [{ kind: 'header', team: team.selection.team }, ...riders];
   });

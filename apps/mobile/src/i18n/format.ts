@@ -35,7 +35,11 @@ export function formatSignedNumber(value: number, locale: Locale): string {
 
 export function formatOrdinal(value: number, locale: Locale, isFeminine = false): string {
   const digits = formatNumber(value, locale);
-  if (locale === 'en') return digits + (ENGLISH_ORDINAL_SUFFIXES[new Intl.PluralRules('en', { type: 'ordinal' }).select(value)] ?? 'th');
+  if (locale === 'en')
+    return (
+      digits +
+      (ENGLISH_ORDINAL_SUFFIXES[new Intl.PluralRules('en', { type: 'ordinal' }).select(value)] ?? 'th')
+    );
   if (value !== 1) return `${digits}e`;
   return isFeminine ? '1re' : '1er';
 }

@@ -26,4 +26,6 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false, defaultVariables: RULES },
 });
 
-i18n.services.formatter?.add('number', (value: number, language) => formatNumber(value, language === 'fr' ? 'fr' : 'en'));
+i18n.services.formatter?.add('number', (value: number, language) =>
+  formatNumber(value, language === 'fr' ? 'fr' : 'en'),
+);

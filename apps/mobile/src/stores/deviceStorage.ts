@@ -8,6 +8,10 @@ const FORMAT_VERSION = 1;
 /** Creates a store whose state survives a restart. */
 export function createPersistedStore<State>(name: string, initialState: State) {
   return create<State>()(
-    persist(() => initialState, { name: `dossard.${name}`, version: FORMAT_VERSION, storage: createJSONStorage(() => AsyncStorage) }),
+    persist(() => initialState, {
+      name: `dossard.${name}`,
+      version: FORMAT_VERSION,
+      storage: createJSONStorage(() => AsyncStorage),
+    }),
   );
 }

@@ -11,6 +11,8 @@ export const usePreferencesStore = createPersistedStore<Preferences>('preference
 
 /** Returns the chosen language, or else the first of the device's languages that the app speaks. */
 export function getLocale(): Locale {
-  const deviceLocale = getLocales().map(({ languageCode }) => languageCode).find((code) => code === 'fr' || code === 'en');
+  const deviceLocale = getLocales()
+    .map(({ languageCode }) => languageCode)
+    .find((code) => code === 'fr' || code === 'en');
   return usePreferencesStore.getState().locale ?? deviceLocale ?? 'en';
 }

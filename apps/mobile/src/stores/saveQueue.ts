@@ -15,7 +15,10 @@ export function useQueuedSaves(): Save[] {
 
 /** Adds `save` in place of any waiting save for the same stage or the same jerseys. */
 export function enqueueSave(userId: string | null, save: Save): void {
-  useSaveQueueStore.setState(({ saves }) => ({ userId, saves: [...saves.filter((queued) => getSaveKey(queued) !== getSaveKey(save)), save] }));
+  useSaveQueueStore.setState(({ saves }) => ({
+    userId,
+    saves: [...saves.filter((queued) => getSaveKey(queued) !== getSaveKey(save)), save],
+  }));
 }
 
 export function dequeueSave(save: Save): void {

@@ -24,12 +24,16 @@ function subscribeToTicks(onTick: () => void): () => void {
 }
 
 /** Returns `select(serverTime)`, and re-renders only when that value changes. */
-export function useServerClock<Value extends string | number | boolean>(select: (serverTime: number) => Value): Value {
+export function useServerClock<Value extends string | number | boolean>(
+  select: (serverTime: number) => Value,
+): Value {
   return useSyncExternalStore(subscribeToTicks, () => select(getServerTime()));
 }
 
 /** Returns a time to compare with the deadlines of `stages`. It advances only when one of them passes. */
 export function useDeadlineClock(stages: { deadline: string }[]): number {
   const deadlines = stages.map(({ deadline }) => Date.parse(deadline));
-  return useServerClock((serverTime) => Math.max(0, ...deadlines.filter((deadline) => deadline <= serverTime)));
+  return useServerClock((serverTime) =>
+    Math.max(0, ...deadlines.filter((deadline) => deadline <= serverTime)),
+  );
 }

@@ -33,7 +33,9 @@ async function readSession(secureStorage: SecureStorage): Promise<DeviceSession 
 export async function restoreSession(secureStorage: SecureStorage): Promise<void> {
   setSession(await readSession(secureStorage));
   useSessionStore.subscribe(({ session }) => {
-    void (session ? secureStorage.setItem(STORAGE_KEY, JSON.stringify(session)) : secureStorage.removeItem(STORAGE_KEY));
+    void (session
+      ? secureStorage.setItem(STORAGE_KEY, JSON.stringify(session))
+      : secureStorage.removeItem(STORAGE_KEY));
   });
 }
 

@@ -15,14 +15,27 @@ export function Avatar({ name, imageUri, size = 34 }: AvatarProps) {
   const [initial = ''] = name;
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, borderRadius: size / 2 }]}>
-      <Text variant="heading" allowFontScaling={false} style={{ fontSize: size * 0.46, lineHeight: size * 0.7 }}>
+      <Text
+        variant="heading"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.46, lineHeight: size * 0.7 }}
+      >
         {initial.toUpperCase()}
       </Text>
-      {imageUri !== undefined && <Image source={imageUri} recyclingKey={imageUri} alt="" style={StyleSheet.absoluteFill} />}
+      {imageUri !== undefined && (
+        <Image source={imageUri} recyclingKey={imageUri} alt="" style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  circle: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
 }));

@@ -6,7 +6,12 @@ import { Touchable } from './Touchable';
 
 type Variant = 'primary' | 'secondary' | 'danger' | 'plain';
 
-const TEXT_COLORS: Record<Variant, ColorName> = { primary: 'textOnAccent', secondary: 'textPrimary', danger: 'danger', plain: 'textSecondary' };
+const TEXT_COLORS: Record<Variant, ColorName> = {
+  primary: 'textOnAccent',
+  secondary: 'textPrimary',
+  danger: 'danger',
+  plain: 'textSecondary',
+};
 
 interface ButtonProps {
   label: string;
@@ -18,13 +23,30 @@ interface ButtonProps {
   isLoading?: boolean;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, disabled, isLoading = false }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  disabled,
+  isLoading = false,
+}: ButtonProps) {
   const styles = useStyles();
   const colors = useColors();
   const color = TEXT_COLORS[variant];
   return (
-    <Touchable aria-label={label} aria-busy={isLoading} disabled={disabled} onPress={() => !isLoading && onPress()} style={[styles.button, styles[variant]]}>
-      {isLoading ? <ActivityIndicator aria-hidden color={colors[color]} /> : icon && <Icon name={icon} size={16} color={color} />}
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled}
+      onPress={() => !isLoading && onPress()}
+      style={[styles.button, styles[variant]]}
+    >
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} size={16} color={color} />
+      )}
       <Text variant="button" color={color} align="center" style={styles.label}>
         {label}
       </Text>
@@ -42,7 +64,12 @@ interface IconButtonProps {
 
 export function IconButton({ icon, label, onPress, color, disabled }: IconButtonProps) {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} disabled={disabled} style={useStyles().iconButton}>
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={useStyles().iconButton}
+    >
       <Icon name={icon} size={22} color={color} />
     </Touchable>
   );

@@ -17,7 +17,16 @@ interface ChipProps extends Pick<TouchableProps, 'disabled' | 'aria-label'> {
   fill?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, icon, trailingIcon, color = 'textPrimary', fill, ...props }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  trailingIcon,
+  color = 'textPrimary',
+  fill,
+  ...props
+}: ChipProps) {
   const styles = useStyles();
   const textColor = isSelected ? 'background' : color;
   return (
@@ -42,7 +51,13 @@ export function Chip({ label, onPress, isSelected, icon, trailingIcon, color = '
 export function ChipRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.row} contentContainerStyle={styles.rowContent}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
       {children}
     </ScrollView>
   );

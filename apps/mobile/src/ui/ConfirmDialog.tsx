@@ -23,7 +23,18 @@ interface ConfirmDialogProps {
   children?: ReactNode;
 }
 
-export function ConfirmDialog({ isOpen, title, message, confirmLabel, onConfirm, onCancel, isDestructive, isLoading, error, children }: ConfirmDialogProps) {
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onCancel,
+  isDestructive,
+  isLoading,
+  error,
+  children,
+}: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   // react-native-modal reads a duration of 0 as "use the default".
@@ -44,12 +55,25 @@ export function ConfirmDialog({ isOpen, title, message, confirmLabel, onConfirm,
       avoidKeyboard
       statusBarTranslucent
     >
-      <ScrollView role="alertdialog" aria-label={title} keyboardShouldPersistTaps="handled" style={styles.dialog} contentContainerStyle={styles.content}>
-        <Text role="heading" variant="heading">{title}</Text>
+      <ScrollView
+        role="alertdialog"
+        aria-label={title}
+        keyboardShouldPersistTaps="handled"
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
         <Text color="textSecondary">{message}</Text>
         {children}
         <ErrorText message={error} />
-        <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} isLoading={isLoading} onPress={onConfirm} />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isLoading}
+          onPress={onConfirm}
+        />
         <Button label={t('common.cancel')} variant="plain" onPress={onCancel} />
       </ScrollView>
     </Modal>
@@ -57,6 +81,13 @@ export function ConfirmDialog({ isOpen, title, message, confirmLabel, onConfirm,
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  dialog: { flexGrow: 0, maxHeight: '85%', backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.cardBorder, borderRadius: radius.control },
+  dialog: {
+    flexGrow: 0,
+    maxHeight: '85%',
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: radius.control,
+  },
   content: { gap: spacing.md, padding: spacing.page, paddingBottom: spacing.sm },
 }));

@@ -20,17 +20,33 @@ export function Figure({ value, label, trailing, onPress }: FigureProps) {
   const styles = useStyles();
   const content = (
     <>
-      <Text variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'smallFigure' : 'figure'} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+      <Text
+        variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'smallFigure' : 'figure'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.value}
+      >
         {value}
       </Text>
       <Row gap="xs" justify="center" wrap>
-        <Text variant="label" color="textSecondary" align="center">{label}</Text>
+        <Text variant="label" color="textSecondary" align="center">
+          {label}
+        </Text>
         {trailing}
       </Row>
     </>
   );
-  if (onPress) return <Touchable onPress={() => onPress()} style={styles.figure}>{content}</Touchable>;
-  return <View accessible style={styles.figure}>{content}</View>;
+  if (onPress)
+    return (
+      <Touchable onPress={() => onPress()} style={styles.figure}>
+        {content}
+      </Touchable>
+    );
+  return (
+    <View accessible style={styles.figure}>
+      {content}
+    </View>
+  );
 }
 
 /** Figures side by side, separated by hairlines. */

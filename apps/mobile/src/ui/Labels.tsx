@@ -19,7 +19,13 @@ export function LabelRow({ label, color = 'accentText', detail }: LabelRowProps)
       <Text role="heading" variant="label" color={color} style={styles.fill}>
         {label}
       </Text>
-      {typeof detail === 'string' ? <Text variant="label" color="textSecondary">{detail}</Text> : detail}
+      {typeof detail === 'string' ? (
+        <Text variant="label" color="textSecondary">
+          {detail}
+        </Text>
+      ) : (
+        detail
+      )}
     </Row>
   );
 }

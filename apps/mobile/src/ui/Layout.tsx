@@ -17,7 +17,13 @@ export function Column({ gap, align, justify, fill, inset, style, ...props }: St
   return <View style={[layout, fill && styles.fill, inset && styles.inset, style]} {...props} />;
 }
 
-export function Row({ gap = 'sm', align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  wrap,
+  style,
+  ...props
+}: StackProps & { wrap?: boolean }) {
   const styles = useStyles();
   return <Column gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }

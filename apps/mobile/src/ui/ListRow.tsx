@@ -17,9 +17,18 @@ export function ListRow({ children, isHighlighted, ...props }: ListRowProps) {
   const styles = useStyles();
   const style = [styles.row, isHighlighted && styles.highlighted];
   const content = <View style={styles.content}>{children}</View>;
-  if (props.onPress) return <Touchable style={style} {...props}>{content}</Touchable>;
+  if (props.onPress)
+    return (
+      <Touchable style={style} {...props}>
+        {content}
+      </Touchable>
+    );
   const label = props['aria-label'];
-  return <View role="group" accessible={label !== undefined} aria-label={label} style={style}>{content}</View>;
+  return (
+    <View role="group" accessible={label !== undefined} aria-label={label} style={style}>
+      {content}
+    </View>
+  );
 }
 
 interface RowTextProps {
@@ -33,16 +42,29 @@ export function RowText({ title, subtitle, titleColor, isStruckOut }: RowTextPro
   const styles = useStyles();
   return (
     <Column fill>
-      <Text variant="bodyStrong" color={isStruckOut ? 'textSecondary' : titleColor} style={isStruckOut && styles.struckOut}>
+      <Text
+        variant="bodyStrong"
+        color={isStruckOut ? 'textSecondary' : titleColor}
+        style={isStruckOut && styles.struckOut}
+      >
         {title}
       </Text>
-      {subtitle !== undefined && <Text variant="caption" color="textSecondary">{subtitle}</Text>}
+      {subtitle !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {subtitle}
+        </Text>
+      )}
     </Column>
   );
 }
 
 /** A row that opens a screen or a sheet. */
-export function MenuRow({ icon, onPress, disabled, ...text }: RowTextProps & { icon: IconName; onPress: () => void; disabled?: boolean }) {
+export function MenuRow({
+  icon,
+  onPress,
+  disabled,
+  ...text
+}: RowTextProps & { icon: IconName; onPress: () => void; disabled?: boolean }) {
   return (
     <ListRow onPress={() => onPress()} disabled={disabled}>
       <Icon name={icon} color={text.titleColor ?? 'textSecondary'} />
@@ -53,11 +75,21 @@ export function MenuRow({ icon, onPress, disabled, ...text }: RowTextProps & { i
 }
 
 export function RadioMark({ isSelected }: { isSelected: boolean }) {
-  return <Icon name={isSelected ? 'check-circle' : 'circle'} size={22} color={isSelected ? 'textPrimary' : 'textSecondary'} />;
+  return (
+    <Icon
+      name={isSelected ? 'check-circle' : 'circle'}
+      size={22}
+      color={isSelected ? 'textPrimary' : 'textSecondary'}
+    />
+  );
 }
 
 /** One choice among several. */
-export function RadioRow({ isSelected, children, ...props }: Omit<ListRowProps, 'isHighlighted'> & { isSelected: boolean }) {
+export function RadioRow({
+  isSelected,
+  children,
+  ...props
+}: Omit<ListRowProps, 'isHighlighted'> & { isSelected: boolean }) {
   return (
     <ListRow role="radio" aria-checked={isSelected} isHighlighted={isSelected} {...props}>
       {children}

@@ -17,7 +17,11 @@ export function useAnnouncement(message: string | undefined): void {
 export function ErrorText({ message }: { message: string | undefined }) {
   useAnnouncement(message);
   if (message === undefined) return null;
-  return <Text role="alert" variant="caption" color="danger">{message}</Text>;
+  return (
+    <Text role="alert" variant="caption" color="danger">
+      {message}
+    </Text>
+  );
 }
 
 interface BannerProps {
@@ -34,7 +38,9 @@ export function Banner({ message, icon = 'info', color = 'info', trailing }: Ban
   return (
     <Row style={[styles.banner, { borderColor: colors[color] }]}>
       <Icon name={icon} size={16} color={color} />
-      <Text variant="caption" style={styles.bannerText}>{message}</Text>
+      <Text variant="caption" style={styles.bannerText}>
+        {message}
+      </Text>
       {trailing}
     </Row>
   );
@@ -53,10 +59,18 @@ export function EmptyState({ title, message, artwork, children }: EmptyStateProp
   const styles = useStyles();
   return (
     <Column inset gap="lg" style={styles.emptyState}>
-      <View style={styles.artwork}>{artwork ?? <StageProfile type="hilly" stageNumber={3} height={72} />}</View>
+      <View style={styles.artwork}>
+        {artwork ?? <StageProfile type="hilly" stageNumber={3} height={72} />}
+      </View>
       <Column gap="xs">
-        <Text role="heading" variant="heading" align="center">{title}</Text>
-        {message !== undefined && <Text color="textSecondary" align="center">{message}</Text>}
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        )}
       </Column>
       <Column gap="sm">{children}</Column>
     </Column>
@@ -64,7 +78,13 @@ export function EmptyState({ title, message, artwork, children }: EmptyStateProp
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  banner: { paddingLeft: spacing.md, paddingRight: spacing.xs, backgroundColor: colors.surface, borderWidth: 1, borderRadius: radius.control },
+  banner: {
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
   bannerText: { flex: 1, paddingVertical: spacing.sm },
   emptyState: { paddingVertical: spacing.xxl },
   artwork: { width: 180, alignSelf: 'center', alignItems: 'center' },

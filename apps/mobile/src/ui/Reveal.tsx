@@ -14,6 +14,9 @@ export function Reveal({ children, offsetY = 8 }: RevealProps) {
   useEffect(() => {
     progress.set(withTiming(1, { duration: MOTION_DURATION_MS }));
   }, [progress]);
-  const style = useAnimatedStyle(() => ({ opacity: progress.get(), transform: [{ translateY: (1 - progress.get()) * offsetY }] }));
+  const style = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * offsetY }],
+  }));
   return <Animated.View style={style}>{children}</Animated.View>;
 }

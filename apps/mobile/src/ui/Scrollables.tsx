@@ -18,7 +18,9 @@ function useRefreshControl(onRefresh: RefreshHandler | undefined) {
     setIsRefreshing(true);
     void onRefresh().finally(() => setIsRefreshing(false));
   };
-  return <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} tintColor={colors.textSecondary} />;
+  return (
+    <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} tintColor={colors.textSecondary} />
+  );
 }
 
 /** A screen's scrolling content. It keeps the focused field above the keyboard. */
@@ -36,7 +38,10 @@ export function ScrollContent({ onRefresh, children }: { onRefresh?: RefreshHand
   );
 }
 
-export type ListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> & { onRefresh?: RefreshHandler; ref?: Ref<FlashListRef<Item>> };
+export type ListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> & {
+  onRefresh?: RefreshHandler;
+  ref?: Ref<FlashListRef<Item>>;
+};
 
 export function List<Item>({ onRefresh, ...props }: ListProps<Item>) {
   return (

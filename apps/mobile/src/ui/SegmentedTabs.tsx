@@ -9,15 +9,30 @@ interface SegmentedTabsProps<Value extends string> {
   onSelect: (value: Value) => void;
 }
 
-export function SegmentedTabs<Value extends string>({ tabs, selectedValue, onSelect }: SegmentedTabsProps<Value>) {
+export function SegmentedTabs<Value extends string>({
+  tabs,
+  selectedValue,
+  onSelect,
+}: SegmentedTabsProps<Value>) {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.tabList}>
       {tabs.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
-          <Touchable key={value} role="tab" aria-selected={isSelected} onPress={() => onSelect(value)} style={[styles.tab, isSelected && styles.selectedTab]}>
-            <Text variant="label" color={isSelected ? 'textPrimary' : 'textSecondary'} align="center" numberOfLines={1}>
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onSelect(value)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <Text
+              variant="label"
+              color={isSelected ? 'textPrimary' : 'textSecondary'}
+              align="center"
+              numberOfLines={1}
+            >
               {label}
             </Text>
           </Touchable>
@@ -28,7 +43,12 @@ export function SegmentedTabs<Value extends string>({ tabs, selectedValue, onSel
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tabList: { flexDirection: 'row', marginHorizontal: spacing.page, borderBottomWidth: 1, borderColor: colors.border },
+  tabList: {
+    flexDirection: 'row',
+    marginHorizontal: spacing.page,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   tab: { flexGrow: 1, flexShrink: 1, borderBottomWidth: 2, borderColor: 'transparent' },
   selectedTab: { borderColor: colors.textPrimary },
 }));

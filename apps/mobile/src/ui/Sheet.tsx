@@ -1,4 +1,10 @@
-import { BottomSheetBackdrop, type BottomSheetBackdropProps, type BottomSheetBackgroundProps, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
@@ -13,7 +19,15 @@ export const InSheetContext = createContext(false);
 
 function Backdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel={t('common.close')} accessibilityHint={t('common.closeSheetHint')} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint={t('common.closeSheetHint')}
+    />
+  );
 }
 
 // The library's own background and handle carry English accessibility labels.
@@ -38,7 +52,16 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ isOpen, onClose, title, message, label, labelColor, labelDetail, children }: SheetProps) {
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  message,
+  label,
+  labelColor,
+  labelDetail,
+  children,
+}: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -76,7 +99,13 @@ export function Sheet({ isOpen, onClose, title, message, label, labelColor, labe
       handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={{ paddingBottom: insets.bottom + spacing.page }}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={{ paddingBottom: insets.bottom + spacing.page }}
+        >
           {label !== undefined && (
             <Column inset style={styles.label}>
               <LabelRow label={label} color={labelColor} detail={labelDetail} />
@@ -91,7 +120,18 @@ export function Sheet({ isOpen, onClose, title, message, label, labelColor, labe
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  background: { backgroundColor: colors.background, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  handle: { alignSelf: 'center', width: 36, height: 4, marginVertical: spacing.md, borderRadius: radius.control, backgroundColor: colors.border },
+  background: {
+    backgroundColor: colors.background,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.border,
+  },
   label: { paddingBottom: spacing.xs },
 }));

@@ -53,10 +53,16 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({ label, hint, error, ...props }: TextFieldProps) {
   return (
     <Column gap="xs">
-      <Text variant="label" color="textSecondary" aria-hidden>{label}</Text>
+      <Text variant="label" color="textSecondary" aria-hidden>
+        {label}
+      </Text>
       <InputFrame aria-label={label} hasError={error !== undefined} {...props} />
       <ErrorText message={error} />
-      {error === undefined && hint !== undefined && <Text variant="caption" color="textSecondary">{hint}</Text>}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
     </Column>
   );
 }
@@ -83,7 +89,16 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
       autoCorrect={false}
       returnKeyType="search"
       leading={<Icon name="search" size={18} color="textSecondary" />}
-      trailing={value !== '' && <IconButton icon="x" color="textSecondary" label={t('common.clearSearch')} onPress={() => onChangeText('')} />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon="x"
+            color="textSecondary"
+            label={t('common.clearSearch')}
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
     />
   );
 }

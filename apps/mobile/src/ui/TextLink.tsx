@@ -5,7 +5,9 @@ import { Touchable } from './Touchable';
 export function TextLink({ label, onPress }: { label: string; onPress: () => void }) {
   return (
     <Touchable role="link" onPress={() => onPress()}>
-      <Text variant="caption" color="textSecondary" align="center" style={styles.link}>{label}</Text>
+      <Text variant="caption" color="textSecondary" align="center" style={styles.link}>
+        {label}
+      </Text>
     </Touchable>
   );
 }

@@ -14,8 +14,12 @@ interface ValueLineProps {
 export function ValueLine({ label, value, color, isTotal }: ValueLineProps) {
   return (
     <Row accessible>
-      <Text variant={isTotal ? 'bodyStrong' : 'body'} color={color} style={styles.label}>{label}</Text>
-      <Text variant="number" color={color}>{value}</Text>
+      <Text variant={isTotal ? 'bodyStrong' : 'body'} color={color} style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="number" color={color}>
+        {value}
+      </Text>
     </Row>
   );
 }

@@ -2,7 +2,14 @@ import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { StagePickScreen } from '@/features/pick/StagePickScreen';
-import { createPick, createRace, createRider, createScoredStage, createStage, createStartList } from '../support/factories';
+import {
+  createPick,
+  createRace,
+  createRider,
+  createScoredStage,
+  createStage,
+  createStartList,
+} from '../support/factories';
 import { failConnection, listRequests, respondWithError, setResponses } from '../support/fakeApi';
 import { advanceTime, pressButton, pressControl, renderScreen, typeText } from '../support/render';
 
@@ -91,7 +98,9 @@ describe('saving', () => {
   });
 
   it('warns that the picked rider has abandoned', async () => {
-    await renderStagePick([createStage({ pick: createPick({ selection: createRider({ abandonedAtStage: 1 }) }) })]);
+    await renderStagePick([
+      createStage({ pick: createPick({ selection: createRider({ abandonedAtStage: 1 }) }) }),
+    ]);
 
     expect(screen.getByText(/Léo Marchal is out of the race/)).toBeOnTheScreen();
   });

@@ -26,7 +26,9 @@ export function failConnection() {
 }
 
 export function withholdResponse({ signal }) {
-  return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted'))));
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('Aborted'))),
+  );
 }
 
 function createJsonResponse(body, status = 200) {
@@ -37,11 +39,18 @@ export async function handleRequest(request, { signal }) {
   const url = new URL(request.url);
   const route = `${request.method} ${url.pathname}`;
   const bodyText = await request.text();
-  const parsedRequest = { route, query: Object.fromEntries(url.searchParams), body: bodyText ? JSON.parse(bodyText) : undefined };
+  const parsedRequest = {
+    route,
+    query: Object.fromEntries(url.searchParams),
+    body: bodyText ? JSON.parse(bodyText) : undefined,
+  };
   requests.push(parsedRequest);
 
   const responder = responders.has(route) ? responders.get(route) : respondWithError(404, 'not_found');
-  const result = typeof responder === 'function' ? await responder({ ...parsedRequest, headers: request.headers, signal }) : responder;
+  const result =
+    typeof responder === 'function'
+      ? await responder({ ...parsedRequest, headers: request.headers, signal })
+      : responder;
   if (result instanceof Response) return result;
   return result === undefined ? new Response(null, { status: 204 }) : createJsonResponse(result);
 }

@@ -2,14 +2,27 @@
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({ ...require('react-native-reanimated/mock'), useReducedMotion: () => true }));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 
 // The library's mock always renders a modal's content; this one renders it only while presented.
-jest.mock('@gorhom/bottom-sheet', () => ({ ...require('@gorhom/bottom-sheet/mock'), BottomSheetModal: require('./FakeSheetModal').FakeSheetModal }));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...require('@gorhom/bottom-sheet/mock'),
+  BottomSheetModal: require('./FakeSheetModal').FakeSheetModal,
+}));
 
 // Nothing has a size in Jest, so FlashList would render no row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -21,7 +34,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // Screen tests check where a screen navigates to. The browser tests run the real router.
 jest.mock('expo-router', () => ({
-  router: Object.fromEntries(['push', 'replace', 'navigate', 'back', 'dismissTo', 'setParams', 'canGoBack'].map((name) => [name, jest.fn(() => true)])),
+  router: Object.fromEntries(
+    ['push', 'replace', 'navigate', 'back', 'dismissTo', 'setParams', 'canGoBack'].map((name) => [
+      name,
+      jest.fn(() => true),
+    ]),
+  ),
   useIsFocused: () => true,
   useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
 }));

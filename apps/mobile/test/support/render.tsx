@@ -10,7 +10,8 @@ const UPDATE_ROUND_COUNT = 6;
 /** Advances the fake clock, and lets requests and renders finish. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-  for (let round = 0; round < UPDATE_ROUND_COUNT; round += 1) await act(() => jest.advanceTimersByTimeAsync(1));
+  for (let round = 0; round < UPDATE_ROUND_COUNT; round += 1)
+    await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
 /** Renders `element` in the app's providers against the fake server, and returns the adapters. */

@@ -16,7 +16,10 @@ import { API_URL, handleRequest, resetFakeApi } from './fakeApi';
 beforeEach(async () => {
   await AsyncStorage.clear();
   await i18n.changeLanguage('en');
-  jest.useFakeTimers({ now: new Date(START_TIME), doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  jest.useFakeTimers({
+    now: new Date(START_TIME),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   jest.clearAllMocks();
   globalThis.fetch = handleRequest;
   resetFakeApi();

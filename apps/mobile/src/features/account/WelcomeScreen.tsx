@@ -26,7 +26,13 @@ function LanguageSwitch() {
   return (
     <View role="radiogroup" aria-label={t('account.settings.language')} style={styles.languages}>
       {LANGUAGES.map(({ locale, name }) => (
-        <Chip key={locale} label={locale.toUpperCase()} aria-label={name} isSelected={locale === currentLocale} onPress={() => chooseLanguage(locale)} />
+        <Chip
+          key={locale}
+          label={locale.toUpperCase()}
+          aria-label={name}
+          isSelected={locale === currentLocale}
+          onPress={() => chooseLanguage(locale)}
+        />
       ))}
     </View>
   );
@@ -44,7 +50,10 @@ function EmailForm() {
     setIsInvalid(!isPlausibleEmail(email));
     if (!isPlausibleEmail(email) || requestCode.isPending) return;
     const params = { email: email.trim() };
-    requestCode.mutate({ body: { ...params, locale } }, { onSuccess: () => router.push({ pathname: '/code', params }) });
+    requestCode.mutate(
+      { body: { ...params, locale } },
+      { onSuccess: () => router.push({ pathname: '/code', params }) },
+    );
   }
 
   return (
@@ -75,14 +84,18 @@ export function WelcomeScreen() {
       <ScrollContent>
         <Column inset gap="sm" align="center" style={styles.heading}>
           <Wordmark size="large" />
-          <Text variant="heading" align="center">{t('account.welcome.tagline')}</Text>
+          <Text variant="heading" align="center">
+            {t('account.welcome.tagline')}
+          </Text>
         </Column>
         <View style={styles.artwork}>
           <StageProfile type="mountain" stageNumber={14} height={160} />
         </View>
         <EmailForm />
         <Column inset align="center" style={styles.heading}>
-          <Text variant="caption" color="textSecondary">{t('account.welcome.free')}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t('account.welcome.free')}
+          </Text>
           <TextLink label={t('howToPlay.title')} onPress={() => router.push('/how-to-play')} />
         </Column>
       </ScrollContent>
@@ -93,5 +106,10 @@ export function WelcomeScreen() {
 const useStyles = createThemedStyles((colors) => ({
   languages: { flexDirection: 'row', marginRight: spacing.md },
   heading: { paddingTop: spacing.page, paddingBottom: spacing.md },
-  artwork: { marginBottom: spacing.xl, paddingRight: spacing.page, borderBottomWidth: 1, borderColor: colors.textPrimary },
+  artwork: {
+    marginBottom: spacing.xl,
+    paddingRight: spacing.page,
+    borderBottomWidth: 1,
+    borderColor: colors.textPrimary,
+  },
 }));

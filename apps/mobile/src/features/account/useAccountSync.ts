@@ -13,7 +13,8 @@ export function useAccountSync(): void {
 
   useEffect(() => {
     const session = getSession();
-    if (profile?.pseudo && session?.userId === profile.id && !session.hasPseudo) setSession({ ...session, hasPseudo: true });
+    if (profile?.pseudo && session?.userId === profile.id && !session.hasPseudo)
+      setSession({ ...session, hasPseudo: true });
   }, [profile]);
 
   useEffect(() => {

@@ -42,4 +42,6 @@ export function NoticeOverlay() {
   );
 }
 
-const styles = StyleSheet.create({ overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+});

@@ -42,14 +42,21 @@ export function QueryFallback({ query, skeleton = <Skeleton /> }: QueryFallbackP
   const code = getErrorCode(query.error);
   if (FINAL_CODES.includes(code)) return <UnavailableState code={code} />;
   return (
-    <EmptyState title={t('common.loadFailed')} message={t(`errors.${code}`)} artwork={<StageProfile type="mountain" stageNumber={1} height={88} />}>
+    <EmptyState
+      title={t('common.loadFailed')}
+      message={t(`errors.${code}`)}
+      artwork={<StageProfile type="mountain" stageNumber={1} height={88} />}
+    >
       <Button label={t('common.retry')} onPress={() => void query.refetch()} />
     </EmptyState>
   );
 }
 
 /** A whole screen of QueryFallback. */
-export function FallbackScreen({ query, skeleton = <Skeleton hasTitle cardHeight={112} /> }: QueryFallbackProps) {
+export function FallbackScreen({
+  query,
+  skeleton = <Skeleton hasTitle cardHeight={112} />,
+}: QueryFallbackProps) {
   return (
     <Screen>
       <QueryFallback query={query} skeleton={skeleton} />

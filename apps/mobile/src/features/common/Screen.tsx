@@ -24,7 +24,9 @@ function OfflineBanner() {
   return (
     <Row inset role="status" aria-live="polite" style={styles.offlineBanner}>
       <Icon name="wifi-off" size={14} color="background" />
-      <Text variant="caption" color="background" style={styles.fill}>{t('common.offline')}</Text>
+      <Text variant="caption" color="background" style={styles.fill}>
+        {t('common.offline')}
+      </Text>
     </Row>
   );
 }
@@ -47,7 +49,9 @@ function ScreenHeader({ label, action, isRoot, onBack = goBack }: ScreenHeaderPr
       {!isRoot && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
       <Column fill>
         {typeof label === 'string' ? (
-          <Text variant="label" color="textSecondary" align={isRoot ? 'left' : 'center'} numberOfLines={2}>{label}</Text>
+          <Text variant="label" color="textSecondary" align={isRoot ? 'left' : 'center'} numberOfLines={2}>
+            {label}
+          </Text>
         ) : (
           label
         )}
@@ -77,7 +81,9 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <Column inset gap="sm" style={styles.footer}>{children}</Column>
+      <Column inset gap="sm" style={styles.footer}>
+        {children}
+      </Column>
     </KeyboardStickyView>
   );
 }
@@ -89,5 +95,10 @@ const useStyles = createThemedStyles((colors) => ({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
   rootHeader: { paddingLeft: spacing.page },
   action: { minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end' },
-  footer: { paddingVertical: spacing.md, backgroundColor: colors.background, borderTopWidth: 1, borderColor: colors.border },
+  footer: {
+    paddingVertical: spacing.md,
+    backgroundColor: colors.background,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 }));

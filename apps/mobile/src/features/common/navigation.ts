@@ -13,5 +13,7 @@ export function openRace(raceId: string): void {
 
 /** Opens a scored stage's result, and any other stage's pick. */
 export function openStage({ id, raceId, status }: Pick<Stage, 'id' | 'raceId' | 'status'>): void {
-  router.push(status === 'scored' ? `/races/${raceId}/stages/${id}/result` : `/races/${raceId}/stages/${id}/pick`);
+  router.push(
+    status === 'scored' ? `/races/${raceId}/stages/${id}/result` : `/races/${raceId}/stages/${id}/pick`,
+  );
 }

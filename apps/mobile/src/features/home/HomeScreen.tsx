@@ -21,7 +21,11 @@ import { RaceSection } from './RaceSection';
 function TodayLabel() {
   const { formatDate } = useFormat();
   const dayStart = useServerClock((time) => new Date(time).setHours(0, 0, 0, 0));
-  return <Text variant="label" color="textSecondary" style={styles.today}>{formatDate(dayStart, 'weekdayDayMonth')}</Text>;
+  return (
+    <Text variant="label" color="textSecondary" style={styles.today}>
+      {formatDate(dayStart, 'weekdayDayMonth')}
+    </Text>
+  );
 }
 
 function HomeContent({ home: { races } }: { home: Home }) {
@@ -38,7 +42,9 @@ function HomeContent({ home: { races } }: { home: Home }) {
     <>
       {races.every(({ status }) => status === 'upcoming') && <PageTitle title={t('home.upcoming')} />}
       <Column gap="xl">
-        {sortByNextDeadline(races, time).map((race, index) => <RaceSection key={race.id} race={race} time={time} isMain={index === 0} />)}
+        {sortByNextDeadline(races, time).map((race, index) => (
+          <RaceSection key={race.id} race={race} time={time} isMain={index === 0} />
+        ))}
       </Column>
     </>
   );
@@ -49,7 +55,11 @@ export function HomeScreen() {
   return (
     <Screen isRoot label={<Wordmark size="small" />} action={<TodayLabel />}>
       <ScrollContent onRefresh={homeQuery.refetch}>
-        {homeQuery.data ? <HomeContent home={homeQuery.data} /> : <QueryFallback query={homeQuery} skeleton={<Skeleton cardHeight={360} rowCount={3} />} />}
+        {homeQuery.data ? (
+          <HomeContent home={homeQuery.data} />
+        ) : (
+          <QueryFallback query={homeQuery} skeleton={<Skeleton cardHeight={360} rowCount={3} />} />
+        )}
       </ScrollContent>
     </Screen>
   );

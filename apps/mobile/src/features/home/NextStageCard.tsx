@@ -31,13 +31,18 @@ export function NextStageCard({ race, stage, isMain }: NextStageCardProps) {
     <Card isMain={isMain}>
       <Touchable accessibilityHint={t('home.openRace')} onPress={() => openRace(race.id)}>
         <Column gap="xs">
-          <LabelRow label={t('home.stageLabel', { race: race.name, stage: getStageName(stage.number) })} detail={t('races.distance', { distance: stage.distanceKm })} />
+          <LabelRow
+            label={t('home.stageLabel', { race: race.name, stage: getStageName(stage.number) })}
+            detail={t('races.distance', { distance: stage.distanceKm })}
+          />
           <Text variant={isMain ? 'title' : 'heading'}>{getStageTitle(stage)}</Text>
           <StageProfile type={stage.type} stageNumber={stage.number} height={profileHeight} />
         </Column>
       </Touchable>
       <Row justify="space-between" wrap>
-        <Text variant="label" color="textSecondary">{t('home.closesIn')}</Text>
+        <Text variant="label" color="textSecondary">
+          {t('home.closesIn')}
+        </Text>
         <Countdown deadline={stage.deadline} />
       </Row>
       <Divider />
@@ -45,7 +50,11 @@ export function NextStageCard({ race, stage, isMain }: NextStageCardProps) {
         <>
           <PickSummary pickState={pickState} isOpen />
           <IneligibleWarning pickState={pickState} />
-          <Button variant={isMain ? 'primary' : 'secondary'} label={t(pickState.status === 'none' ? 'home.makePick' : 'home.changePick')} onPress={() => openStage(stage)} />
+          <Button
+            variant={isMain ? 'primary' : 'secondary'}
+            label={t(pickState.status === 'none' ? 'home.makePick' : 'home.changePick')}
+            onPress={() => openStage(stage)}
+          />
         </>
       ) : (
         <Text color="textSecondary">{t('pick.noStartListMessage')}</Text>

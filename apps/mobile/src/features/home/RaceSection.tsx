@@ -26,7 +26,9 @@ function NoOpenStageCard({ race, isMain }: Omit<RaceSectionProps, 'time'>) {
     <Card isMain={isMain}>
       <LabelRow label={t(`races.categories.${race.category}`)} detail={formatRaceDates(race)} />
       <Text variant="heading">{race.name}</Text>
-      <Text color="textSecondary">{t(race.stageCount === 0 ? 'races.noStagesMessage' : 'home.noOpenStage')}</Text>
+      <Text color="textSecondary">
+        {t(race.stageCount === 0 ? 'races.noStagesMessage' : 'home.noOpenStage')}
+      </Text>
       <Button variant="secondary" label={t('home.openRace')} onPress={() => openRace(race.id)} />
     </Card>
   );
@@ -37,15 +39,32 @@ export function RaceSection({ race, time, isMain }: RaceSectionProps) {
   const { getStageName } = useRaceText();
   const nextStage = findNextOpenStage(race.stages, time);
   const closedStage = findStageAwaitingResult(race.stages, time);
-  const needsJerseyPicks = race.hasStartList && areJerseysOpen(race, time) && race.jerseyPicks.some(({ rider }) => !rider);
+  const needsJerseyPicks =
+    race.hasStartList && areJerseysOpen(race, time) && race.jerseyPicks.some(({ rider }) => !rider);
   return (
     <Column gap="md">
-      {nextStage ? <NextStageCard race={race} stage={nextStage} isMain={isMain} /> : <NoOpenStageCard race={race} isMain={isMain} />}
+      {nextStage ? (
+        <NextStageCard race={race} stage={nextStage} isMain={isMain} />
+      ) : (
+        <NoOpenStageCard race={race} isMain={isMain} />
+      )}
       <Standing race={race} />
       {closedStage && (
-        <MenuRow icon="lock" title={t('home.awaitingResult', { stage: getStageName(closedStage.number) })} subtitle={closedStage.pick?.selection.name ?? t('pick.missed')} onPress={() => openStage(closedStage)} />
+        <MenuRow
+          icon="lock"
+          title={t('home.awaitingResult', { stage: getStageName(closedStage.number) })}
+          subtitle={closedStage.pick?.selection.name ?? t('pick.missed')}
+          onPress={() => openStage(closedStage)}
+        />
       )}
-      {needsJerseyPicks && <MenuRow icon="award" title={t('home.pickJerseys')} subtitle={race.name} onPress={() => router.push(`/races/${race.id}/jerseys`)} />}
+      {needsJerseyPicks && (
+        <MenuRow
+          icon="award"
+          title={t('home.pickJerseys')}
+          subtitle={race.name}
+          onPress={() => router.push(`/races/${race.id}/jerseys`)}
+        />
+      )}
     </Column>
   );
 }

@@ -19,9 +19,19 @@ export function Standing({ race }: { race: RaceDetail }) {
   if (!lastStage || rank === null) return null;
   return (
     <FigureRow>
-      <Figure value={formatNumber(rank)} label={t('home.rank')} trailing={<Movement key={rank} movement={movement} />} onPress={() => router.navigate({ pathname: '/ranking', params: { raceId: race.id } })} />
+      <Figure
+        value={formatNumber(rank)}
+        label={t('home.rank')}
+        trailing={<Movement key={rank} movement={movement} />}
+        onPress={() => router.navigate({ pathname: '/ranking', params: { raceId: race.id } })}
+      />
       <Figure value={formatNumber(totalPoints)} label={t('home.points')} onPress={() => openRace(race.id)} />
-      <Figure value={String(lastStage.playerPoints)} label={getStageName(lastStage.number)} trailing={<Icon name="chevron-right" size={12} color="textSecondary" />} onPress={() => openStage(lastStage)} />
+      <Figure
+        value={String(lastStage.playerPoints)}
+        label={getStageName(lastStage.number)}
+        trailing={<Icon name="chevron-right" size={12} color="textSecondary" />}
+        onPress={() => openStage(lastStage)}
+      />
     </FigureRow>
   );
 }

@@ -4,5 +4,7 @@ import { Button } from '@/ui/Button';
 
 export function HowToPlayButton() {
   const { t } = useTranslation();
-  return <Button variant="secondary" label={t('howToPlay.title')} onPress={() => router.push('/how-to-play')} />;
+  return (
+    <Button variant="secondary" label={t('howToPlay.title')} onPress={() => router.push('/how-to-play')} />
+  );
 }

@@ -33,13 +33,17 @@ export function HowToPlayScreen() {
         <Column gap="xl">
           <Card>
             <LabelRow label={t('howToPlay.scale')} />
-            {EXAMPLES.map(({ key, points }) => <ValueLine key={key} label={t(`howToPlay.${key}`)} value={String(points)} />)}
+            {EXAMPLES.map(({ key, points }) => (
+              <ValueLine key={key} label={t(`howToPlay.${key}`)} value={String(points)} />
+            ))}
           </Card>
           {SECTIONS.map(({ key, icon }) => (
             <Column key={key} inset gap="xs">
               <Row>
                 <Icon name={icon} size={18} color="accentText" />
-                <Text role="heading" variant="heading">{t(`howToPlay.sections.${key}.title`)}</Text>
+                <Text role="heading" variant="heading">
+                  {t(`howToPlay.sections.${key}.title`)}
+                </Text>
               </Row>
               <Text color="textSecondary">{t(`howToPlay.sections.${key}.text`)}</Text>
             </Column>

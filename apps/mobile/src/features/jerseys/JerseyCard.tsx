@@ -14,16 +14,30 @@ import { Touchable } from '@/ui/Touchable';
 export function JerseyCard({ race, isOpen }: { race: RaceDetail; isOpen: boolean }) {
   const { t } = useTranslation();
   const { choices, isQueued } = getJerseyState(race, useQueuedSaves());
-  const access = isOpen ? <StatusLabel icon="edit-2" label={t('races.jerseys.edit')} /> : <StatusLabel icon="lock" label={t('races.locked')} />;
+  const access = isOpen ? (
+    <StatusLabel icon="edit-2" label={t('races.jerseys.edit')} />
+  ) : (
+    <StatusLabel icon="lock" label={t('races.locked')} />
+  );
   return (
     <Touchable onPress={() => router.push(`/races/${race.id}/jerseys`)}>
       <Card>
-        <LabelRow label={t('races.jerseys.card')} detail={isQueued ? <SaveStatus status="queued" /> : access} />
+        <LabelRow
+          label={t('races.jerseys.card')}
+          detail={isQueued ? <SaveStatus status="queued" /> : access}
+        />
         <Row gap="xs" align="flex-start">
           {race.jerseys.map((jersey) => (
             <Column key={jersey} fill>
-              <Column align="center"><Jersey color={race.jerseyColors[jersey]} /></Column>
-              <Text variant="captionStrong" color={choices[jersey] ? 'textPrimary' : 'textSecondary'} align="center" numberOfLines={1}>
+              <Column align="center">
+                <Jersey color={race.jerseyColors[jersey]} />
+              </Column>
+              <Text
+                variant="captionStrong"
+                color={choices[jersey] ? 'textPrimary' : 'textSecondary'}
+                align="center"
+                numberOfLines={1}
+              >
                 {choices[jersey]?.shortName ?? t(`races.jerseys.names.${jersey}`)}
               </Text>
             </Column>

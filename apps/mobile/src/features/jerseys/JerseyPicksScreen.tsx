@@ -31,19 +31,33 @@ interface JerseyRowProps {
 
 function JerseyRow({ race, storedPick: { jersey, rider, winner, points }, choice, isOpen }: JerseyRowProps) {
   const { t } = useTranslation();
-  const placeholder = isOpen ? t(race.category === 'women' ? 'races.jerseys.choose_women' : 'races.jerseys.choose') : t('pick.missed');
+  const placeholder = isOpen
+    ? t(race.category === 'women' ? 'races.jerseys.choose_women' : 'races.jerseys.choose')
+    : t('pick.missed');
   const caption = winner ? t('races.jerseys.winner', { name: winner.name }) : choice?.team.name;
   const storedStatus = rider?.abandonedAtStage === null ? 'saved' : 'ineligible';
   return (
     <ListRow onPress={isOpen ? () => router.push(`/races/${race.id}/jerseys/${jersey}`) : undefined}>
       <Jersey color={race.jerseyColors[jersey]} size={56} />
       <Column fill>
-        <Text variant="label" color="accentText">{t(`races.jerseys.names.${jersey}`)}</Text>
-        <Text variant="heading" color={choice ? 'textPrimary' : 'textSecondary'}>{choice?.name ?? placeholder}</Text>
-        {caption !== undefined && <Text variant="caption" color="textSecondary">{caption}</Text>}
+        <Text variant="label" color="accentText">
+          {t(`races.jerseys.names.${jersey}`)}
+        </Text>
+        <Text variant="heading" color={choice ? 'textPrimary' : 'textSecondary'}>
+          {choice?.name ?? placeholder}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        )}
         {choice && !winner && <SaveStatus status={choice.id === rider?.id ? storedStatus : 'queued'} />}
       </Column>
-      {points !== null && <Text variant="figure" aria-label={t('common.points', { count: points })}>{points}</Text>}
+      {points !== null && (
+        <Text variant="figure" aria-label={t('common.points', { count: points })}>
+          {points}
+        </Text>
+      )}
       {isOpen && <Icon name="chevron-right" color="textSecondary" />}
     </ListRow>
   );
@@ -61,7 +75,15 @@ export function JerseyPicksScreen({ raceId }: { raceId: string }) {
   const { choices } = getJerseyState(race, saves);
   const isComplete = race.jerseys.every((jersey) => choices[jersey]);
   return (
-    <Screen label={isOpen && race.firstDeadline ? <CountdownLabel label={t('races.jerseys.label')} deadline={race.firstDeadline} /> : race.name}>
+    <Screen
+      label={
+        isOpen && race.firstDeadline ? (
+          <CountdownLabel label={t('races.jerseys.label')} deadline={race.firstDeadline} />
+        ) : (
+          race.name
+        )
+      }
+    >
       <ScrollContent onRefresh={raceQuery.refetch}>
         <PageTitle title={t('races.jerseys.title')} subtitle={t('races.jerseys.message')} />
         {!isOpen && (
@@ -69,7 +91,15 @@ export function JerseyPicksScreen({ raceId }: { raceId: string }) {
             <Banner icon="lock" color="textSecondary" message={t('races.jerseys.lockedMessage')} />
           </Column>
         )}
-        {race.jerseyPicks.map((storedPick) => <JerseyRow key={storedPick.jersey} race={race} storedPick={storedPick} choice={choices[storedPick.jersey]} isOpen={isOpen} />)}
+        {race.jerseyPicks.map((storedPick) => (
+          <JerseyRow
+            key={storedPick.jersey}
+            race={race}
+            storedPick={storedPick}
+            choice={choices[storedPick.jersey]}
+            isOpen={isOpen}
+          />
+        ))}
       </ScrollContent>
       {isOpen && isComplete && (
         <ScreenFooter>

@@ -18,7 +18,15 @@ import { playSuccessHaptic } from '@/ui/haptics';
 import { PageTitle } from '@/ui/Labels';
 import { EmptyState } from '@/ui/Messages';
 
-function JerseyRiderForm({ race, jersey, firstStage }: { race: RaceDetail; jersey: JerseyKey; firstStage: Stage }) {
+function JerseyRiderForm({
+  race,
+  jersey,
+  firstStage,
+}: {
+  race: RaceDetail;
+  jersey: JerseyKey;
+  firstStage: Stage;
+}) {
   const { t } = useTranslation();
   const { choices } = getJerseyState(race, useQueuedSaves());
   const [rider, setRider] = useState(choices[jersey]);
@@ -38,7 +46,10 @@ function JerseyRiderForm({ race, jersey, firstStage }: { race: RaceDetail; jerse
 
   return (
     <Screen label={<CountdownLabel label={t('races.jerseys.label')} deadline={firstStage.deadline} />}>
-      <PageTitle title={t(`races.jerseys.names.${jersey}`)} trailing={<Jersey color={race.jerseyColors[jersey]} />} />
+      <PageTitle
+        title={t(`races.jerseys.names.${jersey}`)}
+        trailing={<Jersey color={race.jerseyColors[jersey]} />}
+      />
       <StartListPicker stage={firstStage} kind="rider" selectedId={rider?.id} onSelect={setRider} />
       <ScreenFooter>
         <SaveButton selection={rider} isSaving={submitSave.isPending} onSave={saveRider} />

@@ -33,10 +33,18 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? 'textPrimary' : 'textSecondary';
         return (
-          <Touchable key={routeName} role="tab" aria-selected={isSelected} onPress={() => selectTab(routeName, isSelected)} style={styles.tab}>
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => selectTab(routeName, isSelected)}
+            style={styles.tab}
+          >
             {isSelected && <View style={styles.indicator} />}
             <Icon name={icon} size={22} color={color} />
-            <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit>{t(`common.tabs.${labelKey}`)}</Text>
+            <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              {t(`common.tabs.${labelKey}`)}
+            </Text>
           </Touchable>
         );
       })}
@@ -47,15 +55,26 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 export function TabNavigator() {
   return (
     <HasTabBarContext value={true}>
-      <Tabs screenListeners={{ focus: refetchStaleQueries }} screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-        {TABS.map(({ routeName }) => <Tabs.Screen key={routeName} name={routeName} />)}
+      <Tabs
+        screenListeners={{ focus: refetchStaleQueries }}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {TABS.map(({ routeName }) => (
+          <Tabs.Screen key={routeName} name={routeName} />
+        ))}
       </Tabs>
     </HasTabBarContext>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { flexDirection: 'row', backgroundColor: colors.background, borderTopWidth: 1, borderColor: colors.border },
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.background,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   indicator: { position: 'absolute', top: -1, width: 28, height: 3, backgroundColor: colors.accent },
 }));

@@ -26,13 +26,26 @@ export function ClosedStage({ stage, onRefresh }: { stage: Stage; onRefresh: () 
         {isCancelled ? (
           <PageTitle title={t('pick.cancelledTitle')} subtitle={t('pick.cancelledMessage')} />
         ) : (
-          <PageTitle title={t('pick.lockedTitle')} subtitle={isScored ? undefined : t('pick.lockedMessage')} />
+          <PageTitle
+            title={t('pick.lockedTitle')}
+            subtitle={isScored ? undefined : t('pick.lockedMessage')}
+          />
         )}
         <Card>
-          <LabelRow label={describeTerrain(stage)} detail={stage.jokerUsed && <StatusLabel icon="star" color="accentText" label={t('pick.joker.played')} />} />
+          <LabelRow
+            label={describeTerrain(stage)}
+            detail={
+              stage.jokerUsed && <StatusLabel icon="star" color="accentText" label={t('pick.joker.played')} />
+            }
+          />
           <StageProfile type={stage.type} stageNumber={stage.number} height={72} />
           {!isCancelled && <PickSummary pickState={pickState} isOpen={false} />}
-          {isScored && <Button label={t('pick.seeResult')} onPress={() => router.replace(`/races/${stage.raceId}/stages/${stage.id}/result`)} />}
+          {isScored && (
+            <Button
+              label={t('pick.seeResult')}
+              onPress={() => router.replace(`/races/${stage.raceId}/stages/${stage.id}/result`)}
+            />
+          )}
         </Card>
       </ScrollContent>
     </Screen>

@@ -9,14 +9,21 @@ function useCountdown(deadline: string) {
   const remainingSeconds = useServerClock((time) => calculateRemainingSeconds(deadline, time));
   const display = getCountdownDisplay(remainingSeconds);
   return {
-    text: display.kind === 'clock' ? display.text : t('pick.countdownDays', { days: display.days, hours: display.hours }),
+    text:
+      display.kind === 'clock'
+        ? display.text
+        : t('pick.countdownDays', { days: display.days, hours: display.hours }),
     isImminent: isDeadlineImminent(remainingSeconds),
   };
 }
 
 export function Countdown({ deadline }: { deadline: string }) {
   const { text, isImminent } = useCountdown(deadline);
-  return <Text role="timer" variant="countdown" color={isImminent ? 'danger' : 'textPrimary'}>{text}</Text>;
+  return (
+    <Text role="timer" variant="countdown" color={isImminent ? 'danger' : 'textPrimary'}>
+      {text}
+    </Text>
+  );
 }
 
 /** A screen header's label, followed by the time left. */

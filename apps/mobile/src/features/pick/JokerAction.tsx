@@ -46,14 +46,26 @@ export function JokerAction({ race, stage }: { race: RaceDetail; stage: Stage })
         aria-label={t(stage.jokerUsed ? 'pick.joker.played' : 'pick.joker.name')}
         onPress={() => setIsSheetOpen(true)}
       />
-      <Sheet isOpen={isSheetOpen} onClose={closeSheet} label={t('pick.joker.label')} title={t(`pick.joker.titles.${status}`)} message={t(`pick.joker.messages.${status}`, { number: stageNumber })}>
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={closeSheet}
+        label={t('pick.joker.label')}
+        title={t(`pick.joker.titles.${status}`)}
+        message={t(`pick.joker.messages.${status}`, { number: stageNumber })}
+      >
         <Column inset gap="sm">
           {status === 'spent' ? (
             <Button variant="secondary" label={t('common.close')} onPress={closeSheet} />
           ) : (
             <>
               <ErrorText message={isOnline ? error : t('common.needsConnection')} />
-              <Button variant={stage.jokerUsed ? 'secondary' : 'primary'} label={t(`pick.joker.actions.${status}`)} disabled={!isOnline} isLoading={setJoker.isPending} onPress={toggleJoker} />
+              <Button
+                variant={stage.jokerUsed ? 'secondary' : 'primary'}
+                label={t(`pick.joker.actions.${status}`)}
+                disabled={!isOnline}
+                isLoading={setJoker.isPending}
+                onPress={toggleJoker}
+              />
             </>
           )}
         </Column>

@@ -30,7 +30,13 @@ export function OpenStage({ race, stage }: { race: RaceDetail; stage: Stage }) {
 
   async function savePick(selection: Selection) {
     const editedAt = new Date(getServerTime()).toISOString();
-    const outcome = await submitSave.mutateAsync({ kind: 'pick', raceId: race.id, stageId: stage.id, selection, editedAt });
+    const outcome = await submitSave.mutateAsync({
+      kind: 'pick',
+      raceId: race.id,
+      stageId: stage.id,
+      selection,
+      editedAt,
+    });
     if (outcome === 'saved') playSuccessHaptic();
     setDraft((current) => (current === selection ? undefined : current));
   }
@@ -38,8 +44,12 @@ export function OpenStage({ race, stage }: { race: RaceDetail; stage: Stage }) {
   return (
     <Screen label={<CountdownLabel label={getStageName(stage.number)} deadline={stage.deadline} />}>
       <Column inset>
-        <Text role="heading" variant="title">{t('pick.title')}</Text>
-        <Text variant="caption" color="textSecondary">{[formatStageTowns(stage), describeTerrain(stage)].filter(Boolean).join(' · ')}</Text>
+        <Text role="heading" variant="title">
+          {t('pick.title')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {[formatStageTowns(stage), describeTerrain(stage)].filter(Boolean).join(' · ')}
+        </Text>
       </Column>
       <SegmentedTabs
         tabs={[
@@ -49,13 +59,26 @@ export function OpenStage({ race, stage }: { race: RaceDetail; stage: Stage }) {
         selectedValue={kind}
         onSelect={setKind}
       />
-      <StartListPicker stage={stage} kind={kind} selectedId={(draft ?? pickState.selection)?.id} onSelect={setDraft} />
+      <StartListPicker
+        stage={stage}
+        kind={kind}
+        selectedId={(draft ?? pickState.selection)?.id}
+        onSelect={setDraft}
+      />
       <ScreenFooter>
         {!draft && <IneligibleWarning pickState={pickState} />}
         <Row>
           <JokerAction race={race} stage={stage} />
         </Row>
-        {isSettled ? <PickConfirmation race={race} stage={stage} /> : <SaveButton selection={draft} isSaving={submitSave.isPending} onSave={(selection) => void savePick(selection)} />}
+        {isSettled ? (
+          <PickConfirmation race={race} stage={stage} />
+        ) : (
+          <SaveButton
+            selection={draft}
+            isSaving={submitSave.isPending}
+            onSave={(selection) => void savePick(selection)}
+          />
+        )}
       </ScreenFooter>
     </Screen>
   );

@@ -22,7 +22,9 @@ export function OptionRow({ option, stageNumber, isSelected, onSelect }: OptionR
   const detail =
     option.kind === 'rider'
       ? option.nationality && getCountryName(option.nationality, locale)
-      : t('pick.riderCount', { count: option.riders.filter((rider) => isEligible(rider.selection, stageNumber)).length });
+      : t('pick.riderCount', {
+          count: option.riders.filter((rider) => isEligible(rider.selection, stageNumber)).length,
+        });
   const subtitle = [selection.team.code, detail].filter(Boolean).join(' · ');
 
   if (!isEligible(selection, stageNumber)) {

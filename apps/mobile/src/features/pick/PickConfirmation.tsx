@@ -19,7 +19,11 @@ export function PickConfirmation({ race, stage }: { race: RaceDetail; stage: Sta
   const saves = useQueuedSaves();
   const pickState = getPickState(stage, saves);
   const nextStage = findNextUnpickedStage(race.stages, stage, saves, useDeadlineClock(race.stages));
-  useAnnouncement(pickState.status === 'none' ? undefined : `${pickState.selection.name}, ${t(`pick.statuses.${pickState.status}`)}`);
+  useAnnouncement(
+    pickState.status === 'none'
+      ? undefined
+      : `${pickState.selection.name}, ${t(`pick.statuses.${pickState.status}`)}`,
+  );
 
   return (
     <Column gap="sm">
@@ -27,7 +31,10 @@ export function PickConfirmation({ race, stage }: { race: RaceDetail; stage: Sta
         <PickSummary pickState={pickState} isOpen />
       </Reveal>
       {nextStage ? (
-        <Button label={t('pick.next', { stage: getStageName(nextStage.number) })} onPress={() => router.replace(`/races/${race.id}/stages/${nextStage.id}/pick`)} />
+        <Button
+          label={t('pick.next', { stage: getStageName(nextStage.number) })}
+          onPress={() => router.replace(`/races/${race.id}/stages/${nextStage.id}/pick`)}
+        />
       ) : (
         <Button label={t('common.done')} onPress={goBack} />
       )}

@@ -44,7 +44,14 @@ export function StartListPicker({ stage, kind, selectedId, onSelect }: StartList
 
   function renderItem({ item }: { item: StartListItem }) {
     if (item.kind === 'header') return <SectionHeader label={item.team.name} />;
-    return <OptionRow option={item} stageNumber={stage.number} isSelected={item.selection.id === selectedId} onSelect={selectOption} />;
+    return (
+      <OptionRow
+        option={item}
+        stageNumber={stage.number}
+        isSelected={item.selection.id === selectedId}
+        onSelect={selectOption}
+      />
+    );
   }
 
   if (teams?.length === 0) {

@@ -13,11 +13,21 @@ export function ProfileScreen() {
   const { t } = useTranslation();
   const profileQuery = useProfile();
   const pseudo = profileQuery.data?.pseudo;
-  const settingsButton = <IconButton icon="settings" label={t('account.settings.title')} onPress={() => router.push('/settings')} />;
+  const settingsButton = (
+    <IconButton
+      icon="settings"
+      label={t('account.settings.title')}
+      onPress={() => router.push('/settings')}
+    />
+  );
   return (
     <Screen isRoot label={t('common.tabs.profile')} action={settingsButton}>
       <ScrollContent onRefresh={profileQuery.refetch}>
-        {pseudo ? <PageTitle title={pseudo} /> : <QueryFallback query={profileQuery} skeleton={<Skeleton hasTitle rowCount={0} />} />}
+        {pseudo ? (
+          <PageTitle title={pseudo} />
+        ) : (
+          <QueryFallback query={profileQuery} skeleton={<Skeleton hasTitle rowCount={0} />} />
+        )}
         <MenuRow icon="book-open" title={t('howToPlay.title')} onPress={() => router.push('/how-to-play')} />
       </ScrollContent>
     </Screen>

@@ -25,10 +25,17 @@ function RaceHeader({ race, time }: { race: RaceDetail; time: number }) {
   const progress =
     race.scoredStageCount === 0
       ? t('races.stageCount', { count: race.stageCount })
-      : t('races.total', { count: race.scoredStageCount, points: t('common.points', { count: race.ownEntry.totalPoints }) });
+      : t('races.total', {
+          count: race.scoredStageCount,
+          points: t('common.points', { count: race.ownEntry.totalPoints }),
+        });
   return (
     <>
-      <PageTitle title={race.name} subtitle={[progress, describeJoker()].filter(Boolean).join(' · ')} trailing={<RaceStatusLabel status={race.status} />} />
+      <PageTitle
+        title={race.name}
+        subtitle={[progress, describeJoker()].filter(Boolean).join(' · ')}
+        trailing={<RaceStatusLabel status={race.status} />}
+      />
       {race.jerseys.length > 0 && <JerseyCard race={race} isOpen={areJerseysOpen(race, time)} />}
       {race.stageCount > 0 && <SectionHeader label={t('races.stages')} detail={t('races.points')} />}
     </>
@@ -50,9 +57,13 @@ export function RaceDetailScreen({ raceId }: { raceId: string }) {
         data={race.stages}
         keyExtractor={({ id }) => id}
         onRefresh={raceQuery.refetch}
-        renderItem={({ item: stage }) => <StageRow stage={stage} isOpen={isStageOpen(stage, time)} isNext={stage.id === nextStageId} />}
+        renderItem={({ item: stage }) => (
+          <StageRow stage={stage} isOpen={isStageOpen(stage, time)} isNext={stage.id === nextStageId} />
+        )}
         ListHeaderComponent={<RaceHeader race={race} time={time} />}
-        ListEmptyComponent={<EmptyState title={t('races.noStagesTitle')} message={t('races.noStagesMessage')} />}
+        ListEmptyComponent={
+          <EmptyState title={t('races.noStagesTitle')} message={t('races.noStagesMessage')} />
+        }
       />
     </Screen>
   );

@@ -26,7 +26,11 @@ export function RaceListScreen() {
   return (
     <Screen isRoot label={t('races.label')}>
       <PageTitle title={t('races.title')} />
-      <SegmentedTabs tabs={CATEGORIES.map((value) => ({ value, label: t(`races.categories.${value}`) }))} selectedValue={category} onSelect={setCategory} />
+      <SegmentedTabs
+        tabs={CATEGORIES.map((value) => ({ value, label: t(`races.categories.${value}`) }))}
+        selectedValue={category}
+        onSelect={setCategory}
+      />
       {racesQuery.data ? (
         <List
           data={sortByRelevance(racesQuery.data.races.filter((race) => race.category === category))}
@@ -40,7 +44,11 @@ export function RaceListScreen() {
           )}
           ListEmptyComponent={
             <EmptyState title={t('races.emptyTitle')} message={t('races.emptyMessage')}>
-              <Button variant="secondary" label={t(`races.showCategory.${otherCategory}`)} onPress={() => setCategory(otherCategory)} />
+              <Button
+                variant="secondary"
+                label={t(`races.showCategory.${otherCategory}`)}
+                onPress={() => setCategory(otherCategory)}
+              />
             </EmptyState>
           }
         />

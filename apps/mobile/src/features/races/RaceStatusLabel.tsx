@@ -13,7 +13,9 @@ export function RaceStatusLabel({ status }: Pick<Race, 'status'>) {
   return (
     <Row gap="xs">
       {status === 'live' && <View style={styles.liveDot} />}
-      <Text variant="label" color={STATUS_COLORS[status]}>{t(`races.statuses.${status}`)}</Text>
+      <Text variant="label" color={STATUS_COLORS[status]}>
+        {t(`races.statuses.${status}`)}
+      </Text>
     </Row>
   );
 }

@@ -10,14 +10,19 @@ import { useRaceText } from './useRaceText';
 export function RaceSummary({ race }: { race: Race }) {
   const { t } = useTranslation();
   const { formatRaceDates } = useRaceText();
-  const schedule = race.stageCount === 0 ? formatRaceDates(race) : `${formatRaceDates(race)} ${race.year} · ${t('races.stageCount', { count: race.stageCount })}`;
+  const schedule =
+    race.stageCount === 0
+      ? formatRaceDates(race)
+      : `${formatRaceDates(race)} ${race.year} · ${t('races.stageCount', { count: race.stageCount })}`;
   return (
     <>
       <Jersey color={race.jerseyColors.gc} size={44} />
       <Column fill>
         <RaceStatusLabel status={race.status} />
         <Text variant="heading">{race.name}</Text>
-        <Text variant="caption" color="textSecondary">{schedule}</Text>
+        <Text variant="caption" color="textSecondary">
+          {schedule}
+        </Text>
       </Column>
     </>
   );

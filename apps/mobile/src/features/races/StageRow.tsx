@@ -23,11 +23,19 @@ function PickCaption({ stage, isOpen }: Omit<StageRowProps, 'isNext'>) {
   const { t } = useTranslation();
   const { status, selection } = getPickState(stage, useQueuedSaves());
   if (status === 'none') {
-    return <Text variant="caption" color={isOpen ? 'danger' : 'textSecondary'}>{t(isOpen ? 'pick.none' : 'pick.missed')}</Text>;
+    return (
+      <Text variant="caption" color={isOpen ? 'danger' : 'textSecondary'}>
+        {t(isOpen ? 'pick.none' : 'pick.missed')}
+      </Text>
+    );
   }
   if (status === 'saved') return <Text variant="captionStrong">{selection.shortName}</Text>;
   const caption = `${selection.shortName} · ${t(`pick.statuses.${status}`)}`;
-  return <Text variant="captionStrong" color={status === 'queued' ? 'accentText' : 'danger'}>{caption}</Text>;
+  return (
+    <Text variant="captionStrong" color={status === 'queued' ? 'accentText' : 'danger'}>
+      {caption}
+    </Text>
+  );
 }
 
 function StageOutcome({ stage, isOpen, isNext }: StageRowProps) {
@@ -39,7 +47,12 @@ function StageOutcome({ stage, isOpen, isNext }: StageRowProps) {
   if (playerPoints !== null) {
     const isExactWinner = stage.pick?.basePoints === 1;
     return (
-      <Text variant="number" aria-label={t('common.points', { count: playerPoints })} color={isExactWinner ? 'textOnAccent' : 'textPrimary'} style={isExactWinner && styles.exactWinner}>
+      <Text
+        variant="number"
+        aria-label={t('common.points', { count: playerPoints })}
+        color={isExactWinner ? 'textOnAccent' : 'textPrimary'}
+        style={isExactWinner && styles.exactWinner}
+      >
         {playerPoints}
       </Text>
     );
@@ -49,9 +62,17 @@ function StageOutcome({ stage, isOpen, isNext }: StageRowProps) {
   const color = isNext ? 'accentText' : 'textSecondary';
   return (
     <Column align="flex-end">
-      {isNext && <Text variant="label" color={color}>{t('races.closes')}</Text>}
-      <Text variant="label" color={color}>{formatDate(deadline, 'weekday')}</Text>
-      <Text variant="label" color={color}>{formatDate(deadline, 'time')}</Text>
+      {isNext && (
+        <Text variant="label" color={color}>
+          {t('races.closes')}
+        </Text>
+      )}
+      <Text variant="label" color={color}>
+        {formatDate(deadline, 'weekday')}
+      </Text>
+      <Text variant="label" color={color}>
+        {formatDate(deadline, 'time')}
+      </Text>
     </Column>
   );
 }
@@ -65,12 +86,16 @@ export function StageRow({ stage, isOpen, isNext }: StageRowProps) {
   return (
     <ListRow isHighlighted={isNext} onPress={() => openStage(stage)}>
       <Column align="center" style={styles.thumbnail}>
-        <Text variant="smallFigure" aria-label={getStageName(stage.number)}>{stage.number}</Text>
+        <Text variant="smallFigure" aria-label={getStageName(stage.number)}>
+          {stage.number}
+        </Text>
         <StageProfile isThumbnail type={stage.type} stageNumber={stage.number} height={22} />
       </Column>
       <Column fill>
         <Text variant="subheading">{getStageTitle(stage)}</Text>
-        <Text variant="caption" color="textSecondary">{details}</Text>
+        <Text variant="caption" color="textSecondary">
+          {details}
+        </Text>
         <Row wrap>
           {stage.status !== 'cancelled' && <PickCaption stage={stage} isOpen={isOpen} />}
           {stage.jokerUsed && <StatusLabel icon="star" color="accentText" label={t('pick.joker.name')} />}

@@ -16,20 +16,39 @@ interface LeaderCardProps {
 export function LeaderCard({ leader, jerseyColor, onPress }: LeaderCardProps) {
   const { t } = useTranslation();
   const { formatNumber, formatOrdinal } = useFormat();
-  const label = t('ranking.entry', { rank: formatOrdinal(1), name: leader.pseudo, points: t('common.points', { count: leader.totalPoints }) });
+  const label = t('ranking.entry', {
+    rank: formatOrdinal(1),
+    name: leader.pseudo,
+    points: t('common.points', { count: leader.totalPoints }),
+  });
   const card = (
     <Card>
       <Row gap="md">
         <Jersey color={jerseyColor} size={52} />
         <Column fill>
-          <Text variant="label" color="accentText">{t('ranking.leader')}</Text>
-          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>{leader.pseudo}</Text>
-          <Text variant="caption" color="textSecondary">{t('ranking.exactWinners', { count: leader.exactWinnerCount })}</Text>
+          <Text variant="label" color="accentText">
+            {t('ranking.leader')}
+          </Text>
+          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+            {leader.pseudo}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('ranking.exactWinners', { count: leader.exactWinnerCount })}
+          </Text>
         </Column>
         <Text variant="figure">{formatNumber(leader.totalPoints)}</Text>
       </Row>
     </Card>
   );
-  if (onPress) return <Touchable aria-label={label} onPress={() => onPress(leader)}>{card}</Touchable>;
-  return <Column accessible role="group" aria-label={label}>{card}</Column>;
+  if (onPress)
+    return (
+      <Touchable aria-label={label} onPress={() => onPress(leader)}>
+        {card}
+      </Touchable>
+    );
+  return (
+    <Column accessible role="group" aria-label={label}>
+      {card}
+    </Column>
+  );
 }

@@ -22,7 +22,9 @@ export function Movement({ movement }: { movement: number }) {
     <Reveal offsetY={Math.sign(movement) * 8}>
       <View accessible role="img" aria-label={label} style={styles.row}>
         <Icon name={movement > 0 ? 'arrow-up' : 'arrow-down'} size={12} color={color} />
-        <Text variant="smallNumber" color={color}>{formatNumber(Math.abs(movement))}</Text>
+        <Text variant="smallNumber" color={color}>
+          {formatNumber(Math.abs(movement))}
+        </Text>
       </View>
     </Reveal>
   );

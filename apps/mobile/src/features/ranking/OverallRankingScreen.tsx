@@ -16,10 +16,17 @@ function OverallRanking({ choice }: { choice: PeriodChoice }) {
   const rankingQuery = useOverallRanking(choice.period);
   const playerCount = rankingQuery.data?.pages[0]?.playerCount;
   return (
-    <Screen isRoot label={playerCount === undefined ? undefined : t('ranking.playerCount', { count: playerCount })}>
+    <Screen
+      isRoot
+      label={playerCount === undefined ? undefined : t('ranking.playerCount', { count: playerCount })}
+    >
       <PageTitle title={t('ranking.title')} />
       <PeriodPicker choice={choice} />
-      <RankingList key={choice.period.raceId ?? choice.period.season} query={rankingQuery} jerseyColor={choice.jerseyColor} />
+      <RankingList
+        key={choice.period.raceId ?? choice.period.season}
+        query={rankingQuery}
+        jerseyColor={choice.jerseyColor}
+      />
     </Screen>
   );
 }
@@ -33,7 +40,11 @@ export function OverallRankingScreen({ initialRaceId }: { initialRaceId?: string
     <Screen isRoot>
       <PageTitle title={t('ranking.title')} />
       {racesQuery.data ? (
-        <EmptyState title={t('ranking.emptyTitle')} message={t('ranking.emptyMessage')} artwork={<Jersey color="yellow" size={88} />}>
+        <EmptyState
+          title={t('ranking.emptyTitle')}
+          message={t('ranking.emptyMessage')}
+          artwork={<Jersey color="yellow" size={88} />}
+        >
           <HowToPlayButton />
         </EmptyState>
       ) : (

@@ -33,15 +33,31 @@ export function usePeriodChoice(initialRaceId?: string): PeriodChoice | undefine
   };
 }
 
-export function PeriodPicker({ choice: { race, period, selectRace, selectSeason } }: { choice: PeriodChoice }) {
+export function PeriodPicker({
+  choice: { race, period, selectRace, selectSeason },
+}: {
+  choice: PeriodChoice;
+}) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isSeason = period.raceId === undefined;
   return (
     <Row inset style={styles.row}>
-      <Chip label={race.name} trailingIcon="chevron-down" isSelected={!isSeason} onPress={() => (isSeason ? selectRace(race.id) : setIsSheetOpen(true))} />
-      <Row><Chip label={t('ranking.season', { year: race.year })} isSelected={isSeason} onPress={selectSeason} /></Row>
-      <RaceSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} selectedId={race.id} onSelect={selectRace} />
+      <Chip
+        label={race.name}
+        trailingIcon="chevron-down"
+        isSelected={!isSeason}
+        onPress={() => (isSeason ? selectRace(race.id) : setIsSheetOpen(true))}
+      />
+      <Row>
+        <Chip label={t('ranking.season', { year: race.year })} isSelected={isSeason} onPress={selectSeason} />
+      </Row>
+      <RaceSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        selectedId={race.id}
+        onSelect={selectRace}
+      />
     </Row>
   );
 }

@@ -16,8 +16,16 @@ const PINNED_ROW_CLEARANCE = 64;
 
 function ColumnHeader({ page: { scoredStageCount, lastStageNumber } }: { page: RankingPage }) {
   const { t } = useTranslation();
-  const progress = lastStageNumber ? t('ranking.afterStage', { number: lastStageNumber }) : t('ranking.afterStages', { count: scoredStageCount });
-  return <SectionHeader color="textSecondary" label={scoredStageCount === 0 ? t('ranking.beforeStart') : progress} detail={t('ranking.columns')} />;
+  const progress = lastStageNumber
+    ? t('ranking.afterStage', { number: lastStageNumber })
+    : t('ranking.afterStages', { count: scoredStageCount });
+  return (
+    <SectionHeader
+      color="textSecondary"
+      label={scoredStageCount === 0 ? t('ranking.beforeStart') : progress}
+      detail={t('ranking.columns')}
+    />
+  );
 }
 
 interface RankingListProps {
@@ -36,7 +44,9 @@ export function RankingList({ query, jerseyColor, onPressEntry }: RankingListPro
 
   const { ownEntry, scoredStageCount } = firstPage;
   // A scoring run between two pages can put a player on both.
-  const entries = [...new Map(pages.flatMap((page) => page.entries).map((entry) => [entry.userId, entry])).values()];
+  const entries = [
+    ...new Map(pages.flatMap((page) => page.entries).map((entry) => [entry.userId, entry])).values(),
+  ];
   const leader = scoredStageCount > 0 ? entries[0] : undefined;
   const rowProps = { leaderPoints: (leader ?? ownEntry).totalPoints, onPress: onPressEntry };
 
@@ -46,9 +56,13 @@ export function RankingList({ query, jerseyColor, onPressEntry }: RankingListPro
         query={query}
         data={leader ? entries.slice(1) : entries}
         keyExtractor={({ userId }) => userId}
-        renderItem={({ item }) => <RankingRow entry={item} isOwn={item.userId === ownEntry.userId} {...rowProps} />}
+        renderItem={({ item }) => (
+          <RankingRow entry={item} isOwn={item.userId === ownEntry.userId} {...rowProps} />
+        )}
         viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={({ viewableItems }) => setIsOwnRowVisible(viewableItems.some(({ key }) => key === ownEntry.userId))}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setIsOwnRowVisible(viewableItems.some(({ key }) => key === ownEntry.userId))
+        }
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>
@@ -68,5 +82,13 @@ export function RankingList({ query, jerseyColor, onPressEntry }: RankingListPro
 
 const useStyles = createThemedStyles((colors) => ({
   content: { paddingBottom: PINNED_ROW_CLEARANCE },
-  pinnedRow: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.background, borderTopWidth: 1, borderColor: colors.cardBorder },
+  pinnedRow: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+    borderTopWidth: 1,
+    borderColor: colors.cardBorder,
+  },
 }));

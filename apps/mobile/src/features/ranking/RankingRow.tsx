@@ -25,18 +25,36 @@ export function RankingRow({ entry, leaderPoints, isOwn, onPress }: RankingRowPr
   const movementText = useMovementText(movement);
   const name = isOwn ? t('common.you') : entry.pseudo;
   const isWideRank = rank !== null && rank >= FIRST_WIDE_RANK;
-  const summary = t('ranking.entry', { rank: rank === null ? t('ranking.unranked') : formatOrdinal(rank), name, points: t('common.points', { count: totalPoints }) });
+  const summary = t('ranking.entry', {
+    rank: rank === null ? t('ranking.unranked') : formatOrdinal(rank),
+    name,
+    points: t('common.points', { count: totalPoints }),
+  });
 
   return (
-    <ListRow isHighlighted={isOwn} aria-label={[summary, movementText].filter(Boolean).join(', ')} onPress={onPress && (() => onPress(entry))}>
-      <Text variant={isWideRank ? 'smallNumber' : 'number'} style={styles.rank}>{rank === null ? '–' : formatNumber(rank)}</Text>
+    <ListRow
+      isHighlighted={isOwn}
+      aria-label={[summary, movementText].filter(Boolean).join(', ')}
+      onPress={onPress && (() => onPress(entry))}
+    >
+      <Text variant={isWideRank ? 'smallNumber' : 'number'} style={styles.rank}>
+        {rank === null ? '–' : formatNumber(rank)}
+      </Text>
       {!isWideRank && <RemoteAvatar name={entry.pseudo} imagePath={entry.avatarUrl} />}
       <View style={styles.player}>
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>{name}</Text>
+        <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
         <Movement movement={movement} />
       </View>
-      {totalPoints > leaderPoints && <Text variant="smallNumber" color="textSecondary">{formatSignedNumber(totalPoints - leaderPoints)}</Text>}
-      <Text variant="number" align="right" style={styles.points}>{formatNumber(totalPoints)}</Text>
+      {totalPoints > leaderPoints && (
+        <Text variant="smallNumber" color="textSecondary">
+          {formatSignedNumber(totalPoints - leaderPoints)}
+        </Text>
+      )}
+      <Text variant="number" align="right" style={styles.points}>
+        {formatNumber(totalPoints)}
+      </Text>
     </ListRow>
   );
 }

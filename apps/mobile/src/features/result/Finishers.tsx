@@ -16,13 +16,20 @@ export function Finishers({ stage: { id, pick } }: { stage: Stage }) {
       <SectionHeader label={t('result.top')} />
       {!resultQuery.data && <QueryFallback query={resultQuery} />}
       {resultQuery.data?.finishers.map(({ position, rider }) => {
-        const isPicked = rider.id === pick?.riderId || (rider.team.id === pick?.teamId && position === pick.position);
+        const isPicked =
+          rider.id === pick?.riderId || (rider.team.id === pick?.teamId && position === pick.position);
         return (
           <ListRow key={rider.id} isHighlighted={isPicked}>
-            <Text variant="number" style={styles.position}>{position}</Text>
+            <Text variant="number" style={styles.position}>
+              {position}
+            </Text>
             <SelectionBib selection={rider} />
             <RowText title={rider.name} subtitle={rider.team.name} />
-            {isPicked && <Text variant="label" color="accentText" align="right" style={styles.pickLabel}>{t('pick.yourPick')}</Text>}
+            {isPicked && (
+              <Text variant="label" color="accentText" align="right" style={styles.pickLabel}>
+                {t('pick.yourPick')}
+              </Text>
+            )}
           </ListRow>
         );
       })}

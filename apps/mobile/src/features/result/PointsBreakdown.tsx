@@ -16,7 +16,11 @@ export function PointsBreakdown({ stage }: { stage: Stage }) {
     <Card>
       <LabelRow label={t('result.breakdown')} />
       <ValueLine label={t(getBasePointsKey(stage.pick))} value={String(basePoints)} />
-      <ValueLine label={t('pick.joker.name')} value={stage.jokerUsed ? formatSignedNumber(-basePoints) : '–'} color={stage.jokerUsed ? 'accentText' : 'textSecondary'} />
+      <ValueLine
+        label={t('pick.joker.name')}
+        value={stage.jokerUsed ? formatSignedNumber(-basePoints) : '–'}
+        color={stage.jokerUsed ? 'accentText' : 'textSecondary'}
+      />
       <Divider />
       <ValueLine isTotal label={t('result.total')} value={String(stage.playerPoints)} />
     </Card>

@@ -12,15 +12,30 @@ export function ResultHeadline({ stage, category }: { stage: Stage; category: Ca
   const { formatDate, formatOrdinal } = useFormat();
   const { pick, playerPoints, correctedAt } = stage;
   // In French a team's position reads "1re place".
-  const position = pick?.position && formatOrdinal(pick.position, category === 'women' || pick.selection.kind === 'team');
+  const position =
+    pick?.position && formatOrdinal(pick.position, category === 'women' || pick.selection.kind === 'team');
   return (
     <Column inset gap="md">
       <Reveal offsetY={16}>
-        <Text variant="score" color="accentText" align="center" aria-label={t('common.points', { count: playerPoints ?? 0 })}>{playerPoints}</Text>
-        <Text role="heading" variant="heading" align="center">{t(getHeadlineKey(pick), { name: pick?.selection.shortName, position })}</Text>
+        <Text
+          variant="score"
+          color="accentText"
+          align="center"
+          aria-label={t('common.points', { count: playerPoints ?? 0 })}
+        >
+          {playerPoints}
+        </Text>
+        <Text role="heading" variant="heading" align="center">
+          {t(getHeadlineKey(pick), { name: pick?.selection.shortName, position })}
+        </Text>
       </Reveal>
       {stage.isProvisional && <Banner message={t('result.provisional')} />}
-      {correctedAt !== null && <Banner icon="edit-3" message={t('result.corrected', { date: formatDate(correctedAt, 'dateTime') })} />}
+      {correctedAt !== null && (
+        <Banner
+          icon="edit-3"
+          message={t('result.corrected', { date: formatDate(correctedAt, 'dateTime') })}
+        />
+      )}
     </Column>
   );
 }

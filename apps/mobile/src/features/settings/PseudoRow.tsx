@@ -18,7 +18,12 @@ export function PseudoRow() {
 
   return (
     <>
-      <MenuRow icon="edit-2" title={t('account.pseudo.field')} subtitle={pseudo} onPress={() => setIsEditing(true)} />
+      <MenuRow
+        icon="edit-2"
+        title={t('account.pseudo.field')}
+        subtitle={pseudo}
+        onPress={() => setIsEditing(true)}
+      />
       <Sheet isOpen={isEditing} onClose={() => setIsEditing(false)} title={t('account.pseudo.editTitle')}>
         <PseudoForm initialPseudo={pseudo} submitLabel={t('common.save')} onSaved={handleSaved} />
       </Sheet>

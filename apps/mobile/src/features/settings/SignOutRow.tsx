@@ -16,7 +16,11 @@ export function SignOutRow() {
       <ConfirmDialog
         isOpen={isConfirming}
         title={t('account.settings.signOutTitle')}
-        message={queuedCount > 0 ? t('account.settings.signOutWarning', { count: queuedCount }) : t('account.settings.signOutMessage')}
+        message={
+          queuedCount > 0
+            ? t('account.settings.signOutWarning', { count: queuedCount })
+            : t('account.settings.signOutMessage')
+        }
         confirmLabel={t('account.settings.signOut')}
         isDestructive={queuedCount > 0}
         isLoading={signOut.isPending}

@@ -1,6 +1,6 @@
 export const chat = {};
 
 export const chatErrors = {
-  "too_long": "That message is too long.",
-  "offensive_text": "Please choose other words."
+  too_long: 'That message is too long.',
+  offensive_text: 'Please choose other words.',
 };

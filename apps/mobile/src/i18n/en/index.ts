@@ -13,6 +13,24 @@ import { result } from './result';
 import { statistics } from './statistics';
 
 export const en = {
-  account, chat, common, home, howToPlay, leagues, operator, pick, races, ranking, result, statistics,
-  errors: { ...commonErrors, ...accountErrors, ...pickErrors, ...leagueErrors, ...chatErrors, ...operatorErrors } satisfies Record<ErrorCode, string>,
+  account,
+  chat,
+  common,
+  home,
+  howToPlay,
+  leagues,
+  operator,
+  pick,
+  races,
+  ranking,
+  result,
+  statistics,
+  errors: {
+    ...commonErrors,
+    ...accountErrors,
+    ...pickErrors,
+    ...leagueErrors,
+    ...chatErrors,
+    ...operatorErrors,
+  } satisfies Record<ErrorCode, string>,
 };

@@ -31,7 +31,9 @@ function Stopwatch({ x, y, radius }: Point & { radius: number }) {
   return (
     <G stroke={colors.textPrimary} strokeWidth={radius > 8 ? 1.5 : 1} strokeLinecap="round" fill="none">
       <Circle cx={x} cy={y} r={radius} />
-      <Path d={`M${x} ${y} l${radius * 0.45} ${-radius * 0.45} M${x} ${y - radius} V${crownY} m${-radius * 0.3} 0 h${radius * 0.6}`} />
+      <Path
+        d={`M${x} ${y} l${radius * 0.45} ${-radius * 0.45} M${x} ${y - radius} V${crownY} m${-radius * 0.3} 0 h${radius * 0.6}`}
+      />
     </G>
   );
 }
@@ -51,24 +53,42 @@ export function StageProfile({ type, stageNumber, height, isThumbnail = false }:
   const finishX = isThumbnail ? width : width - FLAG_WIDTH;
   const maxHeight = height - (isThumbnail ? 1 : FLAG_HEIGHT);
   const heights = calculateProfileHeights(type, stageNumber);
-  const points = heights.map((ratio, index) => ({ x: (index / (heights.length - 1)) * finishX, y: height - ratio * maxHeight }));
+  const points = heights.map((ratio, index) => ({
+    x: (index / (heights.length - 1)) * finishX,
+    y: height - ratio * maxHeight,
+  }));
   const ridge = `M${points.map(({ x, y }) => `${x} ${y}`).join(' L')}`;
   const flagY = (points.at(-1)?.y ?? height) - FLAG_HEIGHT;
 
   return (
-    <View aria-hidden style={[styles.container, { height }]} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      aria-hidden
+      style={[styles.container, { height }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <Svg width={width} height={height}>
           <Path d={`${ridge} V${height} H0 Z`} fill={colors.accent} />
           {!isThumbnail && (
             <>
               <Path d={traceHatching(points, height)} stroke={artworkColors.black} strokeOpacity={0.16} />
-              <Path d={`M${finishX} ${flagY} l${FLAG_WIDTH - 1} 5 l${1 - FLAG_WIDTH} 5 Z`} fill={artworkColors.red} />
+              <Path
+                d={`M${finishX} ${flagY} l${FLAG_WIDTH - 1} 5 l${1 - FLAG_WIDTH} 5 Z`}
+                fill={artworkColors.red}
+              />
               <Path d={`M${finishX} ${flagY} V${height}`} stroke={colors.textPrimary} />
             </>
           )}
-          <Path d={ridge} fill="none" stroke={colors.textPrimary} strokeWidth={isThumbnail ? 1.2 : 1.5} strokeLinejoin="round" />
-          {type.endsWith('time_trial') && <Stopwatch x={finishX * 0.7} y={height * 0.38} radius={height * 0.22} />}
+          <Path
+            d={ridge}
+            fill="none"
+            stroke={colors.textPrimary}
+            strokeWidth={isThumbnail ? 1.2 : 1.5}
+            strokeLinejoin="round"
+          />
+          {type.endsWith('time_trial') && (
+            <Stopwatch x={finishX * 0.7} y={height * 0.38} radius={height * 0.22} />
+          )}
         </Svg>
       )}
     </View>

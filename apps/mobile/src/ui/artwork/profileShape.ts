@@ -23,7 +23,10 @@ export function calculateProfileHeights(type: ProfileType, stageNumber: number):
   const climbs = CLIMB_HEIGHTS[type].map((height, index) => {
     const seed = stageNumber * 10 + index;
     const shift = index === climbCount - 1 ? 0 : hashToFraction(seed) * 0.3;
-    return { center: (index + 1 - shift) / climbCount, height: height * (0.75 + 0.25 * hashToFraction(seed + 0.5)) };
+    return {
+      center: (index + 1 - shift) / climbCount,
+      height: height * (0.75 + 0.25 * hashToFraction(seed + 0.5)),
+    };
   });
   return Array.from({ length: SEGMENT_COUNT + 1 }, (_, index) => {
     const climbHeights = climbs.map(({ center, height }) => {
