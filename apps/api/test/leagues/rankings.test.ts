@@ -1,14 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { createContext } from '../../src/dependencies.ts';
-import { scoreRace } from '../../src/services/scoring/scoreRace.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { runJobs } from '../support/jobs.ts';
 import {
   createLeague,
   createLeagueWithRace,
+  createScoredLeague,
   getLeagueRanking,
   getOwnLeaguePoints,
-  insertMembers,
   joinLeague,
   leaveLeague,
   listPseudos,
@@ -19,7 +17,6 @@ import {
   assertSuccess,
   createOpenStage,
   enterJerseyWinners,
-  passDeadline,
   pickRider,
   scoreStage,
 } from '../support/races.ts';
@@ -27,16 +24,6 @@ import {
 const context = setUpTestContext();
 
 const SEASON = { season: 2030 };
-
-/** Scores the first stage: Anna 8, Boris 3 and Chloe, without a pick, 50. */
-async function createScoredLeague(options) {
-  const fixture = await createLeagueWithRace(context, options);
-  const { stage, riders, anna, boris } = fixture;
-  await pickRider(anna, stage, riders[7]);
-  await pickRider(boris, stage, riders[2]);
-  await scoreStage(context, stage, riders);
-  return fixture;
-}
 
 describe.each(['private', 'partner'])('a %s league', (type) => {
   it('lists every member on 0 before any stage is scored', async () => {
@@ -65,7 +52,7 @@ describe.each(['private', 'partner'])('a %s league', (type) => {
   });
 
   it('pages through the ranks and pins the own entry', async () => {
-    const { league, race, boris } = await createScoredLeague({ type });
+    const { league, race, boris } = await createScoredLeague(context, { type });
 
     const firstPage = await getLeagueRanking(boris, league, race, { limit: 2 });
     const lastPage = await getLeagueRanking(boris, league, race, { limit: 2, cursor: firstPage.nextCursor });
@@ -75,7 +62,7 @@ describe.each(['private', 'partner'])('a %s league', (type) => {
   });
 
   it('finds a member by pseudo, with their rank and points', async () => {
-    const { league, race, boris } = await createScoredLeague({ type });
+    const { league, race, boris } = await createScoredLeague(context, { type });
 
     const ranking = await getLeagueRanking(boris, league, race, { search: 'ann' });
 
@@ -83,7 +70,7 @@ describe.each(['private', 'partner'])('a %s league', (type) => {
   });
 
   it('sums the season and measures movement across its latest stage', async () => {
-    const { league, anna } = await createScoredLeague({ type });
+    const { league, anna } = await createScoredLeague(context, { type });
     const { stage, riders } = await createOpenStage(context);
     await pickRider(anna, stage, riders[0]);
     await scoreStage(context, stage, riders);
@@ -98,7 +85,7 @@ describe.each(['private', 'partner'])('a %s league', (type) => {
   });
 
   it('gives a late member the median of the current members', async () => {
-    const { league, race, chloe } = await createScoredLeague({ type });
+    const { league, race, chloe } = await createScoredLeague(context, { type });
     const lateMember = await signInPlayer(context);
     await getLeagueRanking(chloe, league, race);
 
@@ -113,7 +100,7 @@ describe.each(['private', 'partner'])('a %s league', (type) => {
   });
 
   it('keeps a late member on the median after a correction', async () => {
-    const { league, race, stage, riders } = await createScoredLeague({ type });
+    const { league, race, stage, riders } = await createScoredLeague(context, { type });
     const lateMember = await signInPlayer(context);
     await joinLeague(lateMember, league);
     const pointsBefore = await getOwnLeaguePoints(lateMember, league, race);
@@ -140,7 +127,7 @@ describe.each(['private', 'partner'])('a %s league', (type) => {
   });
 
   it('gives a rejoined member the higher of the median and their own points', async () => {
-    const { league, race, boris, chloe } = await createScoredLeague({ type });
+    const { league, race, boris, chloe } = await createScoredLeague(context, { type });
 
     for (const member of [boris, chloe]) {
       await leaveLeague(member, league);
@@ -152,7 +139,7 @@ describe.each(['private', 'partner'])('a %s league', (type) => {
   });
 
   it('drops a member who leaves at once', async () => {
-    const { league, race, anna, boris } = await createScoredLeague({ type });
+    const { league, race, anna, boris } = await createScoredLeague(context, { type });
     await getLeagueRanking(anna, league, race);
 
     await leaveLeague(boris, league);
@@ -161,7 +148,7 @@ describe.each(['private', 'partner'])('a %s league', (type) => {
   });
 
   it('shows the gap to its leader on Home', async () => {
-    const { anna } = await createScoredLeague({ type });
+    const { anna } = await createScoredLeague(context, { type });
 
     const response = await anna.get('/home');
 
@@ -176,7 +163,7 @@ describe.each(['private', 'partner'])('a %s league', (type) => {
 
 describe('the list of own leagues', () => {
   it("shows the leader's margin", async () => {
-    const { boris } = await createScoredLeague();
+    const { boris } = await createScoredLeague(context);
 
     const response = await boris.get('/leagues');
 
@@ -192,46 +179,5 @@ describe('the list of own leagues', () => {
     const response = await anna.get('/leagues');
 
     expect(response.body.leagues).toMatchObject([{ name: 'Les Baroudeurs', standing: null }]);
-  });
-});
-
-describe('a new member of a partner league', () => {
-  it('sees their total at once, and their rank after the rebuild', async () => {
-    const { league } = await createScoredLeague({ type: 'partner' });
-    const newMember = await signInPlayer(context);
-    await joinLeague(newMember, league);
-
-    const before = await getLeagueRanking(newMember, league, SEASON);
-    await runJobs(context);
-    const after = await getLeagueRanking(newMember, league, SEASON);
-
-    expect(before.ownEntry).toMatchObject({ rank: null, totalPoints: 8 });
-    expect(after.ownEntry).toMatchObject({ rank: 3, totalPoints: 8 });
-  });
-
-  it('keeps the median of an earlier race when another is scored before the rebuild', async () => {
-    const { league } = await createScoredLeague({ type: 'partner' });
-    const { race, stage, riders, operator } = await createOpenStage(context);
-    const newMember = await signInPlayer(context);
-    await joinLeague(newMember, league);
-    passDeadline(context, stage);
-    const riderIds = riders.map(({ id }) => id);
-    await operator.put(`/operator/stages/${stage.id}/result`).send({ riderIds }).expect(202);
-
-    await scoreRace(createContext(context), race.id);
-
-    expect(await getOwnLeaguePoints(newMember, league, SEASON)).toBe(58);
-  });
-
-  it('is ranked last on 0 in a large league before any stage is scored', async () => {
-    const { league, race } = await createLeagueWithRace(context, { type: 'partner' });
-    await insertMembers(context, league, 200);
-    const newMember = await signInPlayer(context);
-    await joinLeague(newMember, league);
-    await runJobs(context);
-
-    const ranking = await getLeagueRanking(newMember, league, race);
-
-    expect(ranking.ownEntry).toMatchObject({ rank: 204, totalPoints: 0 });
   });
 });

@@ -1,5 +1,5 @@
 import { signInOperator, signInPlayers } from './players.ts';
-import { assertSuccess, createOpenStage } from './races.ts';
+import { assertSuccess, createOpenStage, pickRider, scoreStage } from './races.ts';
 
 export async function joinLeague(player, league) {
   await player.post('/leagues/join').send({ code: league.code }).expect(assertSuccess);
@@ -74,6 +74,16 @@ export async function createLeagueWithRace(context, { type = 'private', ...raceO
   const [anna, boris, chloe] = await signInPlayers(context, ['Anna', 'Boris', 'Chloe']);
   const league = await createLeague(context, type, [anna, boris, chloe]);
   return { ...fixture, league, anna, boris, chloe };
+}
+
+/** As `createLeagueWithRace`, with the first stage scored: Anna 8, Boris 3 and Chloe, without a pick, 50. */
+export async function createScoredLeague(context, options) {
+  const fixture = await createLeagueWithRace(context, options);
+  const { stage, riders, anna, boris } = fixture;
+  await pickRider(anna, stage, riders[7]);
+  await pickRider(boris, stage, riders[2]);
+  await scoreStage(context, stage, riders);
+  return fixture;
 }
 
 /** `period` is a race or `{ season }`. */

@@ -1,13 +1,21 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { profiles } from '../../db/schema/accounts.ts';
-import { leagueBans, type MembershipRow, tokens } from '../../db/schema/leagues.ts';
+import { leagueBans, type LeagueRow, type MembershipRow, tokens } from '../../db/schema/leagues.ts';
 import type { Context } from '../../dependencies.ts';
 import { RequestError } from '../../errors/requestError.ts';
 import type { PageQuery } from '../../schemas/common.ts';
 import type { BannedPlayer, League, Page } from '../../schemas/leagues.ts';
 import { publicPlayerColumns } from '../players.ts';
-import { ADMINISTRATOR_ROLES, lockLeagueWithRole, lockPlayer, matchMember, requireRole } from './access.ts';
+import {
+  ADMINISTRATOR_ROLES,
+  lockLeagueWithRole,
+  lockPlayer,
+  matchMember,
+  type MemberRole,
+  type PlayerIdentity,
+  requireRole,
+} from './access.ts';
 import { getLeague } from './leagueViews.ts';
 import {
   createTargetError,
@@ -18,6 +26,19 @@ import {
 } from './memberships.ts';
 import { createPage } from './paging.ts';
 import { refundOpenTokens } from './tokens.ts';
+
+/** Runs `action` on the player `userId` in one transaction, provided that the caller has one of `roles`. */
+function administerPlayer(
+  db: Database,
+  { playerKey, leagueId, userId }: { playerKey: number; leagueId: string; userId: string },
+  roles: MemberRole[],
+  action: (tx: Database, target: PlayerIdentity, league: LeagueRow) => Promise<void>,
+): Promise<void> {
+  return db.transaction(async (tx) => {
+    const target = await lockPlayer(tx, userId);
+    await action(tx, target, await lockLeagueWithRole(tx, leagueId, playerKey, roles));
+  });
+}
 
 function requireOrdinaryMember({ role, leagueId }: MembershipRow): void {
   if (role === 'member') return;
@@ -43,9 +64,7 @@ export async function removeMember(
   leagueId: string,
   userId: string,
 ): Promise<void> {
-  await db.transaction(async (tx) => {
-    const target = await lockPlayer(tx, userId);
-    const league = await lockLeagueWithRole(tx, leagueId, playerKey, ['owner']);
+  await administerPlayer(db, { playerKey, leagueId, userId }, ['owner'], async (tx, target, league) => {
     const membership = await findMembership(tx, leagueId, target.playerKey);
     if (!membership) throw createTargetError(leagueId, userId);
     requireOrdinaryMember(membership);
@@ -61,21 +80,24 @@ export async function banMember(
   leagueId: string,
   userId: string,
 ): Promise<void> {
-  await db.transaction(async (tx) => {
-    const target = await lockPlayer(tx, userId);
-    const league = await lockLeagueWithRole(tx, leagueId, playerKey, ADMINISTRATOR_ROLES);
-    const membership = await findMembership(tx, leagueId, target.playerKey);
-    if (membership) requireOrdinaryMember(membership);
-    else if (!(await isFormerMember(tx, leagueId, target.playerKey)))
-      throw createTargetError(leagueId, userId);
+  await administerPlayer(
+    db,
+    { playerKey, leagueId, userId },
+    ADMINISTRATOR_ROLES,
+    async (tx, target, league) => {
+      const membership = await findMembership(tx, leagueId, target.playerKey);
+      if (membership) requireOrdinaryMember(membership);
+      else if (!(await isFormerMember(tx, leagueId, target.playerKey)))
+        throw createTargetError(leagueId, userId);
 
-    await tx
-      .insert(leagueBans)
-      .values({ leagueId, playerKey: target.playerKey, bannedAt: now })
-      .onConflictDoNothing();
-    if (membership) await endMembership(tx, league, target);
-    await refundReceivedMaluses(tx, now, leagueId, target.playerKey);
-  });
+      await tx
+        .insert(leagueBans)
+        .values({ leagueId, playerKey: target.playerKey, bannedAt: now })
+        .onConflictDoNothing();
+      if (membership) await endMembership(tx, league, target);
+      await refundReceivedMaluses(tx, now, leagueId, target.playerKey);
+    },
+  );
 }
 
 export async function unbanPlayer(
@@ -84,9 +106,7 @@ export async function unbanPlayer(
   leagueId: string,
   userId: string,
 ): Promise<void> {
-  await db.transaction(async (tx) => {
-    const target = await lockPlayer(tx, userId);
-    await lockLeagueWithRole(tx, leagueId, playerKey, ADMINISTRATOR_ROLES);
+  await administerPlayer(db, { playerKey, leagueId, userId }, ADMINISTRATOR_ROLES, async (tx, target) => {
     await tx.delete(leagueBans).where(matchMember(leagueBans, leagueId, target.playerKey));
   });
 }
@@ -118,9 +138,7 @@ export async function transferOwnership(
   leagueId: string,
   userId: string,
 ): Promise<League> {
-  await context.db.transaction(async (tx) => {
-    const target = await lockPlayer(tx, userId);
-    await lockLeagueWithRole(tx, leagueId, playerKey, ['owner']);
+  await administerPlayer(context.db, { playerKey, leagueId, userId }, ['owner'], async (tx, target) => {
     if (!(await findMembership(tx, leagueId, target.playerKey))) throw createTargetError(leagueId, userId);
     await setMemberRole(tx, leagueId, playerKey, 'member');
     await setMemberRole(tx, leagueId, target.playerKey, 'owner');

@@ -12,7 +12,7 @@ import { createRaceRankingHeader, loadRaceOutcome, type RaceOutcome } from '../s
 import { loadRaceScores, type RaceScores } from '../scoring/raceScores.ts';
 import { type LeagueRoster, loadLeagueRoster } from './leagueRoster.ts';
 import { applyLeagueRules, type BaseScores } from './leagueScores.ts';
-import { matchPeriod } from './periodOutcomes.ts';
+import { listScoredRaces, matchPeriod } from './periodOutcomes.ts';
 import { storeMissingPickCounts, storePickCounts } from './pickCounts.ts';
 
 /** Returns the highest `joinNumber` that every stored race ranking of `period` includes, or null without any. */
@@ -84,6 +84,10 @@ export async function storePartnerRankings(
   overallRoster: Roster,
   scores: RaceScores,
 ): Promise<void> {
+  // A change of members rebuilds only the scored races, so a ranking of any other race would go stale.
+  const [scoredRace] = await listScoredRaces(tx, eq(races.id, outcome.raceId));
+  if (!scoredRace) return;
+
   const stageIds = outcome.stages.map(({ id }) => id);
   const partnerLeagues = await tx.select({ id: leagues.id }).from(leagues).where(eq(leagues.type, 'partner'));
   for (const { id } of partnerLeagues) {
