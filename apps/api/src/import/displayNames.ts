@@ -46,7 +46,7 @@ function formatSurname(words: string[], nationality: string | null): string {
     .map((word, index) => {
       if (!isParticle(word) || index === words.length - 1) return formatWord(word);
       if (word !== word.toUpperCase()) return word;
-      return hasCapitalParticles ? convertToTitleCase(word) : word.toLowerCase();
+      return hasCapitalParticles && index === 0 ? convertToTitleCase(word) : word.toLowerCase();
     })
     .join(' ');
 }

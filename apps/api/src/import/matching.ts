@@ -1,6 +1,7 @@
 import type { Selection } from '../schemas/startLists.ts';
 import {
   calculateSimilarity,
+  isCommonGivenName,
   isParticle,
   isSameGivenName,
   isSubset,
@@ -39,7 +40,7 @@ interface RiderMatch {
 
 export function createEntrant(rider: Selection, aliases: RiderName[], isWithdrawn: boolean): Entrant {
   const spellings = [{ name: rider.name, surname: rider.shortName }, ...aliases].map(splitRiderName);
-  return { rider, isWithdrawn, spellings, teamWords: splitWords(rider.team.name) };
+  return { rider, isWithdrawn, spellings, teamWords: splitTeamName(rider.team.name) };
 }
 
 /** Removes what articles append to a name: a country in brackets, a time or a gap, "s.t.". */
@@ -72,17 +73,17 @@ function getMatchLevel(words: string[], { givenWords, surnameWords }: NameWords)
   );
   if (extraWords.length === 0) return MATCH_LEVELS.shortened;
   // A leading extra word makes another person: Juan Carlos Soto is not Carlos Soto.
-  const isExtended =
-    isSubset(surnameWords, words) &&
-    extraWords.filter((word) => !isParticle(word)).length === 1 &&
-    words[0] !== extraWords[0];
+  if (words[0] === extraWords[0] || extraWords.filter((word) => !isParticle(word)).length > 1)
+    return MATCH_LEVELS.none;
+  // An extra surname must follow the whole known one: Ana Soto Gil is not Ana Soto Ruiz.
+  const isExtended = isSubset(surnameWords, words) || (hasGivenName && extraWords.every(isCommonGivenName));
   return isExtended ? MATCH_LEVELS.extraWord : MATCH_LEVELS.none;
 }
 
 /** Returns the riders who fit `pastedName` best, and how well. Several riders mean that the name is ambiguous. */
 export function matchRiders(pastedName: string, entrants: Entrant[]): RiderMatch {
-  const words = splitWords(trimNameSuffix(pastedName));
   // Some sites repeat the team inside the rider's cell.
+  const words = splitTeamName(trimNameSuffix(pastedName));
   const levels = entrants.map(({ spellings, teamWords }) =>
     Math.max(...spellings.map((spelling) => getMatchLevel(removeSuffix(words, teamWords), spelling))),
   );

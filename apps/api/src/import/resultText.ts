@@ -1,4 +1,5 @@
 import type { Placing } from '../rules/results.ts';
+import { foldText } from '../rules/text.ts';
 import type { SourceLine } from '../schemas/imports.ts';
 import { splitAtHeader } from './headers.ts';
 import { matchRiders, matchTeams, type Participants, suggestSelections, trimNameSuffix } from './matching.ts';
@@ -9,6 +10,10 @@ import { countFilledCells, getCell, getSourceLine, isMajority, readTable, type T
 
 /** A line of an article: a rank, an optional bib, then the name and whatever follows it. */
 const ARTICLE_LINE_PATTERN = /^(\d+\.|\S+ )(?: ?[-–:])? ?(?:(#?\d+) )?([\p{Letter}(].*)$/u;
+/** A comment sign, brackets, a label and a colon, or a word of race reports. */
+const REMARK_PATTERN =
+  /^#|^\(.*\)$|^\p{Letter}+ ?:|\b(stage|etape|results?|resultats?|classement|peloton|groupe?|gruppetto)\b/u;
+const MIN_SENTENCE_WORD_COUNT = 3;
 const MAX_NAME_WORD_COUNT = 5;
 
 /** One line of a result in any input form, before its rider or team is known. A missing cell is empty. */
@@ -45,14 +50,18 @@ function splitArticleLines(lines: TableLine[]): TableLine[] {
 
 /** A non-finish counts wherever the line states it: as the rank, in a status or time cell, or after the name. */
 function readLine(line: TableLine, columns: ResultColumns): ResultLine {
-  const nameWords = getCell(line, columns.givenName, columns.name).split(' ');
+  const team = getCell(line, columns.team);
+  const nameCell = getCell(line, columns.givenName, columns.name);
+  const nameWords = (nameCell.endsWith(` ${team}`) ? nameCell.slice(0, -team.length - 1) : nameCell).split(
+    ' ',
+  );
   const nonFinish = [...line.cells, ...nameWords].map(parseNonFinish).find(Boolean);
   return {
     ...getSourceLine(line),
     placing: nonFinish ?? parsePlacing(getCell(line, columns.position)),
-    bib: getCell(line, columns.bib).replace(/^[-–]$/, ''),
+    bib: getCell(line, columns.bib),
     name: nameWords.filter((word) => !parseNonFinish(word)).join(' '),
-    team: getCell(line, columns.team) || getCell(line, columns.teamCode),
+    team: team || getCell(line, columns.teamCode),
   };
 }
 
@@ -64,16 +73,12 @@ function namesParticipant(text: string, isTeamRanking: boolean, { entrants, team
 function isRemark(text: string, { entrants, teams }: Participants): boolean {
   const words = trimNameSuffix(text)
     .split(' ')
-    .filter((word) => !isParticle(word));
-  if (
-    words.length > MAX_NAME_WORD_COUNT ||
-    /^[^\p{Letter}\d]|\p{Letter} ?:|^(stage|[eé]tape) \d/iu.test(text)
-  )
-    return true;
-  const isSentence = /^\p{Lu}/u.test(text) && words.some((word) => /^\p{Ll}/u.test(word));
-  return (
-    isSentence && suggestSelections(text, [...entrants.map(({ rider }) => rider), ...teams]).length === 0
-  );
+    .filter((word) => /\p{Letter}/u.test(word) && !isParticle(word));
+  if (REMARK_PATTERN.test(foldText(text))) return true;
+  const lowerCaseCount = words.filter((word) => /^\p{Ll}/u.test(word)).length;
+  if (words.length < MIN_SENTENCE_WORD_COUNT || lowerCaseCount < words.length / 2) return false;
+  const selections = [...entrants.map(({ rider }) => rider), ...teams];
+  return words.length > MAX_NAME_WORD_COUNT || suggestSelections(text, selections).length === 0;
 }
 
 function isNote(
@@ -91,7 +96,7 @@ function isNote(
   const subject = (isTeamRanking ? team : name) || text.replace(/^[^\p{Letter}]+|[,;\t].*$/gu, '');
   if (namesParticipant(subject, isTeamRanking, participants)) return false;
   if (columns.position !== undefined) return true;
-  return isSingleCell && (placing !== null || isRemark(text, participants));
+  return parseNonFinish(text) !== null || isRemark(isSingleCell ? text : subject, participants);
 }
 
 /** Applies a heading such as "DNF" or "Abandons" to the lines below it that state no placing. */

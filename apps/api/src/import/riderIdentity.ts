@@ -1,5 +1,12 @@
 import type { OperatorRider } from '../schemas/operatorRiders.ts';
-import { calculateSimilarity, isSameGivenName, isSubset, type RiderName, splitWords } from './nameWords.ts';
+import {
+  calculateSimilarity,
+  isCommonGivenName,
+  isSameGivenName,
+  isSubset,
+  type RiderName,
+  splitWords,
+} from './nameWords.ts';
 
 const MAX_CANDIDATE_COUNT = 3;
 const MIN_CANDIDATE_SIMILARITY = 0.7;
@@ -47,14 +54,22 @@ const hasSameWords: Criterion = ({ words }, { spellings }) =>
 
 const hasUncertainOrder: Criterion = (pasted) => !pasted.hasMarkedSurname;
 
-/** The same given name, or a variant of it, and a middle name or a surname more or less. */
+/** The same given name, or a variant of it, and a word more or less than each known spelling. */
 const hasSimilarName: Criterion = ({ words: [givenName = '', ...otherWords] }, { spellings }) =>
-  spellings.some(
+  spellings.every(
     ([knownGivenName = '', ...knownWords]) =>
       otherWords.some((word) => knownWords.includes(word)) &&
       (isSubset(otherWords, knownWords) || isSubset(knownWords, otherWords)) &&
       isSameGivenName(givenName, knownGivenName),
   );
+
+function joinMiddleNames(words: string[]): string {
+  return words.slice(1).filter(isCommonGivenName).join(' ');
+}
+
+/** A second given name often tells two people apart, as with Juan Soto and Juan Pedro Soto. */
+const hasSameMiddleNames: Criterion = ({ words }, { spellings }) =>
+  spellings.some((spelling) => joinMiddleNames(spelling) === joinMiddleNames(words));
 
 /** What makes a pasted rider a known one, strongest evidence first. Every criterion of a rule must hold. */
 const IDENTITY_RULES: Criterion[][] = [
@@ -65,7 +80,7 @@ const IDENTITY_RULES: Criterion[][] = [
   [hasSameName, hasNoOtherNationality],
   [hasUncertainOrder, hasSameWords, hasNoOtherNationality],
   [hasSameTeam, hasSimilarName, hasNoOtherNationality],
-  [hasSameNationality, hasSimilarName],
+  [hasSameNationality, hasSimilarName, hasSameMiddleNames],
 ];
 
 function listMatches(rule: Criterion[], pasted: PastedRider, knownRiders: KnownRider[]): KnownRider[] {

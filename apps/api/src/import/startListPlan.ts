@@ -1,7 +1,7 @@
 import type { ImportAction, NameOrder, StartListOptions } from '../schemas/imports.ts';
 import type { OperatorRider } from '../schemas/operatorRiders.ts';
 import { formatRiderName, hasMarkedSurname, inferNameOrder } from './displayNames.ts';
-import { type RiderName, splitWords } from './nameWords.ts';
+import { createNameKey, type RiderName, splitWords } from './nameWords.ts';
 import {
   type KnownRider,
   listAmbiguousMatches,
@@ -34,7 +34,7 @@ interface RiderFields extends RiderName {
   aliases: RiderName[];
 }
 
-type RiderLine = TeamLine & PastedRider & { displayName: RiderName };
+type RiderLine = TeamLine & PastedRider & { displayName: RiderName; isOrderStated: boolean };
 
 export interface PlannedEntry extends RiderLine {
   action: ImportAction;
@@ -54,23 +54,28 @@ function countAccents(name: string): number {
   return name.match(/\P{ASCII}/gu)?.length ?? 0;
 }
 
-/** A known rider keeps the stored name, which only gains accents. Another spelling becomes an alias. */
-function mergeRider(
-  { displayName, words, nationality }: RiderLine,
-  known: KnownRider | undefined,
-): RiderFields {
-  if (!known) return { ...displayName, nationality, aliases: [] };
-  const { rider, aliases, spellings } = known;
-  const spellingIndex = spellings.findIndex((spelling) => spelling.join(' ') === words.join(' '));
+/** A paste renames a rider only to add accents, or to correct the name order of the race's earlier import. */
+function shouldRename(
+  { displayName, words, isOrderStated }: RiderLine,
+  { rider, aliases, bib }: KnownRider,
+): boolean {
   const isFormerName = aliases.some(({ name }) => name === displayName.name);
-  const addsAccents =
-    spellingIndex === 0 && !isFormerName && countAccents(displayName.name) > countAccents(rider.name);
-  const { name, surname } = addsAccents ? displayName : rider;
+  if (isFormerName || createNameKey(displayName.name) !== createNameKey(rider.name)) return false;
+  if (words.join(' ') !== splitWords(rider.name).join(' ')) return isOrderStated && bib !== null;
+  return countAccents(displayName.name) > countAccents(rider.name);
+}
+
+function mergeRider(line: RiderLine, known: KnownRider | undefined): RiderFields {
+  const { displayName, nationality } = line;
+  if (!known) return { ...displayName, nationality, aliases: [] };
+  const { rider, aliases } = known;
+  const { name, surname } = shouldRename(line, known) ? displayName : rider;
+  const knownKeys = [rider, ...aliases].map((spelling) => createNameKey(spelling.name));
   return {
     name,
     surname,
     nationality: rider.nationality ?? nationality,
-    aliases: spellingIndex === -1 ? [...aliases, displayName] : aliases,
+    aliases: knownKeys.includes(createNameKey(displayName.name)) ? aliases : [...aliases, displayName],
   };
 }
 
@@ -79,11 +84,12 @@ function getAction({ bib, team }: RiderLine, entry: StoredEntry | undefined): Im
   return entry.bib === bib && entry.teamId === team.id ? 'none' : 'update';
 }
 
-function describeRider(line: TeamLine, nameOrder: NameOrder): RiderLine {
+function describeRider(line: TeamLine, nameOrder: NameOrder, isOrderStated: boolean): RiderLine {
   const displayName = formatRiderName(line.pastedName, nameOrder, line.nationality);
   return {
     ...line,
     displayName,
+    isOrderStated,
     words: splitWords(displayName.name),
     hasMarkedSurname: hasMarkedSurname(line.pastedName),
     teamCode: line.team.code,
@@ -139,7 +145,7 @@ export function planStartList(text: string, options: StartListOptions, state: St
     );
   const choices = new Map(options.riderChoices?.map(({ lineNumber, riderId }) => [lineNumber, riderId]));
   const rows = planEntries(
-    teamLines.rows.map((line) => describeRider(line, nameOrder)),
+    teamLines.rows.map((line) => describeRider(line, nameOrder, options.nameOrder !== undefined)),
     choices,
     state,
   );

@@ -27,7 +27,7 @@ function parseRecords(lines: string[], delimiter: string): string[][] {
   return lines.map((line) => Papa.parse<string[]>(line, { delimiter }).data[0] ?? []);
 }
 
-/** Removes Markdown links and emphasis, line breaks and invisible characters. */
+/** Removes Markdown links and emphasis, line breaks, invisible characters and the dash of an empty cell. */
 function cleanCell(cell: string): string {
   return cell
     .replace(/\[([^[\]]*)\]\([^()]*\)/g, '$1')
@@ -35,6 +35,7 @@ function cleanCell(cell: string): string {
     .replace(/(<br ?\/?>|[\s\p{Control}])+/giu, ' ')
     .trim()
     .replace(/^"(.*)"$/, '$1')
+    .replace(/^[-–—]$/, '')
     .normalize('NFC')
     .slice(0, MAX_CELL_LENGTH);
 }

@@ -81,14 +81,15 @@ function planTeams(lines: StartLine[], knownTeams: KnownTeam[], year: number): M
   for (const [key, { teamName, teamCode }] of lineByKey) {
     if (teamByKey.has(key)) continue;
     const raceTeams = [...teamByKey.values()];
+    const raceColors = raceTeams.map(({ color }) => color);
+    const predecessor = knownTeams.find(
+      ({ code, color }) => code === teamCode && !raceColors.includes(color),
+    );
     teamByKey.set(key, {
       id: null,
       name: formatTeamName(teamName),
       code: teamCode ?? createTeamCode(teamName, [...pastedCodes, ...raceTeams.map(({ code }) => code)]),
-      color: chooseTeamColor(
-        categoryColors,
-        raceTeams.map(({ color }) => color),
-      ),
+      color: predecessor?.color ?? chooseTeamColor(categoryColors, raceColors),
     });
   }
   return teamByKey;

@@ -20,7 +20,7 @@ interface PlannedStage {
   storedStage?: StageRow;
 }
 
-/** A stored stage keeps the towns that the line omits and, while its date is unchanged, a moved deadline. */
+/** A stored stage keeps what the line omits: its towns and, while its date is unchanged, its deadline. */
 function mergeStage(
   { details, time }: StageLine,
   stage: StageRow | undefined,
@@ -29,7 +29,8 @@ function mergeStage(
 ): Required<StageInput> {
   const deadline = convertLocalTime(details.date, time ?? input.deadlineTime, input.timeZone);
   if (!stage) return { ...details, deadline };
-  const resetsDeadline = input.shouldResetDeadlines && getStageStatus(stage, now) === 'open';
+  const resetsDeadline =
+    (time !== null || input.shouldResetDeadlines) && getStageStatus(stage, now) === 'open';
   return {
     ...details,
     startTown: details.startTown ?? stage.startTown,
