@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createContext } from '../../src/dependencies.ts';
+import { enqueueOutdatedLeagues } from '../../src/services/leagues/rebuilds.ts';
 import { scoreRace } from '../../src/services/scoring/scoreRace.ts';
 import { setUpTestContext } from '../support/context.ts';
-import { runJobs } from '../support/jobs.ts';
+import { runJobs, runScheduledTasks } from '../support/jobs.ts';
 import {
   createLeagueWithRace,
   createScoredLeague,
@@ -10,6 +11,7 @@ import {
   getOwnLeaguePoints,
   insertMembers,
   joinLeague,
+  leaveLeague,
 } from '../support/leagues.ts';
 import { signInPlayer } from '../support/players.ts';
 import { createOpenStage, passDeadline } from '../support/races.ts';
@@ -69,4 +71,44 @@ describe('a new member of a partner league', () => {
 
     expect(ranking.ownEntry).toMatchObject({ rank: 204, totalPoints: 0 });
   });
+});
+
+describe('a lost rebuild job', () => {
+  async function dropQueuedJobs() {
+    await context.pool.query(
+      'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))',
+    );
+  }
+
+  it('is recovered after a departure', async () => {
+    const { league, anna, boris } = await createScoredLeague(context, { type: 'partner' });
+    await leaveLeague(boris, league);
+    await dropQueuedJobs();
+
+    await runScheduledTasks(context);
+
+    expect((await getLeagueRanking(anna, league, SEASON)).ownEntry.rank).toBe(1);
+  });
+
+  it('is recovered when the member count is unchanged', async () => {
+    const { league, boris } = await createScoredLeague(context, { type: 'partner' });
+    await leaveLeague(boris, league);
+    await joinLeague(boris, league);
+    await dropQueuedJobs();
+
+    await runScheduledTasks(context);
+
+    expect((await getLeagueRanking(boris, league, SEASON)).ownEntry.rank).toBe(2);
+  });
+});
+
+it('enqueues no rebuild for a league whose rankings are current', async () => {
+  await createScoredLeague(context, { type: 'partner' });
+
+  await enqueueOutdatedLeagues(context.db);
+
+  const { rowCount } = await context.pool.query(
+    `select from graphile_worker.jobs where task_identifier = 'rebuild_league'`,
+  );
+  expect(rowCount).toBe(0);
 });

@@ -1,7 +1,9 @@
+import { and, eq, exists, max, min, ne, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Database } from '../../db/client.ts';
+import { type Database, equalsAny } from '../../db/client.ts';
 import { defineJob, enqueueJob } from '../../db/jobQueue.ts';
-import type { LeagueRow } from '../../db/schema/leagues.ts';
+import { type LeagueRow, leagues, memberships, partnerRaceSummaries } from '../../db/schema/leagues.ts';
+import { rankings } from '../../db/schema/scores.ts';
 import type { Context } from '../../dependencies.ts';
 import type { Period } from '../rankings/scope.ts';
 import { calculateRebuildDelay } from '../scoring/scoringRequests.ts';
@@ -55,4 +57,34 @@ export async function runRebuildStep(
   // The key merges a rebuild into an earlier one that it has caught up with.
   const key = `${leagueId}:${period.raceId ?? period.season}`;
   await enqueueJob(db, rebuildLeagueJob, { leagueId, remainingPeriods: nextPeriods }, { key });
+}
+
+/** Recovers the partner leagues whose rebuild died with its worker or ran out of attempts. */
+export async function enqueueOutdatedLeagues(db: Database): Promise<void> {
+  const seasons = (await listRankedPeriods(db)).map(({ season }) => season);
+  const miscountedRankings = db
+    .select({ id: rankings.id })
+    .from(rankings)
+    .where(
+      and(
+        eq(rankings.leagueId, leagues.id),
+        equalsAny(rankings.season, seasons),
+        ne(rankings.entryCount, leagues.memberCount),
+      ),
+    );
+  const lastJoinNumber = db
+    .select({ value: max(memberships.joinNumber) })
+    .from(memberships)
+    .where(eq(memberships.leagueId, leagues.id));
+  const lastRankedJoinNumber = db
+    .select({ value: min(partnerRaceSummaries.lastJoinNumber) })
+    .from(partnerRaceSummaries)
+    .where(eq(partnerRaceSummaries.leagueId, leagues.id));
+  const isOutdated = or(exists(miscountedRankings), sql`${lastJoinNumber} > ${lastRankedJoinNumber}`);
+
+  const outdatedLeagues = await db
+    .select()
+    .from(leagues)
+    .where(and(eq(leagues.type, 'partner'), isOutdated));
+  for (const league of outdatedLeagues) await requestLeagueRebuild(db, league);
 }
