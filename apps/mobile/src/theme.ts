@@ -1,4 +1,4 @@
-import { StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+import { StyleSheet, type TextStyle, useColorScheme, useWindowDimensions } from 'react-native';
 
 const lightColors = {
   background: '#F7F5EF',
@@ -94,6 +94,14 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32
 export const radius = { control: 2, sheet: 16 };
 export const MIN_TOUCH_SIZE = 44;
 export const MOTION_DURATION_MS = 200;
+
+const NARROW_SCREEN_WIDTH = 360;
+
+/** True on a small phone, and on a larger one whose text size leaves as little room. */
+export function useIsNarrowScreen(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < NARROW_SCREEN_WIDTH;
+}
 
 export function useIsDarkTheme(): boolean {
   return useColorScheme() === 'dark';

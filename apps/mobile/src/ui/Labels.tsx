@@ -65,8 +65,8 @@ interface PageTitleProps {
 export function PageTitle({ title, subtitle, trailing }: PageTitleProps) {
   return (
     <Column inset style={styles.title}>
-      <Row>
-        <Text role="heading" variant="title" style={styles.fill}>
+      <Row wrap justify="space-between" style={styles.titleLine}>
+        <Text role="heading" variant="title" style={styles.shrink}>
           {title}
         </Text>
         {trailing}
@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   section: { paddingTop: spacing.page, paddingBottom: spacing.xs },
+  titleLine: { rowGap: 0 },
   title: { paddingBottom: spacing.md },
 });

@@ -5,7 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/api/connection';
 import { useSessionStore } from '@/stores/session';
-import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, spacing, useIsNarrowScreen } from '@/theme';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Layout';
@@ -44,12 +44,19 @@ interface ScreenHeaderProps {
 function ScreenHeader({ label, action, isRoot, onBack = goBack }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={[styles.header, isRoot && styles.rootHeader]}>
       {!isRoot && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
       <Column fill>
         {typeof label === 'string' ? (
-          <Text variant="label" color="textSecondary" align={isRoot ? 'left' : 'center'} numberOfLines={2}>
+          <Text
+            variant="label"
+            color="textSecondary"
+            align={isRoot ? 'left' : 'center'}
+            numberOfLines={2}
+            style={isNarrow && styles.narrowLabel}
+          >
             {label}
           </Text>
         ) : (
@@ -94,6 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
   offlineBanner: { paddingVertical: spacing.sm, backgroundColor: colors.textPrimary },
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
   rootHeader: { paddingLeft: spacing.page },
+  narrowLabel: { letterSpacing: 0.4 },
   action: { minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end' },
   footer: {
     paddingVertical: spacing.md,

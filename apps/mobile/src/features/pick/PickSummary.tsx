@@ -5,6 +5,7 @@ import { useColors } from '@/theme';
 import { RiderBib } from '@/ui/artwork/RiderBib';
 import { Column, Row } from '@/ui/Layout';
 import { RowText } from '@/ui/ListRow';
+import { Text } from '@/ui/Text';
 import { SaveStatus } from './SaveStatus';
 import { SelectionBib } from './SelectionBib';
 
@@ -34,15 +35,17 @@ export function PickSummary({
   return (
     <Row accessible gap="md">
       <SelectionBib selection={selection} />
-      <RowText
-        title={selection.name}
-        subtitle={selection.kind === 'team' ? t('pick.teamPick') : selection.team.name}
-      />
-      <Column style={styles.status}>
-        <SaveStatus status={status} />
+      <Column fill>
+        <Row wrap justify="space-between" style={styles.firstLine}>
+          <Text variant="bodyStrong">{selection.name}</Text>
+          <SaveStatus status={status} />
+        </Row>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {selection.kind === 'team' ? t('pick.teamPick') : selection.team.name}
+        </Text>
       </Column>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ status: { maxWidth: '36%' } });
+const styles = StyleSheet.create({ firstLine: { rowGap: 0 } });

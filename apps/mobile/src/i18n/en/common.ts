@@ -11,7 +11,7 @@ export const common = {
   you: 'You',
   points_one: '{{count, number}} point',
   points_other: '{{count, number}} points',
-  offline: 'Offline. Showing your last update.',
+  offline: 'Offline. What you see may be out of date.',
   needsConnection: 'This needs a connection.',
   loadFailed: 'This didn’t load',
   unavailable: 'Road closed',

@@ -11,7 +11,7 @@ export const common = {
   you: 'Toi',
   points_one: '{{count, number}} point',
   points_other: '{{count, number}} points',
-  offline: 'Hors ligne. Dernières données affichées.',
+  offline: 'Hors ligne. L’affichage peut dater.',
   needsConnection: 'Il faut une connexion pour ça.',
   loadFailed: 'Le chargement a échoué',
   unavailable: 'Route barrée',
