@@ -12,6 +12,7 @@ import {
 } from '../../db/schema/leagues.ts';
 import { RequestError } from '../../errors/requestError.ts';
 import { MAX_PRIVATE_LEAGUE_MEMBERS } from '../../rules/constants.ts';
+import { requestBadgeCheck } from '../badges/badgeRequests.ts';
 import { matchMember, type MemberRole, type PlayerIdentity } from './access.ts';
 import { requestLeagueRebuild } from './rebuilds.ts';
 
@@ -81,6 +82,7 @@ export async function addMembership(
   const hasRejoined = await isFormerMember(tx, league.id, playerKey);
   await tx.insert(memberships).values({ leagueId: league.id, playerKey, joinedAt: now, hasRejoined });
   await changeMemberCount(tx, league, 1);
+  await requestBadgeCheck(tx, playerKey);
 }
 
 /** Ends the membership of a current member, whose spent and received tokens stay. */
