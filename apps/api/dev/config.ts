@@ -12,6 +12,10 @@ export const DEV_SETTINGS = {
   SERVER_SECRET: 'development-secret-that-protects-nothing',
   SMTP_URL: 'smtp://127.0.0.1:2525',
   MAIL_FROM: 'Dossard <hello@dossard.test>',
+  // Never loaded: the dev entry and the tests pass an in-memory gateway.
+  PUSH_ADAPTER_MODULE: 'unused',
+  PUBLISHER_NAME: 'Dossard SAS',
+  CONTACT_EMAIL: 'support@dossard.test',
   LOG_LEVEL: 'warn',
 };
 

@@ -1,8 +1,10 @@
+CREATE TYPE "public"."identity_provider" AS ENUM('apple', 'google');--> statement-breakpoint
 CREATE TYPE "public"."locale" AS ENUM('fr', 'en');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('player', 'operator');--> statement-breakpoint
 CREATE TYPE "public"."league_type" AS ENUM('private', 'partner');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('member', 'owner', 'manager');--> statement-breakpoint
 CREATE TYPE "public"."token_kind" AS ENUM('bonus', 'malus');--> statement-breakpoint
+CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."category" AS ENUM('men', 'women');--> statement-breakpoint
 CREATE TYPE "public"."jersey" AS ENUM('gc', 'points', 'kom', 'youth');--> statement-breakpoint
 CREATE TYPE "public"."stage_status" AS ENUM('open', 'locked', 'scored', 'cancelled');--> statement-breakpoint
@@ -11,6 +13,14 @@ CREATE TYPE "public"."result_status" AS ENUM('finished', 'dnf', 'dns', 'otl', 'd
 CREATE TABLE "counters" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "identities" (
+	"provider" "identity_provider" NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"apple_refresh_token" text,
+	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
 );
 --> statement-breakpoint
 CREATE TABLE "profiles" (
@@ -117,6 +127,44 @@ CREATE TABLE "tokens" (
 	"owner_key" integer,
 	"target_key" integer,
 	"used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "announced_results" (
+	"stage_id" uuid PRIMARY KEY NOT NULL,
+	"points_by_selection" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "announced_withdrawals" (
+	"player_key" integer NOT NULL,
+	"race_id" uuid NOT NULL,
+	"selection_id" uuid NOT NULL,
+	"abandoned_at_stage" integer NOT NULL,
+	CONSTRAINT "announced_withdrawals_pk" PRIMARY KEY("player_key","race_id","selection_id","abandoned_at_stage")
+);
+--> statement-breakpoint
+CREATE TABLE "muted_races" (
+	"player_key" integer NOT NULL,
+	"race_id" uuid NOT NULL,
+	CONSTRAINT "muted_races_player_key_race_id_pk" PRIMARY KEY("player_key","race_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"player_key" integer PRIMARY KEY NOT NULL,
+	"deadline_reminder" boolean DEFAULT true NOT NULL,
+	"chat" boolean DEFAULT true NOT NULL,
+	"results" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"player_key" integer PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"platform" "device_platform" NOT NULL,
+	CONSTRAINT "push_devices_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "reminded_stages" (
+	"stage_id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "jersey_picks" (
@@ -286,6 +334,7 @@ CREATE TABLE "selection_scores" (
 	CONSTRAINT "selection_scores_stage_id_selection_id_pk" PRIMARY KEY("stage_id","selection_id")
 );
 --> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_avatar_image_id_images_id_fk" FOREIGN KEY ("avatar_image_id") REFERENCES "public"."images"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "failed_invite_attempts" ADD CONSTRAINT "failed_invite_attempts_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -305,6 +354,15 @@ ALTER TABLE "tokens" ADD CONSTRAINT "tokens_race_id_races_id_fk" FOREIGN KEY ("r
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_owner_key_profiles_player_key_fk" FOREIGN KEY ("owner_key") REFERENCES "public"."profiles"("player_key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_target_key_profiles_player_key_fk" FOREIGN KEY ("target_key") REFERENCES "public"."profiles"("player_key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announced_results" ADD CONSTRAINT "announced_results_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announced_withdrawals" ADD CONSTRAINT "announced_withdrawals_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announced_withdrawals" ADD CONSTRAINT "announced_withdrawals_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_races" ADD CONSTRAINT "muted_races_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_races" ADD CONSTRAINT "muted_races_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminded_stages" ADD CONSTRAINT "reminded_stages_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jersey_picks" ADD CONSTRAINT "jersey_picks_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jersey_picks" ADD CONSTRAINT "jersey_picks_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jersey_picks" ADD CONSTRAINT "jersey_picks_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -334,7 +392,9 @@ ALTER TABLE "rank_blocks" ADD CONSTRAINT "rank_blocks_ranking_id_rankings_id_fk"
 ALTER TABLE "rankings" ADD CONSTRAINT "rankings_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rankings" ADD CONSTRAINT "rankings_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "selection_scores" ADD CONSTRAINT "selection_scores_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "profiles_avatar_image_id_index" ON "profiles" USING btree ("avatar_image_id");--> statement-breakpoint
+CREATE INDEX "profiles_pseudo_prefix_index" ON "profiles" USING btree ("pseudo_key" collate "C");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_created_at_index" ON "sign_in_codes" USING btree ("email","created_at");--> statement-breakpoint
@@ -351,6 +411,7 @@ CREATE INDEX "tokens_league_id_race_id_index" ON "tokens" USING btree ("league_i
 CREATE INDEX "tokens_stage_id_index" ON "tokens" USING btree ("stage_id");--> statement-breakpoint
 CREATE INDEX "tokens_owner_key_race_id_index" ON "tokens" USING btree ("owner_key","race_id");--> statement-breakpoint
 CREATE INDEX "tokens_target_key_league_id_index" ON "tokens" USING btree ("target_key","league_id");--> statement-breakpoint
+CREATE INDEX "push_devices_session_id_index" ON "push_devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "jersey_picks_rider_id_race_id_jersey_index" ON "jersey_picks" USING btree ("rider_id","race_id","jersey");--> statement-breakpoint
 CREATE INDEX "jokers_stage_id_index" ON "jokers" USING btree ("stage_id");--> statement-breakpoint
 CREATE INDEX "picks_selection_index" ON "picks" USING btree ("stage_id","rider_id","team_id","player_key");--> statement-breakpoint

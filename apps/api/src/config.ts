@@ -14,7 +14,24 @@ export const configSchema = z.object({
   SERVER_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
+  /** The path of a module whose default export is a PushGateway. */
+  PUSH_ADAPTER_MODULE: z.string(),
+  PUBLISHER_NAME: z.string(),
+  PUBLISHER_ADDRESS: z.string().optional(),
+  CONTACT_EMAIL: z.email(),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  /** The iOS bundle identifier. Apple sign-in needs all four APPLE_ settings. */
+  APPLE_CLIENT_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: z.string().optional(),
+  /** The audience of Google's tokens on both platforms. Google sign-in needs it. */
+  GOOGLE_WEB_CLIENT_ID: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  /** Without it, no metrics are served. Each process on a machine needs its own. */
+  METRICS_PORT: z.coerce.number().int().min(0).max(65_535).optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -1,8 +1,11 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
+import type { AppleTokenClient } from './auth/appleTokenClient.ts';
+import type { IdentityVerifier } from './auth/identityVerifier.ts';
 import type { Config } from './config.ts';
 import type { Database } from './db/client.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { PushGateway } from './push/pushGateway.ts';
 
 export interface Clock {
   getTime(): Date;
@@ -18,6 +21,9 @@ export interface Dependencies {
   pool: pg.Pool;
   db: Database;
   mailer: Mailer;
+  pushGateway: PushGateway;
+  identityVerifier: IdentityVerifier;
+  appleTokenClient: AppleTokenClient;
 }
 
 /** What a service receives: the dependencies, and the time at which its request, event or job arrived. */

@@ -1,10 +1,12 @@
-import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { LOCALES, ROLES } from '../../rules/enums.ts';
 import { defineTimestamp } from '../columns.ts';
 import { images } from './images.ts';
 
 export const localeEnum = pgEnum('locale', LOCALES);
 export const roleEnum = pgEnum('role', ROLES);
+export const identityProviderEnum = pgEnum('identity_provider', ['apple', 'google']);
 
 export const profiles = pgTable(
   'profiles',
@@ -23,7 +25,25 @@ export const profiles = pgTable(
     termsAcceptedAt: defineTimestamp(),
     suspendedAt: defineTimestamp(),
   },
-  (table) => [index().on(table.avatarImageId)],
+  (table) => [
+    index().on(table.avatarImageId),
+    index('profiles_pseudo_prefix_index').on(sql`${table.pseudoKey} collate "C"`),
+  ],
+);
+
+/** The Apple and Google accounts that sign in to a profile. */
+export const identities = pgTable(
+  'identities',
+  {
+    provider: identityProviderEnum().notNull(),
+    subject: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    /** Kept only to be revoked with the account. Apple refuses it without a signature by APPLE_PRIVATE_KEY. */
+    appleRefreshToken: text(),
+  },
+  (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
 );
 
 /** Sequences without gaps, whose values commit in order. PostgreSQL's own sequences guarantee neither. */

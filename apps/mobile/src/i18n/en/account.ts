@@ -45,6 +45,8 @@ export const account = {
 
 export const accountErrors = {
   invalid_sign_in_code: 'That code is wrong or has expired. Try again or ask for a new one.',
+  invalid_identity_token: 'We couldn’t confirm that sign-in. Try again, or use your e-mail.',
+  identity_provider_unavailable: 'That way of signing in isn’t available right now. Use your e-mail instead.',
   pseudo_required: 'Choose a pseudo first.',
   account_suspended: 'This account is suspended.',
   pseudo_taken: 'That pseudo is taken. Try another.',

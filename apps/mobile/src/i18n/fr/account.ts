@@ -46,6 +46,9 @@ export const account = {
 
 export const accountErrors = {
   invalid_sign_in_code: 'Ce code est incorrect ou a expiré. Réessaie ou demandes-en un nouveau.',
+  invalid_identity_token: 'Cette connexion n’a pas pu être confirmée. Réessaie, ou passe par ton e-mail.',
+  identity_provider_unavailable:
+    'Ce mode de connexion est indisponible pour le moment. Passe par ton e-mail.',
   pseudo_required: 'Choisis d’abord un pseudo.',
   account_suspended: 'Ce compte est suspendu.',
   pseudo_taken: 'Ce pseudo est déjà pris. Essaies-en un autre.',
