@@ -4,6 +4,8 @@ CREATE TYPE "public"."role" AS ENUM('player', 'operator');--> statement-breakpoi
 CREATE TYPE "public"."league_type" AS ENUM('private', 'partner');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('member', 'owner', 'manager');--> statement-breakpoint
 CREATE TYPE "public"."token_kind" AS ENUM('bonus', 'malus');--> statement-breakpoint
+CREATE TYPE "public"."report_reason" AS ENUM('harassment', 'hate', 'inappropriate', 'spam', 'other');--> statement-breakpoint
+CREATE TYPE "public"."report_resolution" AS ENUM('dismiss', 'remove_content', 'suspend_account');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."category" AS ENUM('men', 'women');--> statement-breakpoint
 CREATE TYPE "public"."jersey" AS ENUM('gc', 'points', 'kom', 'youth');--> statement-breakpoint
@@ -56,6 +58,48 @@ CREATE TABLE "sign_in_codes" (
 	"code_hash" text,
 	"failed_attempt_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "chat_revisions" (
+	"league_id" uuid PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"league_id" uuid NOT NULL,
+	"sequence_number" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"author_key" integer,
+	"text" text,
+	"stage_id" uuid,
+	"recap" jsonb,
+	"reaction_counts" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reactions" (
+	"message_id" uuid NOT NULL,
+	"player_key" integer NOT NULL,
+	"emoji" text NOT NULL,
+	CONSTRAINT "reactions_message_id_player_key_emoji_pk" PRIMARY KEY("message_id","player_key","emoji")
+);
+--> statement-breakpoint
+CREATE TABLE "read_markers" (
+	"league_id" uuid NOT NULL,
+	"player_key" integer NOT NULL,
+	"read_number" integer DEFAULT 0 NOT NULL,
+	"notified_number" integer DEFAULT 0 NOT NULL,
+	"notified_at" timestamp (3) with time zone,
+	CONSTRAINT "read_markers_league_id_player_key_pk" PRIMARY KEY("league_id","player_key")
+);
+--> statement-breakpoint
+CREATE TABLE "stage_recaps" (
+	"stage_id" uuid PRIMARY KEY NOT NULL,
+	"winner_name" text,
+	"is_provisional" boolean NOT NULL,
+	"results_hash" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "images" (
@@ -127,6 +171,27 @@ CREATE TABLE "tokens" (
 	"owner_key" integer,
 	"target_key" integer,
 	"used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_key" integer NOT NULL,
+	"blocked_key" integer NOT NULL,
+	CONSTRAINT "blocks_blocker_key_blocked_key_pk" PRIMARY KEY("blocker_key","blocked_key")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "reports_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"reporter_key" integer,
+	"message_id" uuid,
+	"user_id" uuid,
+	"league_id" uuid,
+	"target_id" uuid GENERATED ALWAYS AS (coalesce(message_id, user_id, league_id)) STORED NOT NULL,
+	"reason" "report_reason" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"resolution" "report_resolution",
+	"resolved_at" timestamp (3) with time zone,
+	"operator_id" uuid,
+	CONSTRAINT "reports_one_target" CHECK (num_nonnulls(message_id, user_id, league_id) = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "announced_results" (
@@ -337,6 +402,15 @@ CREATE TABLE "selection_scores" (
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_avatar_image_id_images_id_fk" FOREIGN KEY ("avatar_image_id") REFERENCES "public"."images"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_revisions" ADD CONSTRAINT "chat_revisions_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_author_key_profiles_player_key_fk" FOREIGN KEY ("author_key") REFERENCES "public"."profiles"("player_key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stage_recaps" ADD CONSTRAINT "stage_recaps_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "failed_invite_attempts" ADD CONSTRAINT "failed_invite_attempts_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "former_members" ADD CONSTRAINT "former_members_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "former_members" ADD CONSTRAINT "former_members_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -354,6 +428,13 @@ ALTER TABLE "tokens" ADD CONSTRAINT "tokens_race_id_races_id_fk" FOREIGN KEY ("r
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_owner_key_profiles_player_key_fk" FOREIGN KEY ("owner_key") REFERENCES "public"."profiles"("player_key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_target_key_profiles_player_key_fk" FOREIGN KEY ("target_key") REFERENCES "public"."profiles"("player_key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_key_profiles_player_key_fk" FOREIGN KEY ("blocker_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_key_profiles_player_key_fk" FOREIGN KEY ("blocked_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_key_profiles_player_key_fk" FOREIGN KEY ("reporter_key") REFERENCES "public"."profiles"("player_key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_operator_id_profiles_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announced_results" ADD CONSTRAINT "announced_results_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announced_withdrawals" ADD CONSTRAINT "announced_withdrawals_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announced_withdrawals" ADD CONSTRAINT "announced_withdrawals_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -399,6 +480,12 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_created_at_index" ON "sign_in_codes" USING btree ("email","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_ip_address_created_at_index" ON "sign_in_codes" USING btree ("ip_address","created_at");--> statement-breakpoint
+CREATE INDEX "messages_league_id_sequence_number_index" ON "messages" USING btree ("league_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "messages_league_id_revision_index" ON "messages" USING btree ("league_id","revision");--> statement-breakpoint
+CREATE INDEX "messages_author_index" ON "messages" USING btree ("author_key","created_at") WHERE author_key is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_recap_index" ON "messages" USING btree ("stage_id","league_id");--> statement-breakpoint
+CREATE INDEX "reactions_player_key_index" ON "reactions" USING btree ("player_key");--> statement-breakpoint
+CREATE INDEX "read_markers_player_key_index" ON "read_markers" USING btree ("player_key");--> statement-breakpoint
 CREATE INDEX "failed_invite_attempts_player_key_index" ON "failed_invite_attempts" USING btree ("player_key");--> statement-breakpoint
 CREATE INDEX "former_members_player_key_index" ON "former_members" USING btree ("player_key");--> statement-breakpoint
 CREATE INDEX "league_bans_player_key_index" ON "league_bans" USING btree ("player_key");--> statement-breakpoint
@@ -411,6 +498,13 @@ CREATE INDEX "tokens_league_id_race_id_index" ON "tokens" USING btree ("league_i
 CREATE INDEX "tokens_stage_id_index" ON "tokens" USING btree ("stage_id");--> statement-breakpoint
 CREATE INDEX "tokens_owner_key_race_id_index" ON "tokens" USING btree ("owner_key","race_id");--> statement-breakpoint
 CREATE INDEX "tokens_target_key_league_id_index" ON "tokens" USING btree ("target_key","league_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_key_index" ON "blocks" USING btree ("blocked_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_open_index" ON "reports" USING btree ("target_id","reporter_key") WHERE resolution is null;--> statement-breakpoint
+CREATE INDEX "reports_reporter_key_created_at_index" ON "reports" USING btree ("reporter_key","created_at");--> statement-breakpoint
+CREATE INDEX "reports_message_id_index" ON "reports" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "reports_user_id_index" ON "reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reports_league_id_index" ON "reports" USING btree ("league_id");--> statement-breakpoint
+CREATE INDEX "reports_operator_id_index" ON "reports" USING btree ("operator_id");--> statement-breakpoint
 CREATE INDEX "push_devices_session_id_index" ON "push_devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "jersey_picks_rider_id_race_id_jersey_index" ON "jersey_picks" USING btree ("rider_id","race_id","jersey");--> statement-breakpoint
 CREATE INDEX "jokers_stage_id_index" ON "jokers" USING btree ("stage_id");--> statement-breakpoint

@@ -5,6 +5,7 @@ import { raceScorings } from '../../db/schema/scores.ts';
 import type { Context } from '../../dependencies.ts';
 import type { OperatorSummary } from '../../schemas/operator.ts';
 import type { Race } from '../../schemas/races.ts';
+import { countOpenReports } from '../moderation/reports.ts';
 import { getRaceRow, listRaces } from '../races.ts';
 import { enqueueScoring } from '../scoring/scoringRequests.ts';
 import { listOperatorStages } from './details.ts';
@@ -52,7 +53,7 @@ export function getOperatorSummary({ db, now }: Context): Promise<OperatorSummar
       ),
       missingJerseyWinners: await listMissingJerseyWinners(tx, closedRaces),
       failedScorings: await listFailedScorings(tx, races),
-      openReportCount: 0,
+      openReportCount: await countOpenReports(tx),
     };
   });
 }
