@@ -14,6 +14,7 @@ const config: ExpoConfig = {
   android: { package: 'app.dossard' },
   plugins: [
     'expo-router',
+    '@react-native-community/datetimepicker',
     'expo-font',
     'expo-localization',
     'expo-secure-store',

@@ -1,5 +1,6 @@
 import type { Adapters } from '@/device/adapters';
 import { showNotice } from '@/stores/notices';
+import { PreviewDatePicker } from './PreviewDatePicker';
 
 /** Browser stand-ins for the phone's services. */
 export const previewAdapters: Adapters = {
@@ -10,4 +11,5 @@ export const previewAdapters: Adapters = {
   },
   shareSheet: { shareText: async (message) => showNotice('success', message) },
   inAppBrowser: { openUrl: async (url) => void window.open(url, '_blank', 'noopener') },
+  DatePicker: PreviewDatePicker,
 };

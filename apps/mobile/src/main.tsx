@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import type { Adapters } from './device/adapters';
+import { NativeDatePicker } from './device/datePicker';
 import { nativeInAppBrowser } from './device/inAppBrowser';
 import { nativeSecureStorage } from './device/secureStorage';
 import { nativeShareSheet } from './device/shareSheet';
@@ -9,6 +10,7 @@ const adapters: Adapters = {
   secureStorage: nativeSecureStorage,
   shareSheet: nativeShareSheet,
   inAppBrowser: nativeInAppBrowser,
+  DatePicker: NativeDatePicker,
 };
 
 function App() {

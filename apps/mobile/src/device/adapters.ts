@@ -1,4 +1,5 @@
-import { createContext, use } from 'react';
+import { type ComponentType, createContext, use } from 'react';
+import type { DatePickerProps } from './datePicker';
 import type { InAppBrowser } from './inAppBrowser';
 import type { SecureStorage } from './secureStorage';
 import type { ShareSheet } from './shareSheet';
@@ -8,6 +9,7 @@ export interface Adapters {
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   inAppBrowser: InAppBrowser;
+  DatePicker: ComponentType<DatePickerProps>;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

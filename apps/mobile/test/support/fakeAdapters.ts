@@ -1,4 +1,6 @@
 import { jest } from '@jest/globals';
+import { createElement } from 'react';
+import { Text } from 'react-native';
 
 export function createFakeAdapters() {
   const secrets = new Map();
@@ -10,5 +12,7 @@ export function createFakeAdapters() {
     },
     shareSheet: { shareText: jest.fn(async () => {}) },
     inAppBrowser: { openUrl: jest.fn(async () => {}) },
+    DatePicker: ({ label, displayText, onChange }) =>
+      createElement(Text, { 'aria-label': label, onChange }, displayText),
   };
 }
