@@ -505,6 +505,7 @@ CREATE INDEX "reports_message_id_index" ON "reports" USING btree ("message_id");
 CREATE INDEX "reports_user_id_index" ON "reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_league_id_index" ON "reports" USING btree ("league_id");--> statement-breakpoint
 CREATE INDEX "reports_operator_id_index" ON "reports" USING btree ("operator_id");--> statement-breakpoint
+CREATE INDEX "announced_withdrawals_selection_id_race_id_index" ON "announced_withdrawals" USING btree ("selection_id","race_id");--> statement-breakpoint
 CREATE INDEX "push_devices_session_id_index" ON "push_devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "jersey_picks_rider_id_race_id_jersey_index" ON "jersey_picks" USING btree ("rider_id","race_id","jersey");--> statement-breakpoint
 CREATE INDEX "jokers_stage_id_index" ON "jokers" USING btree ("stage_id");--> statement-breakpoint

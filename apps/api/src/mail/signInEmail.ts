@@ -2,21 +2,30 @@ import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../rules/constants.ts';
 import type { Locale } from '../rules/enums.ts';
 import type { Email } from './mailer.ts';
 
+export type CodePurpose = 'signIn' | 'deletion';
+
 const TEXTS = {
   en: {
-    subject: 'Your Dossard code',
-    introduction: 'Here is your sign-in code:',
+    signIn: { subject: 'Your Dossard code', introduction: 'Here is your sign-in code:' },
+    deletion: {
+      subject: 'Deleting your Dossard account',
+      introduction: 'Here is the code that deletes your account for good:',
+    },
     notice: `It works once, for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this e-mail.`,
   },
   fr: {
-    subject: 'Ton code Dossard',
-    introduction: 'Voici ton code de connexion\u00a0:',
+    signIn: { subject: 'Ton code Dossard', introduction: 'Voici ton code de connexion\u00a0:' },
+    deletion: {
+      subject: 'Suppression de ton compte Dossard',
+      introduction: 'Voici le code qui supprime définitivement ton compte\u00a0:',
+    },
     notice: `Il sert une seule fois, pendant ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Si tu ne l’as pas demandé, ignore cet e-mail.`,
   },
 };
 
-export function composeSignInEmail(to: string, code: string, locale: Locale): Email {
-  const { subject, introduction, notice } = TEXTS[locale];
+export function composeSignInEmail(to: string, code: string, locale: Locale, purpose: CodePurpose): Email {
+  const { subject, introduction } = TEXTS[locale][purpose];
+  const { notice } = TEXTS[locale];
   return {
     to,
     subject,

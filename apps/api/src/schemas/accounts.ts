@@ -14,6 +14,25 @@ const pseudoSchema = z
   .max(MAX_PSEUDO_LENGTH)
   .regex(new RegExp(PSEUDO_PATTERN), 'Only letters, digits and _ are allowed');
 
+const identityTokenSchema = z.string().min(1).max(8192);
+const opaqueValueSchema = z.string().regex(/^[!-~]{1,512}$/, 'Expected 1 to 512 printable ASCII characters');
+
+export const googleSignInSchema = z.object({
+  identityToken: identityTokenSchema,
+  locale: localeSchema.default('en'),
+});
+export type GoogleSignIn = z.infer<typeof googleSignInSchema>;
+
+export const appleSignInSchema = googleSignInSchema.extend({
+  authorizationCode: opaqueValueSchema,
+  nonce: opaqueValueSchema.meta({
+    description: 'The value whose hexadecimal SHA-256 digest was passed to Apple',
+  }),
+});
+export type AppleSignIn = z.infer<typeof appleSignInSchema>;
+
+export const signInCodeSchema = z.string().trim().max(20);
+
 export const profileChangesSchema = z.object({
   pseudo: pseudoSchema.optional(),
   locale: localeSchema.optional(),

@@ -7,6 +7,7 @@ import { RequestError, requireRow } from '../errors/requestError.ts';
 import type { Role } from '../rules/enums.ts';
 import { foldText } from '../rules/text.ts';
 import type { Profile, ProfileChanges } from '../schemas/accounts.ts';
+import { requireAcceptableText } from './moderation/wordFilter.ts';
 import { allocatePlayerKey, getImageUrl } from './players.ts';
 
 export function presentProfile(row: typeof profiles.$inferSelect): Profile {
@@ -30,12 +31,11 @@ export async function getProfile(db: Database, userId: string): Promise<Profile>
 
 /** The first pseudo ends sign-up: the account accepts the terms and enters the rankings. */
 async function setPseudo(tx: Database, now: Date, userId: string, pseudo: string): Promise<void> {
-  const rows = await tx
-    .select({ playerKey: profiles.playerKey })
-    .from(profiles)
-    .where(eq(profiles.id, userId))
-    .for('update');
-  const isSignUp = requireRow(rows, `Profile ${userId}`).playerKey === null;
+  requireAcceptableText('pseudo', pseudo);
+  const rows = await tx.select().from(profiles).where(eq(profiles.id, userId)).for('update');
+  const { playerKey, suspendedAt } = requireRow(rows, `Profile ${userId}`);
+  if (suspendedAt !== null) throw new RequestError('account_suspended', `Account ${userId} is suspended`);
+  const isSignUp = playerKey === null;
   const signUpFields = isSignUp ? { playerKey: await allocatePlayerKey(tx), termsAcceptedAt: now } : {};
   try {
     await tx

@@ -5,7 +5,7 @@ import { acquireTransactionLock } from '../db/locks.ts';
 import { signInCodes } from '../db/schema/accounts.ts';
 import type { Context } from '../dependencies.ts';
 import { RateLimitError, RequestError } from '../errors/requestError.ts';
-import { composeSignInEmail } from '../mail/signInEmail.ts';
+import { type CodePurpose, composeSignInEmail } from '../mail/signInEmail.ts';
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../rules/constants.ts';
 import type { Locale } from '../rules/enums.ts';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../rules/time.ts';
@@ -52,10 +52,18 @@ async function checkRequestLimit(
   }
 }
 
+interface CodeRequest {
+  email: string;
+  locale: Locale;
+  ipAddress: string;
+  /** Changes only the wording: either code proves that its holder owns the address. */
+  purpose: CodePurpose;
+}
+
 /** E-mails a new code. It never reads `profiles`, so the response cannot reveal whether `email` has an account. */
 export async function sendSignInCode(
   { db, now, config, mailer, logger }: Context,
-  { email, locale, ipAddress }: { email: string; locale: Locale; ipAddress: string },
+  { email, locale, ipAddress, purpose }: CodeRequest,
 ): Promise<void> {
   const code = generateSignInCode();
   const codeHash = hashSignInCode(config.SERVER_SECRET, email, code);
@@ -65,7 +73,7 @@ export async function sendSignInCode(
     await tx.insert(signInCodes).values({ email, ipAddress, locale, codeHash, createdAt: now });
   });
   try {
-    await mailer.send(composeSignInEmail(email, code, locale));
+    await mailer.send(composeSignInEmail(email, code, locale, purpose));
   } catch (error) {
     logger.error({ err: error }, 'Sending a sign-in code failed');
     // An unsent code neither counts towards the limits nor replaces the previous code.

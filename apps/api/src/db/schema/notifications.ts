@@ -68,5 +68,6 @@ export const announcedWithdrawals = pgTable(
       name: 'announced_withdrawals_pk',
       columns: [table.playerKey, table.raceId, table.selectionId, table.abandonedAtStage],
     }),
+    index().on(table.selectionId, table.raceId),
   ],
 );

@@ -11,7 +11,7 @@ const chatPushSchema = z.object({
 type ChatPush = z.infer<typeof chatPushSchema>;
 
 export const chatNotification: NotificationType<ChatPush> = {
-  job: defineBatchJob('send_chat_pushes', chatPushSchema, -3),
+  job: defineBatchJob('send_chat_pushes', chatPushSchema, 'urgent'),
   category: 'chat',
   composePushes: (_context, { text, route }, recipients) =>
     recipients.map((recipient) => ({ recipient, route, ...text[recipient.locale] })),

@@ -15,6 +15,9 @@ const BATCH_SIZE = 500;
 const MAX_ATTEMPTS = 3;
 const RETRY_DELAY_MS = 15 * SECOND_MS;
 
+/** Lower values run first. A queue of results then delays neither a reminder nor the tasks at priority 0. */
+const PRIORITIES = { urgent: -2, background: 1 };
+
 export interface Push {
   recipient: Recipient;
   title: string;
@@ -46,14 +49,14 @@ export interface NotificationType<Subject> extends NotificationDefinition<Subjec
 export function defineBatchJob<Subject>(
   name: string,
   subjectSchema: z.ZodType<Subject>,
-  priority: number,
+  urgency: keyof typeof PRIORITIES,
 ): Job<Batch<Subject>> {
   const batchSchema = z.object({
     subject: subjectSchema,
     playerKeys: z.array(z.int()),
     attemptNumber: z.int(),
   });
-  return defineJob(name, batchSchema, { priority });
+  return defineJob(name, batchSchema, { priority: PRIORITIES[urgency] });
 }
 
 export async function enqueueBatches<Subject>(
