@@ -29,6 +29,14 @@ describe('the owner', () => {
     expect(response.body.description).toBeNull();
   });
 
+  it.each(['name', 'description'])('cannot put a slur in the %s', async (fieldName) => {
+    const { owner, path } = await createOwnedLeague();
+
+    const response = await owner.patch(path).send({ [fieldName]: 'Slut league' });
+
+    expect(response.body.error).toMatchObject({ code: 'offensive_text', details: { fieldName } });
+  });
+
   it('removes a member', async () => {
     const { owner, member, path } = await createOwnedLeague();
 

@@ -5,6 +5,7 @@ import type { Context } from '../../dependencies.ts';
 import { findCurrentRace } from '../../rules/schedule.ts';
 import type { LeagueStanding, LeagueSummary } from '../../schemas/leagues.ts';
 import type { Race } from '../../schemas/races.ts';
+import { loadUnreadCounts } from '../chat/unreadCounts.ts';
 import { listRaces } from '../races.ts';
 import { listMemberships } from './access.ts';
 import { getMemberEntry } from './leagueRankings.ts';
@@ -45,7 +46,7 @@ export async function loadLeagueSummaries(
 ): Promise<LeagueSummary[]> {
   const ownLeagues = await listMemberships(tx, playerKey);
   if (ownLeagues.length === 0) return [];
-  const unreadCounts = new Map<string, number>();
+  const unreadCounts = await loadUnreadCounts(tx, playerKey);
   const currentRace = findCurrentRace(races);
   const summaries = [];
   for (const access of ownLeagues) {

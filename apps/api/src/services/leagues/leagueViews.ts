@@ -2,6 +2,7 @@ import type { Config } from '../../config.ts';
 import type { LeagueRow, MembershipRow } from '../../db/schema/leagues.ts';
 import type { Context } from '../../dependencies.ts';
 import type { League, LeaguePreview, LeagueProfile } from '../../schemas/leagues.ts';
+import { loadUnreadCounts } from '../chat/unreadCounts.ts';
 import { getImageUrl } from '../players.ts';
 import { type LeagueAccess, requireMembership } from './access.ts';
 import { isLeagueFull } from './memberships.ts';
@@ -45,5 +46,5 @@ export async function getLeague(
   leagueId: string,
 ): Promise<League> {
   const access = await requireMembership(db, leagueId, playerKey);
-  return presentLeague(config, access, new Map<string, number>());
+  return presentLeague(config, access, await loadUnreadCounts(db, playerKey));
 }

@@ -8,6 +8,7 @@ import { requireRow } from '../../errors/requestError.ts';
 import type { ImageUpload } from '../../schemas/images.ts';
 import type { League, LeagueChanges, LeagueInput } from '../../schemas/leagues.ts';
 import { deleteImage, encodeImage, insertImage } from '../images.ts';
+import { requireAcceptableText } from '../moderation/wordFilter.ts';
 import {
   ADMINISTRATOR_ROLES,
   lockLeagueWithRole,
@@ -21,6 +22,11 @@ import { addMembership, setMemberRole } from './memberships.ts';
 
 const LOGO_SIZE: ResizeOptions = { width: 512, height: 512, fit: 'inside', withoutEnlargement: true };
 
+function requireAcceptableFields({ name, description }: LeagueChanges): void {
+  requireAcceptableText('name', name);
+  requireAcceptableText('description', description);
+}
+
 /** Creates a league whose first member, `administratorId`, is its owner or its manager. Returns its id. */
 export function createLeague(
   { db, now }: Context,
@@ -28,6 +34,7 @@ export function createLeague(
   administratorId: string,
   { name, description }: LeagueInput,
 ): Promise<string> {
+  requireAcceptableFields({ name, description });
   return db.transaction(async (tx) => {
     const { playerKey } = await lockPlayer(tx, administratorId);
     const code = await allocateInviteCode(tx);
@@ -56,6 +63,7 @@ export async function applyLeagueChanges(
   { name, description }: LeagueChanges,
 ): Promise<void> {
   if (name === undefined && description === undefined) return;
+  requireAcceptableFields({ name, description });
   await tx.update(leagues).set({ name, description }).where(eq(leagues.id, leagueId));
 }
 
