@@ -43,3 +43,7 @@ jest.mock('expo-router', () => ({
   useIsFocused: () => true,
   useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
 }));
+jest.mock('expo-router/react-navigation', () => {
+  const navigation = { dispatch: jest.fn() };
+  return { usePreventRemove: jest.fn(), useNavigation: () => navigation };
+});
