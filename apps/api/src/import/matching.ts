@@ -48,8 +48,11 @@ export function trimNameSuffix(pastedName: string): string {
   return pastedName.replace(/ (\(\p{Letter}{2,3}\)|[+\d]|(à|at|en|in) \d|[sm]\.t\b).*$/u, '');
 }
 
-function removeSuffix(words: string[], suffix: string[]): string[] {
-  return words.slice(-suffix.length).join(' ') === suffix.join(' ') ? words.slice(0, -suffix.length) : words;
+/** Some sites repeat the team in the rider's cell. Two words must remain, since a surname can equal a team's name. */
+export function removeTeamSuffix(words: string[], teamWords: string[]): string[] {
+  const nameWordCount = words.length - teamWords.length;
+  const hasSuffix = nameWordCount >= 2 && words.slice(nameWordCount).join(' ') === teamWords.join(' ');
+  return hasSuffix ? words.slice(0, nameWordCount) : words;
 }
 
 function getMatchLevel(words: string[], { givenWords, surnameWords }: NameWords): number {
@@ -82,10 +85,9 @@ function getMatchLevel(words: string[], { givenWords, surnameWords }: NameWords)
 
 /** Returns the riders who fit `pastedName` best, and how well. Several riders mean that the name is ambiguous. */
 export function matchRiders(pastedName: string, entrants: Entrant[]): RiderMatch {
-  // Some sites repeat the team inside the rider's cell.
   const words = splitTeamName(trimNameSuffix(pastedName));
   const levels = entrants.map(({ spellings, teamWords }) =>
-    Math.max(...spellings.map((spelling) => getMatchLevel(removeSuffix(words, teamWords), spelling))),
+    Math.max(...spellings.map((spelling) => getMatchLevel(removeTeamSuffix(words, teamWords), spelling))),
   );
   const level = Math.max(MATCH_LEVELS.none, ...levels);
   const matches = level === MATCH_LEVELS.none ? [] : entrants.filter((_, index) => levels[index] === level);

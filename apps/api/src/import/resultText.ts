@@ -2,7 +2,14 @@ import type { Placing } from '../rules/results.ts';
 import { foldText } from '../rules/text.ts';
 import type { SourceLine } from '../schemas/imports.ts';
 import { splitAtHeader } from './headers.ts';
-import { matchRiders, matchTeams, type Participants, suggestSelections, trimNameSuffix } from './matching.ts';
+import {
+  matchRiders,
+  matchTeams,
+  type Participants,
+  removeTeamSuffix,
+  suggestSelections,
+  trimNameSuffix,
+} from './matching.ts';
 import { isParticle } from './nameWords.ts';
 import { findResultColumns, RESULT_LABELS, type ResultColumns } from './resultColumns.ts';
 import { parseBib, parseNonFinish, parsePlacing } from './riderCells.ts';
@@ -52,9 +59,7 @@ function splitArticleLines(lines: TableLine[]): TableLine[] {
 function readLine(line: TableLine, columns: ResultColumns): ResultLine {
   const team = getCell(line, columns.team);
   const nameCell = getCell(line, columns.givenName, columns.name);
-  const nameWords = (nameCell.endsWith(` ${team}`) ? nameCell.slice(0, -team.length - 1) : nameCell).split(
-    ' ',
-  );
+  const nameWords = removeTeamSuffix(nameCell.split(' '), team.split(' '));
   const nonFinish = [...line.cells, ...nameWords].map(parseNonFinish).find(Boolean);
   return {
     ...getSourceLine(line),
@@ -99,6 +104,21 @@ function isNote(
   return parseNonFinish(text) !== null || isRemark(isSingleCell ? text : subject, participants);
 }
 
+/** A header in another language names no rider, and has a word above a column of numbers. */
+function isUnknownHeader(
+  line: TableLine,
+  lines: TableLine[],
+  columns: ResultColumns,
+  { entrants }: Participants,
+): boolean {
+  const { text, placing, name = '' } = readLine(line, columns);
+  if (line !== lines[0] || placing || /\d/.test(text) || matchRiders(name, entrants).riders.length > 0)
+    return false;
+  return line.cells.some(
+    (cell, column) => cell && isMajority(lines, (row) => /^\d+$/.test(getCell(row, column))),
+  );
+}
+
 /** Applies a heading such as "DNF" or "Abandons" to the lines below it that state no placing. */
 function applyStatusHeadings(lines: ResultLine[]): ResultLine[] {
   let headingPlacing: Placing | null = null;
@@ -110,7 +130,8 @@ function applyStatusHeadings(lines: ResultLine[]): ResultLine[] {
 
 /** Reads a pasted result. Returns null when no column identifies riders or teams. */
 export function parseResultText(text: string, participants: Participants): ParsedResult | null {
-  const table = splitAtHeader(splitArticleLines(readTable(text)), RESULT_LABELS);
+  const tableLines = splitArticleLines(readTable(text));
+  const table = splitAtHeader(tableLines, RESULT_LABELS);
   const columns = findResultColumns(table, participants);
   const { position, ...identifyingColumns } = columns;
   if (table.bodyLines.length > 0 && !Object.values(identifyingColumns).some(Number.isInteger)) return null;
@@ -128,7 +149,9 @@ export function parseResultText(text: string, participants: Participants): Parse
   }));
   const bodyLines = table.bodyLines.map((line) => ({
     ...readLine(line, columns),
-    isNote: isNote(line, columns, isTeamRanking, participants),
+    isNote:
+      isNote(line, columns, isTeamRanking, participants) ||
+      isUnknownHeader(line, tableLines, columns, participants),
   }));
   return {
     lines: [...titleLines, ...applyStatusHeadings(bodyLines)],
