@@ -78,7 +78,7 @@ export async function enqueueBatches<Subject>(
 export async function enqueueBatchesFromQuery<Subject>(
   tx: Database,
   type: NotificationType<Subject>,
-  subject: Subject,
+  subject: NoInfer<Subject>,
   playerKeyQuery: SQLWrapper,
 ): Promise<void> {
   await tx.execute(sql`declare recipients no scroll cursor for ${playerKeyQuery}`);
