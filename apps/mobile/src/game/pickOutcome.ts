@@ -2,7 +2,7 @@ import type { PickDetail } from '@/api/schema.generated';
 import { RULES } from './rules';
 
 /** Returns the key of the sentence that says how a scored pick did. */
-export function getHeadlineKey(pick: PickDetail | null) {
+export function getHeadlineKey(pick: Pick<PickDetail, 'selection' | 'position' | 'resultStatus'> | null) {
   if (!pick) return 'result.noPick';
   if (pick.resultStatus === null) return 'result.unlisted';
   if (pick.resultStatus !== 'finished') return `result.statuses.${pick.resultStatus}` as const;

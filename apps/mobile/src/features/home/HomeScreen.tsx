@@ -16,6 +16,7 @@ import { EmptyState } from '@/ui/Messages';
 import { ScrollContent } from '@/ui/Scrollables';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
+import { LeagueShortcuts } from './LeagueShortcuts';
 import { RaceSection } from './RaceSection';
 
 function TodayLabel() {
@@ -28,25 +29,29 @@ function TodayLabel() {
   );
 }
 
-function HomeContent({ home: { races } }: { home: Home }) {
+function HomeContent({ home: { races, leagues } }: { home: Home }) {
   const { t } = useTranslation();
   const time = useDeadlineClock(races.flatMap(({ stages }) => stages));
-  if (races.length === 0) {
-    return (
-      <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
-        <HowToPlayButton />
-      </EmptyState>
-    );
-  }
+  const [mainRace, ...otherRaces] = sortByNextDeadline(races, time);
   return (
-    <>
-      {races.every(({ status }) => status === 'upcoming') && <PageTitle title={t('home.upcoming')} />}
-      <Column gap="xl">
-        {sortByNextDeadline(races, time).map((race, index) => (
-          <RaceSection key={race.id} race={race} time={time} isMain={index === 0} />
-        ))}
+    <Column gap="xl">
+      <Column>
+        {mainRace ? (
+          <>
+            {races.every(({ status }) => status === 'upcoming') && <PageTitle title={t('home.upcoming')} />}
+            <RaceSection race={mainRace} time={time} isMain />
+          </>
+        ) : (
+          <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
+            <HowToPlayButton />
+          </EmptyState>
+        )}
+        <LeagueShortcuts leagues={leagues} />
       </Column>
-    </>
+      {otherRaces.map((race) => (
+        <RaceSection key={race.id} race={race} time={time} isMain={false} />
+      ))}
+    </Column>
   );
 }
 

@@ -1,13 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useRaces } from '@/api/races';
 import { useOverallRanking } from '@/api/rankings';
-import { QueryFallback } from '@/features/common/QueryFallback';
 import { Screen } from '@/features/common/Screen';
-import { HowToPlayButton } from '@/features/howToPlay/HowToPlayButton';
-import { Jersey } from '@/ui/artwork/Jersey';
 import { PageTitle } from '@/ui/Labels';
-import { EmptyState } from '@/ui/Messages';
-import { Skeleton } from '@/ui/Skeleton';
+import { NoRanking } from './NoRanking';
 import { type PeriodChoice, PeriodPicker, usePeriodChoice } from './PeriodPicker';
 import { RankingList } from './RankingList';
 
@@ -33,23 +28,12 @@ function OverallRanking({ choice }: { choice: PeriodChoice }) {
 
 export function OverallRankingScreen({ initialRaceId }: { initialRaceId?: string }) {
   const { t } = useTranslation();
-  const racesQuery = useRaces();
   const choice = usePeriodChoice(initialRaceId);
   if (choice) return <OverallRanking choice={choice} />;
   return (
     <Screen isRoot>
       <PageTitle title={t('ranking.title')} />
-      {racesQuery.data ? (
-        <EmptyState
-          title={t('ranking.emptyTitle')}
-          message={t('ranking.emptyMessage')}
-          artwork={<Jersey color="yellow" size={88} />}
-        >
-          <HowToPlayButton />
-        </EmptyState>
-      ) : (
-        <QueryFallback query={racesQuery} skeleton={<Skeleton cardHeight={152} />} />
-      )}
+      <NoRanking />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { refetchActiveQueries } from '@/api/queryClient';
 import type { JerseyColor, RankingEntry, RankingPage } from '@/api/schema.generated';
 import { PagedList, type PagedQuery } from '@/features/common/PagedList';
 import { QueryFallback } from '@/features/common/QueryFallback';
@@ -32,10 +33,12 @@ interface RankingListProps {
   query: PagedQuery & { data: { pages: RankingPage[] } | undefined; error: unknown };
   jerseyColor: JerseyColor;
   onPressEntry?: (entry: RankingEntry) => void;
+  /** Scrolls with the list, above the leader. */
+  header?: ReactNode;
 }
 
 /** A paged ranking. The player's own row is pinned at the bottom whenever it is out of view. */
-export function RankingList({ query, jerseyColor, onPressEntry }: RankingListProps) {
+export function RankingList({ query, jerseyColor, onPressEntry, header }: RankingListProps) {
   const styles = useStyles();
   const [isOwnRowVisible, setIsOwnRowVisible] = useState(false);
   const pages = query.data?.pages ?? [];
@@ -54,6 +57,7 @@ export function RankingList({ query, jerseyColor, onPressEntry }: RankingListPro
     <Column fill>
       <PagedList
         query={query}
+        onRefresh={refetchActiveQueries}
         data={leader ? entries.slice(1) : entries}
         keyExtractor={({ userId }) => userId}
         renderItem={({ item }) => (
@@ -66,6 +70,7 @@ export function RankingList({ query, jerseyColor, onPressEntry }: RankingListPro
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>
+            {header}
             {leader && <LeaderCard leader={leader} jerseyColor={jerseyColor} onPress={onPressEntry} />}
             <ColumnHeader page={firstPage} />
           </>

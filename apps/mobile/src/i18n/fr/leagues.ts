@@ -1,4 +1,95 @@
-export const leagues = {};
+import { leagueAdministration } from './leagueAdministration';
+import { leagueScores } from './leagueScores';
+
+export const leagues = {
+  label: 'Entre amis',
+  mine: 'Mes ligues',
+  more: 'Plus de rivaux',
+  menu: 'Options de la ligue',
+  emptyTitle: 'C’est mieux entre amis',
+  emptyMessage:
+    'Crée une ligue ou rejoins-en une : un classement à vous, un chat et quelques malus bien placés.',
+  noMatchMessage: 'Vérifie l’orthographe, ou essaie les premières lettres.',
+  pickPrompt: '{{stage}} : à toi de faire ton prono.',
+  memberCount_one: '{{count}} membre',
+  memberCount_other: '{{count, number}} membres',
+  unread_one: '{{count}} message non lu',
+  unread_other: '{{count}} messages non lus',
+  types: { private: 'Privée', partner: 'Partenaire' },
+  tabs: { ranking: 'Classement', chat: 'Chat', members: 'Membres', settings: 'Gérer' },
+  actions: {
+    create: 'Créer une ligue',
+    createHint: 'Privée, jusqu’à {{MAX_PRIVATE_LEAGUE_MEMBERS}} membres',
+    join: 'Rejoindre avec un code',
+    joinHint: 'Celui d’une invitation reçue',
+    browse: 'Ligues partenaires',
+    browseHint: 'Marques et médias, ouvertes à tous',
+    find: 'Créer ou rejoindre une ligue',
+  },
+  standing: {
+    rank: '{{rank}} sur {{total, number}}',
+    behind_one: '{{count}} point derrière {{name}}',
+    behind_other: '{{count, number}} points derrière {{name}}',
+    clear_one: '{{count}} point d’avance',
+    clear_other: '{{count, number}} points d’avance',
+    level: 'à égalité avec {{name}}',
+    tieBreak: 'en tête au départage',
+  },
+  form: {
+    createTitle: 'Nouvelle ligue',
+    createMessage: 'Donne-lui un nom, puis partage son code avec tes amis.',
+    name: 'Nom de la ligue',
+    nameHint: 'De {{MIN_LEAGUE_NAME_LENGTH}} à {{MAX_LEAGUE_NAME_LENGTH}} caractères',
+    nameError: 'Utilise de {{MIN_LEAGUE_NAME_LENGTH}} à {{MAX_LEAGUE_NAME_LENGTH}} caractères.',
+    description: 'Description',
+    descriptionHint: 'Facultative, jusqu’à {{MAX_LEAGUE_DESCRIPTION_LENGTH}} caractères',
+    create: 'Créer la ligue',
+  },
+  join: {
+    title: 'Rejoins tes amis',
+    message: 'Saisis le code à {{INVITE_CODE_LENGTH}} caractères de leur invitation.',
+    hint: 'Tu peux aussi coller le lien d’invitation.',
+    lengthError: 'Un code compte {{INVITE_CODE_LENGTH}} lettres et chiffres.',
+    submit: 'Rejoindre la ligue',
+  },
+  partners: {
+    label: 'Ouvertes à tous',
+    title: 'Ligues partenaires',
+    search: 'Chercher par nom',
+    open: 'Membre · ouvrir',
+    noMatch: 'Aucune ligue à ce nom',
+    emptyTitle: 'Pas encore de ligue partenaire',
+    emptyMessage: 'Les ligues des marques et des médias apparaîtront ici.',
+  },
+  invite: {
+    label: 'Invitation',
+    code: 'Code d’invitation',
+    share: 'Partager l’invitation',
+    inviteFriends: 'Inviter des amis',
+    copy: 'Copier le code',
+    copied: 'Code copié',
+    aloneMessage: 'Te voilà en échappée solitaire. Envoie ce code à tes amis.',
+    shareText:
+      'Rejoins « {{name}} » sur Dossard et trouve les vainqueurs d’étape avec moi. Code : {{code}}\n{{url}}',
+    shareFailed: 'Le partage ne s’est pas ouvert. Tes amis peuvent utiliser le code {{code}}.',
+    titles: { invited: 'On t’attend au départ', member: 'Te voilà dans la ligue' },
+    messages: {
+      invited: 'Trouve le vainqueur de chaque étape. Le plus petit score porte le jaune.',
+      member: 'Un seul prono par étape compte dans toutes tes ligues.',
+    },
+    open: 'Voir la ligue',
+    decline: 'Pas maintenant',
+  },
+  members: {
+    search: 'Chercher un pseudo',
+    you: '{{name}} (toi)',
+    since: '{{role}} · depuis le {{date}}',
+    menu: 'Options pour {{name}}',
+    roles: { member: 'Membre', owner: 'Propriétaire', manager: 'Gestionnaire' },
+  },
+  ...leagueAdministration,
+  ...leagueScores,
+};
 
 export const leagueErrors = {
   not_member: 'Tu ne fais pas partie de cette ligue.',

@@ -1,1 +1,1 @@
-export { UnavailableScreen as default } from '@/features/common/QueryFallback';
+export { LeaguesScreen as default } from '@/features/leagues/LeaguesScreen';

@@ -1,0 +1,1 @@
+export { PartnerLeaguesScreen as default } from '@/features/leagues/PartnerLeaguesScreen';

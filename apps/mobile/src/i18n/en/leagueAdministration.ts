@@ -1,0 +1,71 @@
+export const leagueAdministration = {
+  settings: {
+    identity: 'League',
+    edit: 'Name and description',
+    removeMember: 'Remove or ban a member',
+    banMember: 'Ban a member',
+  },
+  images: {
+    avatar: { add: 'Add a photo', change: 'Change photo', remove: 'Remove photo' },
+    logo: { add: 'Add a logo', change: 'Change logo', remove: 'Remove logo' },
+  },
+  replaceCode: {
+    action: 'Replace the invite code',
+    current: 'Now {{code}}',
+    title: 'Replace the code?',
+    message: 'The current code and every link already shared stop working. Members stay in the league.',
+    confirm: 'Replace',
+    done: 'The new code is {{code}}',
+  },
+  transfer: {
+    action: 'Transfer ownership',
+    screenTitle: 'Who takes over?',
+    choose: 'Choose a member',
+    submit: 'Hand over to {{name}}',
+    title: 'Make {{name}} the owner?',
+    message: 'You stay as a member and lose the league’s settings. Only the new owner can hand it back.',
+    confirm: 'Transfer',
+    done: '{{name}} now owns the league',
+  },
+  remove: {
+    action: 'Remove from the league',
+    title: 'Remove {{name}}?',
+    message: 'They leave the ranking and lose access to the chat.',
+    alsoBan: 'Ban as well',
+    alsoBanHint: 'Otherwise they can rejoin with the code.',
+    confirm: 'Remove',
+    done: '{{name}} was removed',
+  },
+  ban: {
+    action: 'Ban from the league',
+    title: 'Ban {{name}}?',
+    message: 'They leave the ranking and the chat, and can’t rejoin until the ban is lifted.',
+    confirm: 'Remove and ban',
+    done: '{{name}} was banned',
+  },
+  bans: {
+    title: 'Banned players',
+    message: 'They can’t rejoin until the ban is lifted.',
+    since: 'Since {{date}}',
+    lift: 'Unban',
+    lifted: '{{name}} can join again',
+    emptyTitle: 'Nobody is banned',
+    emptyMessage: 'To ban a player, open their menu in Members.',
+  },
+  leave: {
+    action: 'Leave the league',
+    title: 'Leave {{name}}?',
+    message:
+      'You leave its ranking and its chat. If you come back, each earlier stage counts your own score or the league median, whichever is higher, and tokens spent or received stay.',
+    confirm: 'Leave',
+    done: 'You left {{name}}',
+  },
+  delete: {
+    action: 'Delete the league',
+    title: 'Delete {{name}}?',
+    message:
+      'Its ranking, chat and tokens are erased for every member. This can’t be undone. Everyone keeps their picks.',
+    confirm: 'Delete for everyone',
+    done: '{{name}} was deleted',
+  },
+};
