@@ -10,7 +10,16 @@ import type { paths } from './schema.generated';
 const CACHE_FORMAT_VERSION = 1;
 
 /** Long lists are left out: Android cannot read back an AsyncStorage value over 2 MB. */
-const PERSISTED_PATHS: (keyof paths)[] = ['/me', '/home', '/races', '/races/{id}', '/races/{id}/start-list'];
+const PERSISTED_PATHS: (keyof paths)[] = [
+  '/me',
+  '/home',
+  '/races',
+  '/races/{id}',
+  '/races/{id}/start-list',
+  '/leagues',
+  '/leagues/{id}',
+  '/stages/{id}/tokens',
+];
 
 const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'dossard.queryCache' });
 
