@@ -4,6 +4,7 @@ import { parseBib, parsePlacing } from './riderCells.ts';
 import { findMaximum, getCell, isMajority, listColumns, type TableLine } from './table.ts';
 
 const SAMPLE_LINE_COUNT = 30;
+const FULL_NAME_PATTERN = /^\p{Letter}\D* \p{Lu}/u;
 
 // "No" and "#" head positions on some sites and bibs on others, so the cells decide.
 // prettier-ignore
@@ -60,6 +61,14 @@ function findTeamColumn(
   );
 }
 
+/** Names that match nobody must be reported: without them, another race's result would read as bibs or teams. */
+function findUnknownNameColumn(lines: TableLine[], freeColumns: number[]): number | undefined {
+  return freeColumns.find((column) => {
+    const names = lines.map((line) => getCell(line, column)).filter((cell) => FULL_NAME_PATTERN.test(cell));
+    return new Set(names).size > lines.length / 2;
+  });
+}
+
 function listFreeColumns(lines: TableLine[], columns: ResultColumns): number[] {
   return listColumns(lines).filter((column) => !Object.values(columns).includes(column));
 }
@@ -107,8 +116,8 @@ function holdsPositions(
   // Such as a column that repeats the stage number.
   if (numbers.length > 2 && new Set(numbers).size === 1) return false;
   if (numbers[0] === 1 && isAscending(numbers)) return precedesName || !hasHeader;
-  if (hasHeader || !precedesName || bibMatchRatio > 0.5) return false;
-  return isAscending(numbers) || Math.max(...numbers) <= numbers.length;
+  if (!precedesName || bibMatchRatio > 0.5) return false;
+  return isAscending(numbers) || (!hasHeader && Math.max(...numbers) <= numbers.length);
 }
 
 /** Without a header, distinct numbers in no order are bibs even if they contradict the names, as in another edition. */
@@ -147,6 +156,7 @@ export function findResultColumns(table: Table<ResultField>, participants: Parti
     Object.assign(columns, findNameColumns(lines, listFreeColumns(lines, columns), participants));
   }
   columns.team ??= findTeamColumn(lines, listFreeColumns(lines, columns), participants);
+  columns.name ??= findUnknownNameColumn(lines, listFreeColumns(lines, columns));
   const numberColumns = listNumberColumns(table.bodyLines, columns, participants);
   return { ...columns, ...findNumberColumns(numberColumns, columns, table.header !== undefined) };
 }

@@ -101,7 +101,10 @@ function isNote(
   const subject = (isTeamRanking ? team : name) || text.replace(/^[^\p{Letter}]+|[,;\t].*$/gu, '');
   if (namesParticipant(subject, isTeamRanking, participants)) return false;
   if (columns.position !== undefined) return true;
-  return parseNonFinish(text) !== null || isRemark(isSingleCell ? text : subject, participants);
+  return (
+    parseNonFinish(text) !== null ||
+    [isSingleCell ? text : subject, bib].some((cell) => isRemark(cell, participants))
+  );
 }
 
 /** A header in another language names no rider, and has a word above a column of numbers. */

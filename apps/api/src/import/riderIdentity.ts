@@ -115,7 +115,9 @@ export function listAmbiguousMatches(pasted: PastedRider, freeRiders: KnownRider
 const hasSameGivenName: Criterion = ({ words }, { spellings }) =>
   spellings.some(([word]) => word === words[0]);
 const hasCloseSpelling: Criterion = ({ words }, { spellings }) =>
-  spellings.some((spelling) => calculateSimilarity(words, spelling) >= MIN_CANDIDATE_SIMILARITY);
+  spellings
+    .filter((spelling) => spelling.some((word) => words.includes(word)))
+    .some((spelling) => calculateSimilarity(words, spelling) >= MIN_CANDIDATE_SIMILARITY);
 
 /** Evidence that is too weak to decide: a changed nationality, a changed surname, a misspelling. */
 const CANDIDATE_RULES: Criterion[][] = [

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { RequestError } from '../errors/requestError.ts';
-import { MAX_ROW_COUNT, type SourceLine, type ValidationError } from '../schemas/imports.ts';
+import { MAX_ROW_COUNT } from '../rules/constants.ts';
+import type { SourceLine, ValidationError } from '../schemas/imports.ts';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 /** Both bound the work of finding columns and matching names. No valid cell comes near the length. */
@@ -53,8 +54,8 @@ export function readTable(text: string): TableLine[] {
   const lines: TableLine[] = [];
   let lineNumber = 1;
   for (const record of parseRecords(textLines, delimiter)) {
-    const rawCells = delimiter === '|' ? joinEscapedPipes(record) : record;
-    const cells = rawCells.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
+    const rawCells = record.slice(0, MAX_COLUMN_COUNT);
+    const cells = (delimiter === '|' ? joinEscapedPipes(rawCells) : rawCells).map(cleanCell);
     if (cells.some(hasContent)) lines.push({ lineNumber, text: cells.filter(Boolean).join(' · '), cells });
     lineNumber += record.join('').split('\n').length;
   }

@@ -18,3 +18,14 @@ export const REMINDER_LEAD_HOURS = 2;
 
 /** ASCII letters, digits and `_`, then the letters of the Latin-1 and Latin Extended blocks. */
 export const PSEUDO_PATTERN = '^[A-Za-z0-9_À-ÖØ-öø-ƿǄ-ɏḀ-ỿ]*$';
+
+export const MIN_YEAR = 1900;
+export const MAX_YEAR = 2200;
+export const MAX_NAME_LENGTH = 80;
+export const MAX_STAGE_NUMBER = 99;
+export const MAX_DISTANCE_KM = 1000;
+export const MAX_BIB = 999;
+export const MAX_ROW_COUNT = 1000;
+export const MAX_REASON_LENGTH = 300;
+export const TEAM_CODE_PATTERN = '^[A-Z0-9]{3}$';
+export const TEAM_COLOR_PATTERN = '^#[0-9A-F]{6}$';

@@ -1,11 +1,10 @@
 import { z } from 'zod';
+import { MAX_ROW_COUNT } from '../rules/constants.ts';
 import { isTimeZone } from '../rules/timeZones.ts';
 import { idSchema } from './common.ts';
 import { operatorRiderSchema } from './operatorRiders.ts';
-import { stageTypeSchema } from './races.ts';
+import { stageSchema } from './races.ts';
 import { selectionSchema, teamSchema } from './startLists.ts';
-
-export const MAX_ROW_COUNT = 1000;
 
 export const lineNumberSchema = z.int().min(1);
 
@@ -72,18 +71,17 @@ export const stageListInputSchema = z.object({
 });
 export type StageListInput = z.infer<typeof stageListInputSchema>;
 
-const stageListRowSchema = z
-  .object({
-    lineNumber: z.int(),
-    action: importActionSchema,
-    number: z.int(),
-    date: z.string(),
-    type: stageTypeSchema,
-    distanceKm: z.number(),
-    startTown: z.string().nullable(),
-    finishTown: z.string().nullable(),
-    deadline: z.date(),
+const stageListRowSchema = stageSchema
+  .pick({
+    number: true,
+    date: true,
+    type: true,
+    distanceKm: true,
+    startTown: true,
+    finishTown: true,
+    deadline: true,
   })
+  .extend({ lineNumber: z.int(), action: importActionSchema })
   .meta({ id: 'StageListRow' });
 export type StageListRow = z.infer<typeof stageListRowSchema>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_DISTANCE_KM, MAX_NAME_LENGTH, MAX_STAGE_NUMBER } from '../rules/constants.ts';
 import { createLineSchema, dateInputSchema, timestampInputSchema, yearSchema } from './common.ts';
 import {
   categorySchema,
@@ -9,9 +10,9 @@ import {
   stageTypeSchema,
 } from './races.ts';
 
-export const nameSchema = createLineSchema(1, 80);
-export const stageNumberSchema = z.int().min(0).max(99);
-export const distanceSchema = z.number().positive().max(1000);
+export const nameSchema = createLineSchema(1, MAX_NAME_LENGTH);
+export const stageNumberSchema = z.int().min(0).max(MAX_STAGE_NUMBER);
+export const distanceSchema = z.number().positive().max(MAX_DISTANCE_KM);
 
 export const raceInputSchema = z.object({
   name: nameSchema,

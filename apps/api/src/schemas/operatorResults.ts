@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { MAX_REASON_LENGTH, MAX_ROW_COUNT } from '../rules/constants.ts';
 import { createLineSchema, idSchema } from './common.ts';
-import { lineNumberSchema, MAX_ROW_COUNT, sourceLineSchema, validationErrorSchema } from './imports.ts';
+import { lineNumberSchema, sourceLineSchema, validationErrorSchema } from './imports.ts';
 import { operatorStageSchema } from './operator.ts';
 import { bibSchema } from './operatorRiders.ts';
 import { resultStatusSchema } from './picks.ts';
@@ -38,7 +39,7 @@ export const resultInputSchema = z
     rows: z.array(resultRowSchema).min(1).max(MAX_ROW_COUNT).optional(),
     lineFixes: z.array(lineFixSchema).max(MAX_ROW_COUNT).optional(),
     isProvisional: z.boolean().optional(),
-    reason: createLineSchema(1, 300).optional(),
+    reason: createLineSchema(1, MAX_REASON_LENGTH).optional(),
   })
   .refine(
     ({ csv, riderIds, bibs, rows }) =>

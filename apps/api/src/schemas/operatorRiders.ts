@@ -1,25 +1,18 @@
 import { z } from 'zod';
+import { MAX_BIB, MAX_NAME_LENGTH, TEAM_CODE_PATTERN, TEAM_COLOR_PATTERN } from '../rules/constants.ts';
 import { createLineSchema, idSchema, pageQuerySchema } from './common.ts';
 import { nameSchema, stageNumberSchema } from './operator.ts';
 import { categorySchema } from './races.ts';
 import { teamSchema } from './startLists.ts';
 
-export const bibSchema = z.int().min(1).max(999);
-export const teamCodeSchema = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .regex(/^[A-Z0-9]{3}$/);
+export const bibSchema = z.int().min(1).max(MAX_BIB);
+export const teamCodeSchema = z.string().trim().toUpperCase().regex(new RegExp(TEAM_CODE_PATTERN));
 
 export const teamInputSchema = z.object({
   category: categorySchema,
   name: nameSchema,
   code: teamCodeSchema,
-  color: z
-    .string()
-    .toUpperCase()
-    .regex(/^#[0-9A-F]{6}$/)
-    .optional(),
+  color: z.string().toUpperCase().regex(new RegExp(TEAM_COLOR_PATTERN)).optional(),
 });
 export type TeamInput = z.infer<typeof teamInputSchema>;
 
@@ -35,7 +28,7 @@ export const operatorTeamSchema = teamSchema
 export type OperatorTeam = z.infer<typeof operatorTeamSchema>;
 
 export const riderInputSchema = z.object({
-  givenName: createLineSchema(0, 80),
+  givenName: createLineSchema(0, MAX_NAME_LENGTH),
   surname: nameSchema,
   nationality: z
     .string()
@@ -50,7 +43,7 @@ export type RiderInput = z.infer<typeof riderInputSchema>;
 export const riderQuerySchema = pageQuerySchema.extend({
   category: categorySchema.optional(),
   teamId: idSchema.optional(),
-  search: createLineSchema(0, 80).optional(),
+  search: createLineSchema(0, MAX_NAME_LENGTH).optional(),
 });
 export type RiderQuery = z.infer<typeof riderQuerySchema>;
 

@@ -108,6 +108,17 @@ it('counts empty lines and line breaks inside a cell in line numbers', () => {
   ]);
 });
 
+it.each([
+  ['positions', '1,Remi Inconnu\n2,Paul Absent'],
+  ['teams of this race', '1,Léa Roux,Team Alpina\n2,Eva Lindner,Fjord - Kraft'],
+])("reports every name of another race's result that has %s", (_columns, csv) => {
+  expect(describeText(csv)).toEqual(['line 1: unknown_rider', 'line 2: unknown_rider']);
+});
+
+it('keeps the positions of an extract under the header "#"', () => {
+  expect(describeText('#;Name\n4;Iker Soto\n5;Lukas Weiß')).toEqual(['4 #31', '5 #2']);
+});
+
 it('reports a row that has another separator', () => {
   expect(describeText('rank,rider\n1,Iker Soto\n2;Lukas Weiß\n3,Alain Morel')).toEqual([
     '1 #31',
