@@ -5,7 +5,6 @@ import { type StageRow, stages } from '../../db/schema/races.ts';
 import type { Context } from '../../dependencies.ts';
 import type { SearchQuery } from '../../schemas/leagues.ts';
 import type { LeaguePicksPage, LeagueStageResult, MemberRace } from '../../schemas/leagueStages.ts';
-import type { Selection } from '../../schemas/startLists.ts';
 import { lockStageIfDue } from '../deadlines.ts';
 import { listJerseyPicks } from '../jerseyPicks.ts';
 import { getRaceRow, hasBindingDeadline } from '../races.ts';
@@ -13,7 +12,7 @@ import { loadRaceOutcome } from '../scoring/raceOutcome.ts';
 import { requireMembership } from './access.ts';
 import { getMemberEntry } from './leagueRankings.ts';
 import { getMember, loadMemberPage } from './members.ts';
-import { loadPickCounts } from './pickCounts.ts';
+import { loadPickCounts, presentDistribution } from './pickCounts.ts';
 import { openLeagueRanking } from './rankingSources.ts';
 import { type Breakdowns, loadBreakdowns } from './stageBreakdowns.ts';
 
@@ -63,15 +62,6 @@ export async function getLeaguePicksPage(
     }));
     return { isRevealed: true, entries, nextCursor };
   });
-}
-
-function presentDistribution(pickCounts: Map<string, number>, selections: Map<string, Selection>) {
-  return [...pickCounts]
-    .flatMap(([selectionId, pickCount]) => {
-      const selection = selections.get(selectionId);
-      return selection ? { selection, pickCount } : [];
-    })
-    .sort((a, b) => b.pickCount - a.pickCount || a.selection.name.localeCompare(b.selection.name));
 }
 
 export async function getLeagueStageResult(

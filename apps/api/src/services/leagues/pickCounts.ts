@@ -2,6 +2,7 @@ import { and, count, eq } from 'drizzle-orm';
 import { type Database, equalsAny } from '../../db/client.ts';
 import { type LeagueRow, memberships, partnerPickCounts } from '../../db/schema/leagues.ts';
 import { picks } from '../../db/schema/picks.ts';
+import type { Selection } from '../../schemas/startLists.ts';
 import { pickSelectionId } from '../stages.ts';
 
 /** How many members picked each rider or team, by id. */
@@ -57,4 +58,14 @@ export async function loadPickCounts(db: Database, league: LeagueRow, stageId: s
     .from(partnerPickCounts)
     .where(and(eq(partnerPickCounts.leagueId, league.id), eq(partnerPickCounts.stageId, stageId)));
   return new Map(Object.entries(row?.countBySelection ?? {}));
+}
+
+/** Lists the picked riders and teams, most picked first. */
+export function presentDistribution(pickCounts: PickCounts, selections: Map<string, Selection>) {
+  return [...pickCounts]
+    .flatMap(([selectionId, pickCount]) => {
+      const selection = selections.get(selectionId);
+      return selection ? { selection, pickCount } : [];
+    })
+    .sort((a, b) => b.pickCount - a.pickCount || a.selection.name.localeCompare(b.selection.name));
 }
