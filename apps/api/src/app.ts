@@ -4,6 +4,7 @@ import type { Dependencies } from './dependencies.ts';
 import { handleError, rejectUnknownRoute } from './http/errorHandler.ts';
 import { logRequests } from './http/requestLog.ts';
 import { createRouter } from './http/router.ts';
+import { createPageRouter } from './pages/router.ts';
 import { routes } from './routes/index.ts';
 
 export function createApp(dependencies: Dependencies): Express {
@@ -13,6 +14,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(logRequests(dependencies.logger));
   app.use(helmet());
   app.use(createRouter(dependencies, routes));
+  app.use(createPageRouter(dependencies));
   app.use(rejectUnknownRoute);
   app.use(handleError(dependencies.logger));
   return app;

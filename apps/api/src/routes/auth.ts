@@ -6,7 +6,6 @@ import {
   googleSignInSchema,
   localeSchema,
   sessionSchema,
-  signInCodeSchema,
 } from '../schemas/accounts.ts';
 import { revokeSession } from '../services/sessions.ts';
 import { signInWithApple, signInWithCode, signInWithGoogle } from '../services/signIn.ts';
@@ -35,7 +34,7 @@ export const authRoutes = [
       path: '/auth/code/verify',
       summary: 'Exchange a sign-in code for a session',
       access: 'public',
-      body: z.object({ email: emailSchema, code: signInCodeSchema }),
+      body: z.object({ email: emailSchema, code: z.string().trim().max(20) }),
       response: sessionSchema,
     },
     ({ context, body }) => signInWithCode(context, body.email, body.code),

@@ -31,8 +31,6 @@ export const appleSignInSchema = googleSignInSchema.extend({
 });
 export type AppleSignIn = z.infer<typeof appleSignInSchema>;
 
-export const signInCodeSchema = z.string().trim().max(20);
-
 export const profileChangesSchema = z.object({
   pseudo: pseudoSchema.optional(),
   locale: localeSchema.optional(),
