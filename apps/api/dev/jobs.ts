@@ -1,7 +1,7 @@
 import { runOnce } from 'graphile-worker';
 import type { Dependencies } from '../src/dependencies.ts';
 import { tasks } from '../src/jobs/index.ts';
-import { createRunnerOptions } from '../src/jobs/runner.ts';
+import { createRunnerOptions } from '../src/jobs/runnerOptions.ts';
 
 /** Runs every queued job, delayed ones and retries included, and throws if one ran out of attempts. */
 export async function runJobs(dependencies: Dependencies): Promise<void> {
@@ -14,7 +14,7 @@ export async function runJobs(dependencies: Dependencies): Promise<void> {
       [taskNames],
     );
     if (rowCount === 0) break;
-    await runOnce(createRunnerOptions(dependencies));
+    await runOnce(createRunnerOptions(dependencies, tasks));
   }
   const { rows } = await dependencies.pool.query<{ task_identifier: string; last_error: string }>(
     'select task_identifier, last_error from graphile_worker.jobs where last_error is not null',

@@ -48,7 +48,7 @@ await runEntryPoint(async () => {
     await resetData(dependencies, hasDemo);
   }
 
-  let worker = await startWorker(dependencies);
+  let worker = startWorker(dependencies);
   let pendingReset: Promise<void> | undefined;
 
   /** The worker pauses, because the seed runs each job itself at the simulated time. */
@@ -57,7 +57,7 @@ await runEntryPoint(async () => {
     try {
       await resetData(dependencies, hasDemo);
     } finally {
-      worker = await startWorker(dependencies);
+      worker = startWorker(dependencies);
       pendingReset = undefined;
     }
   }

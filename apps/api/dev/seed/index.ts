@@ -5,6 +5,7 @@ import { deleteAllRows } from '../databaseAdmin.ts';
 import { runJobs } from '../jobs.ts';
 import { createRandom } from '../random.ts';
 import { createCalendar } from './calendar.ts';
+import { listLeagueEvents } from './leagues.ts';
 import { listPickEvents } from './picks.ts';
 import { createOperator, createPlayers } from './players.ts';
 import { listResultEvents } from './results.ts';
@@ -16,7 +17,7 @@ const SEASON_AGE_MS = 40 * DAY_MS;
 const MARKER_SCHEMA = 'seed_in_progress';
 
 /** Each feature adds its demo data here. Events with the same time run in this order. */
-const EVENT_SOURCES: ((season: DemoSeason) => DemoEvent[])[] = [listPickEvents, listResultEvents];
+const EVENT_SOURCES: ((season: DemoSeason) => DemoEvent[])[] = [listPickEvents, listLeagueEvents, listResultEvents];
 
 function createContextAt(dependencies: Dependencies, time: Date): Context {
   return createContext({ ...dependencies, clock: { getTime: () => time } });

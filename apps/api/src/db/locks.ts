@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type pg from 'pg';
-import { createDatabase, type Database } from './client.ts';
+import { type Database, getConnectionDatabase } from './client.ts';
 
 /** Holds the advisory lock `lockName` until the transaction `tx` ends. For limits that have no row to lock. */
 export async function acquireTransactionLock(tx: Database, lockName: string): Promise<void> {
@@ -19,7 +19,7 @@ export async function runWithSessionLock<Result>(
   const client = await pool.connect();
   try {
     await client.query('select pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
-    return await work(createDatabase(client));
+    return await work(getConnectionDatabase(client));
   } finally {
     // Closing the connection releases the lock in every state, an aborted transaction included.
     client.release(true);

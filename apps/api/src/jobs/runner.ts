@@ -1,52 +1,56 @@
-import {
-  Logger as QueueLogger,
-  parseCronItems,
-  run,
-  type Runner,
-  type RunnerOptions,
-  type TaskList,
-} from 'graphile-worker';
-import type { Logger } from 'pino';
-import { unwrapQueryError } from '../db/errors.ts';
-import { createContext, type Dependencies } from '../dependencies.ts';
-import { tasks } from './index.ts';
+import { once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
+import { addJobAdhoc, parseCronItems, run } from 'graphile-worker';
+import type { Dependencies } from '../dependencies.ts';
+import { SECOND_MS } from '../rules/time.ts';
+import type { Task } from './defineTask.ts';
+import { taskGroups } from './index.ts';
+import { createRunnerOptions } from './runnerOptions.ts';
 
-const JOB_CONCURRENCY = 4;
+const JOB_CONCURRENCY_PER_GROUP = 4;
+const RESTART_DELAY_MS = SECOND_MS;
 
-function createQueueLogger(logger: Logger): QueueLogger {
-  // The queue's metadata is left out: it holds job payloads.
-  const levels = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
-  return new QueueLogger(() => (level, message) => logger[levels[level]](message));
+export interface RunningWorker {
+  /** Stops taking jobs and resolves once the running ones have ended. */
+  stop(): Promise<void>;
 }
 
-export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
-  const taskList: TaskList = {};
-  for (const task of tasks) {
-    taskList[task.name] = async (payload) => {
-      try {
-        await task.run(createContext(dependencies), payload);
-      } catch (error) {
-        throw unwrapQueryError(error);
-      }
-    };
-  }
-  return {
-    pgPool: dependencies.pool,
-    taskList,
-    logger: createQueueLogger(dependencies.logger),
-    noHandleSignals: true,
-  };
-}
-
-export async function startWorker(dependencies: Dependencies): Promise<Runner> {
+/** Runs `tasks` until `stopRequest` resolves, or until the runner stops by itself. */
+async function runTasks(dependencies: Dependencies, tasks: Task[], stopRequest: Promise<unknown>): Promise<void> {
+  const options = createRunnerOptions(dependencies, tasks);
   const cronItems = tasks.flatMap(({ name, schedule }) =>
     schedule ? { task: name, match: schedule, options: { maxAttempts: 1, jobKey: name } } : [],
   );
+  for (const item of cronItems) await addJobAdhoc(options, item.task, {}, item.options);
   const runner = await run({
-    ...createRunnerOptions(dependencies),
-    concurrency: JOB_CONCURRENCY,
+    ...options,
+    concurrency: JOB_CONCURRENCY_PER_GROUP,
     parsedCronItems: parseCronItems(cronItems),
   });
-  for (const { task, options } of cronItems) await runner.addJob(task, {}, options);
-  return runner;
+  const isStopRequested = await Promise.race([stopRequest.then(() => true), runner.promise]);
+  if (isStopRequested) await runner.stop();
+}
+
+/** A runner stops by itself when it cannot store a job's outcome, as during a database outage. */
+async function superviseTasks(dependencies: Dependencies, tasks: Task[], signal: AbortSignal): Promise<void> {
+  const stopRequest = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      await runTasks(dependencies, tasks, stopRequest);
+    } catch (error) {
+      dependencies.logger.error({ err: error }, 'Job runner failed');
+    }
+    if (!signal.aborted) await delay(RESTART_DELAY_MS);
+  }
+}
+
+export function startWorker(dependencies: Dependencies): RunningWorker {
+  const controller = new AbortController();
+  const supervisors = taskGroups.map((tasks) => superviseTasks(dependencies, tasks, controller.signal));
+  return {
+    async stop() {
+      controller.abort();
+      await Promise.all(supervisors);
+    },
+  };
 }
