@@ -39,8 +39,7 @@ export function createDevRouter(
   dependencies: Dependencies & StandIns,
   { hasDemo, resetDemo }: DevOptions,
 ): Router {
-  const { db, clock, logger, mailer } = dependencies;
-  const pushGateway = { pushes: new Array<{ userId: string }>() };
+  const { db, clock, logger, mailer, pushGateway } = dependencies;
   const logins = listTestLogins(hasDemo);
   const router = Router();
   router.use(rejectForeignOrigin);

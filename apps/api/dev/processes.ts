@@ -7,6 +7,15 @@ export const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const READY_PATTERN = /"msg":"(API listening|Worker started)"/;
 const MAX_OUTPUT_LINE_COUNT = 200;
 
+export const PROCESS_SETTINGS = {
+  ...DEV_SETTINGS,
+  PORT: '0',
+  METRICS_PORT: '0',
+  METRICS_HOST: DEV_SETTINGS.HOST,
+  LOG_LEVEL: 'info',
+  PUSH_ADAPTER_MODULE: 'dev/discardingPushAdapter.js',
+};
+
 export interface ServerProcess {
   /** Empty for a worker. */
   url: string;
@@ -24,10 +33,9 @@ function findUrl(outputLines: string[], logMessage: string): string {
 
 /** Starts a production entry on free loopback ports, for the benchmark and the fault tests. */
 export async function startProcess(nodeArguments: string[], settings: Record<string, string>): Promise<ServerProcess> {
-  const ports = { PORT: '0', METRICS_PORT: '0', METRICS_HOST: DEV_SETTINGS.HOST };
   const child = spawn(process.execPath, nodeArguments, {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, ...DEV_SETTINGS, ...ports, LOG_LEVEL: 'info', ...settings },
+    env: { ...process.env, ...PROCESS_SETTINGS, ...settings },
   });
   const killChild = child.kill.bind(child, 'SIGKILL');
   process.on('exit', killChild);

@@ -27,8 +27,11 @@ async function runTasks(dependencies: Dependencies, tasks: Task[], stopRequest: 
     concurrency: JOB_CONCURRENCY_PER_GROUP,
     parsedCronItems: parseCronItems(cronItems),
   });
-  const isStopRequested = await Promise.race([stopRequest.then(() => true), runner.promise]);
-  if (isStopRequested) await runner.stop();
+  const fatalError = new Promise<false>((resolve) => runner.events.once('pool:fatalError', () => resolve(false)));
+  const isStopRequested = await Promise.race([stopRequest.then(() => true), fatalError, runner.promise]);
+  const shutdown = runner.stop().catch((error: unknown) => dependencies.logger.debug({ err: error }, 'Job runner had stopped'));
+  // After a fatal error, the library's shutdown sometimes never settles.
+  if (isStopRequested) await shutdown;
 }
 
 /** A runner stops by itself when it cannot store a job's outcome, as during a database outage. */

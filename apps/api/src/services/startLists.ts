@@ -21,7 +21,7 @@ export async function loadStartList(db: Database, raceId: string): Promise<Start
     .innerJoin(riders, eq(riders.id, startEntries.riderId))
     .innerJoin(teams, eq(teams.id, startEntries.teamId))
     .where(eq(startEntries.raceId, raceId))
-    .orderBy(startEntries.bib);
+    .orderBy(startEntries.bib, startEntries.isWithdrawn);
   return {
     entries: rows.map(({ entry, rider }) => ({ ...entry, ...rider })),
     teams: [...new Map(rows.map(({ team }) => [team.id, team])).values()],

@@ -1,7 +1,6 @@
 import { execFile } from 'node:child_process';
 import { onTestFinished } from 'vitest';
-import { DEV_SETTINGS } from '../../dev/config.ts';
-import { SERVER_DIRECTORY, startProcess } from '../../dev/processes.ts';
+import { PROCESS_SETTINGS, SERVER_DIRECTORY, startProcess } from '../../dev/processes.ts';
 
 const TYPESCRIPT_ARGUMENTS = ['--import', 'tsx'];
 
@@ -17,7 +16,7 @@ export async function startEntryPoint(context, entryPath, settings = {}) {
 
 /** Runs a command line, such as `src/cli.ts migrate`, to its end. */
 export function runEntryPoint(commandLine, settings) {
-  const options = { cwd: SERVER_DIRECTORY, env: { ...process.env, ...DEV_SETTINGS, ...settings } };
+  const options = { cwd: SERVER_DIRECTORY, env: { ...process.env, ...PROCESS_SETTINGS, ...settings } };
   return new Promise((resolve) => {
     execFile(process.execPath, [...TYPESCRIPT_ARGUMENTS, ...commandLine.split(' ')], options, (error, stdout, stderr) =>
       resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
