@@ -53,7 +53,9 @@ export async function deleteAllRows(pool: pg.Pool): Promise<void> {
   const { rows } = await pool.query<{ tablename: string }>(
     `select tablename from pg_tables where schemaname = 'public'`,
   );
-  await pool.query('select graphile_worker.force_unlock_workers(array(select locked_by from graphile_worker.jobs))');
+  await pool.query(
+    'select graphile_worker.force_unlock_workers(array(select locked_by from graphile_worker.jobs))',
+  );
   const deletions = rows.map(({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`);
   await pool.query(
     `with ${deletions.join(', ')} select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,

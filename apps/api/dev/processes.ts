@@ -32,7 +32,10 @@ function findUrl(outputLines: string[], logMessage: string): string {
 }
 
 /** Starts a production entry on free loopback ports, for the benchmark and the fault tests. */
-export async function startProcess(nodeArguments: string[], settings: Record<string, string>): Promise<ServerProcess> {
+export async function startProcess(
+  nodeArguments: string[],
+  settings: Record<string, string>,
+): Promise<ServerProcess> {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...PROCESS_SETTINGS, ...settings },
@@ -50,7 +53,9 @@ export async function startProcess(nodeArguments: string[], settings: Record<str
     }
     createInterface(child.stdout).on('line', recordLine);
     createInterface(child.stderr).on('line', recordLine);
-    child.on('close', () => reject(new Error(`node ${nodeArguments.join(' ')} exited: ${outputLines.join('\n')}`)));
+    child.on('close', () =>
+      reject(new Error(`node ${nodeArguments.join(' ')} exited: ${outputLines.join('\n')}`)),
+    );
   });
 
   return {

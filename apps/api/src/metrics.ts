@@ -55,7 +55,9 @@ export async function startMetricsServer({ config, logger, pool }: Dependencies)
 
   const app = express();
   app.get('/metrics', async (_request, response) => {
-    await updateGauges(pool).catch((error: unknown) => logger.warn({ err: error }, 'Reading the job queue failed'));
+    await updateGauges(pool).catch((error: unknown) =>
+      logger.warn({ err: error }, 'Reading the job queue failed'),
+    );
     response.type(register.contentType).send(await register.metrics());
   });
   const server = app.listen(METRICS_PORT, METRICS_HOST);

@@ -17,7 +17,11 @@ const SEASON_AGE_MS = 40 * DAY_MS;
 const MARKER_SCHEMA = 'seed_in_progress';
 
 /** Each feature adds its demo data here. Events with the same time run in this order. */
-const EVENT_SOURCES: ((season: DemoSeason) => DemoEvent[])[] = [listPickEvents, listLeagueEvents, listResultEvents];
+const EVENT_SOURCES: ((season: DemoSeason) => DemoEvent[])[] = [
+  listPickEvents,
+  listLeagueEvents,
+  listResultEvents,
+];
 
 function createContextAt(dependencies: Dependencies, time: Date): Context {
   return createContext({ ...dependencies, clock: { getTime: () => time } });

@@ -16,7 +16,11 @@ export interface RunningWorker {
 }
 
 /** Runs `tasks` until `stopRequest` resolves, or until the runner stops by itself. */
-async function runTasks(dependencies: Dependencies, tasks: Task[], stopRequest: Promise<unknown>): Promise<void> {
+async function runTasks(
+  dependencies: Dependencies,
+  tasks: Task[],
+  stopRequest: Promise<unknown>,
+): Promise<void> {
   const options = createRunnerOptions(dependencies, tasks);
   const cronItems = tasks.flatMap(({ name, schedule }) =>
     schedule ? { task: name, match: schedule, options: { maxAttempts: 1, jobKey: name } } : [],
@@ -27,9 +31,13 @@ async function runTasks(dependencies: Dependencies, tasks: Task[], stopRequest: 
     concurrency: JOB_CONCURRENCY_PER_GROUP,
     parsedCronItems: parseCronItems(cronItems),
   });
-  const fatalError = new Promise<false>((resolve) => runner.events.once('pool:fatalError', () => resolve(false)));
+  const fatalError = new Promise<false>((resolve) =>
+    runner.events.once('pool:fatalError', () => resolve(false)),
+  );
   const isStopRequested = await Promise.race([stopRequest.then(() => true), fatalError, runner.promise]);
-  const shutdown = runner.stop().catch((error: unknown) => dependencies.logger.debug({ err: error }, 'Job runner had stopped'));
+  const shutdown = runner
+    .stop()
+    .catch((error: unknown) => dependencies.logger.debug({ err: error }, 'Job runner had stopped'));
   // After a fatal error, the library's shutdown sometimes never settles.
   if (isStopRequested) await shutdown;
 }

@@ -10,18 +10,20 @@ export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const createdSchema = z.object({ id: z.string() });
 
-export const yearSchema = z.coerce.number().int().min(1900).max(2200);
+const { MIN_YEAR, MAX_YEAR } = ruleConstants;
+const YEAR_RANGE_MESSAGE = `The year must be from ${MIN_YEAR} to ${MAX_YEAR}`;
+export const yearSchema = z.coerce.number().int().min(MIN_YEAR).max(MAX_YEAR);
 
 function hasValidYear(isoText: string): boolean {
   return yearSchema.safeParse(isoText.slice(0, 4)).success;
 }
 
-export const dateInputSchema = z.iso.date().refine(hasValidYear, 'The year must be from 1900 to 2200');
+export const dateInputSchema = z.iso.date().refine(hasValidYear, YEAR_RANGE_MESSAGE);
 
 /** A timestamp in a request. Responses use `z.date()`, which JSON serializes in the same format. */
 export const timestampInputSchema = z.iso
   .datetime({ offset: true })
-  .refine(hasValidYear, 'The year must be from 1900 to 2200')
+  .refine(hasValidYear, YEAR_RANGE_MESSAGE)
   .transform((text) => new Date(text));
 
 /** One trimmed line of user text. PostgreSQL cannot store NUL characters or unpaired surrogates. */

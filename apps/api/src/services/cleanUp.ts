@@ -8,7 +8,9 @@ import { addMilliseconds, DAY_MS } from '../rules/time.ts';
 const SIGN_IN_CODE_RETENTION_MS = DAY_MS;
 
 export async function deleteExpiredRows({ db, now }: Context): Promise<void> {
-  await db.delete(signInCodes).where(lte(signInCodes.createdAt, addMilliseconds(now, -SIGN_IN_CODE_RETENTION_MS)));
+  await db
+    .delete(signInCodes)
+    .where(lte(signInCodes.createdAt, addMilliseconds(now, -SIGN_IN_CODE_RETENTION_MS)));
   await db.delete(sessions).where(lte(sessions.expiresAt, now));
   await deleteOldFailedJobs(db);
 }

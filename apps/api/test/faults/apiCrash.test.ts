@@ -24,7 +24,9 @@ it('has stored every acknowledged pick when the API is killed during a rush', as
     }),
   );
 
-  const storedPicks = await context.db.select({ playerKey: picks.playerKey, stageId: picks.stageId }).from(picks);
+  const storedPicks = await context.db
+    .select({ playerKey: picks.playerKey, stageId: picks.stageId })
+    .from(picks);
   expect(outcomes.map(({ status }) => status)).toContain('rejected');
   expect(acknowledgedPicks.length).toBeGreaterThanOrEqual(60);
   expect(storedPicks).toEqual(expect.arrayContaining(acknowledgedPicks));

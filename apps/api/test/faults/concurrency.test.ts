@@ -18,7 +18,9 @@ it('makes the reveal wait for a pick that arrived in time', async () => {
   const delayedPick = pickRider(player, stage, riders[1]);
   await waitForBlockedQueries(context, 1);
 
-  const revealedPicks = lockStageIfDue(context.db, stage.deadline, stage.id).then(() => context.db.select().from(picks));
+  const revealedPicks = lockStageIfDue(context.db, stage.deadline, stage.id).then(() =>
+    context.db.select().from(picks),
+  );
   await waitForBlockedQueries(context, 2);
   await Promise.all([releaseLock(), delayedPick]);
 

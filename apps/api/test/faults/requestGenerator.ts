@@ -5,19 +5,53 @@ const MALFORMED_PROBABILITY = 0.12;
 const OMISSION_PROBABILITY = 0.4;
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
-const TEXTS = ['Example', 'ABC', '1', '', ' ', 'a\0b', 'ab\ud800', '%_\\', `'";--`, '🚴🚴🚴', '-1', '9'.repeat(12), '9'.repeat(30), '__proto__', 'x'.repeat(3000)];
+const TEXTS = [
+  'Example',
+  'ABC',
+  '1',
+  '',
+  ' ',
+  'a\0b',
+  'ab\ud800',
+  '%_\\',
+  `'";--`,
+  '🚴🚴🚴',
+  '-1',
+  '9'.repeat(12),
+  '9'.repeat(30),
+  '__proto__',
+  'x'.repeat(3000),
+];
 const NUMBERS = [0, 1, 2, 3, 50, -1, 1.5, 2 ** 31, 2 ** 53 - 1];
-const MALFORMED_VALUES = [...TEXTS, ...NUMBERS, 1e308, null, true, [], [[null]], {}, { toString: 1 }, UNKNOWN_ID];
+const MALFORMED_VALUES = [
+  ...TEXTS,
+  ...NUMBERS,
+  1e308,
+  null,
+  true,
+  [],
+  [[null]],
+  {},
+  { toString: 1 },
+  UNKNOWN_ID,
+];
 const TEXTS_BY_FORMAT = {
   uuid: [UNKNOWN_ID],
   date: ['2030-07-20', '2030-02-30', '0000-01-01'],
-  'date-time': ['2030-07-20T12:00:00Z', '2030-07-20T12:00:00+23:59', '1900-01-01T00:00:00Z', '0000-01-01T00:00:00Z'],
+  'date-time': [
+    '2030-07-20T12:00:00Z',
+    '2030-07-20T12:00:00+23:59',
+    '1900-01-01T00:00:00Z',
+    '0000-01-01T00:00:00Z',
+  ],
 };
 
 /** `examples` gives realistic values, such as ids that exist, by field name; a path's `{id}` is named by its resource. */
 export function createRequestGenerator(random, examples) {
   function generateObject({ properties = {}, required = [] }) {
-    const fields = Object.entries(properties).filter(([name]) => required.includes(name) || !random.isDrawn(OMISSION_PROBABILITY));
+    const fields = Object.entries(properties).filter(
+      ([name]) => required.includes(name) || !random.isDrawn(OMISSION_PROBABILITY),
+    );
     return Object.fromEntries(fields.map(([name, schema]) => [name, generateValue(schema, name)]));
   }
 
@@ -28,11 +62,15 @@ export function createRequestGenerator(random, examples) {
     if (random.isDrawn(MALFORMED_PROBABILITY)) return random.pickItem(MALFORMED_VALUES);
     if (schema.enum) return random.pickItem(schema.enum);
     if (schema.type === 'object') return generateObject(schema);
-    if (schema.type === 'array') return Array.from({ length: random.pickItem([0, 1, 3]) }, () => generateValue(schema.items, name));
+    if (schema.type === 'array')
+      return Array.from({ length: random.pickItem([0, 1, 3]) }, () => generateValue(schema.items, name));
     if (schema.type === 'boolean') return random.isDrawn(0.5);
     if (schema.type === 'null') return null;
     if (examples[name]) return random.pickItem(examples[name]);
-    return schema.const ?? random.pickItem(schema.type === 'string' ? (TEXTS_BY_FORMAT[schema.format] ?? TEXTS) : NUMBERS, 2);
+    return (
+      schema.const ??
+      random.pickItem(schema.type === 'string' ? (TEXTS_BY_FORMAT[schema.format] ?? TEXTS) : NUMBERS, 2)
+    );
   }
 
   function generateUrl({ path, parameters }) {

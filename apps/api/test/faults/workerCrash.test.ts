@@ -40,9 +40,24 @@ describe('a locked job', () => {
   }
 
   it.each([
-    { title: 'is unlocked when its worker is silent', lockAge: '1 minute', hasHeartbeat: false, lockedBy: null },
-    { title: 'stays with a worker that sends heartbeats', lockAge: '1 hour', hasHeartbeat: true, lockedBy: 'worker-1' },
-    { title: 'stays with a worker that has just taken it', lockAge: '5 seconds', hasHeartbeat: false, lockedBy: 'worker-1' },
+    {
+      title: 'is unlocked when its worker is silent',
+      lockAge: '1 minute',
+      hasHeartbeat: false,
+      lockedBy: null,
+    },
+    {
+      title: 'stays with a worker that sends heartbeats',
+      lockAge: '1 hour',
+      hasHeartbeat: true,
+      lockedBy: 'worker-1',
+    },
+    {
+      title: 'stays with a worker that has just taken it',
+      lockAge: '5 seconds',
+      hasHeartbeat: false,
+      lockedBy: 'worker-1',
+    },
   ])('$title', async ({ lockAge, hasHeartbeat, lockedBy }) => {
     await lockJob(lockAge);
     if (hasHeartbeat) await recordHeartbeat(context.db, 'worker-1');

@@ -6,7 +6,9 @@ import { createClient, signInPlayer } from '../support/players.ts';
 const context = setUpTestContext();
 
 async function collectStatuses(client, selectedOperations) {
-  const responses = await Promise.all(selectedOperations.map(({ method, path }) => client[method](path.replaceAll(/{\w+}/g, '1'))));
+  const responses = await Promise.all(
+    selectedOperations.map(({ method, path }) => client[method](path.replaceAll(/{\w+}/g, '1'))),
+  );
   return new Set(responses.map(({ status }) => status));
 }
 

@@ -1,6 +1,11 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { DEV_SETTINGS } from '../../dev/config.ts';
-import { createDatabaseIfMissing, dropDatabase, getDatabaseName, replaceDatabaseName } from '../../dev/databaseAdmin.ts';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDatabaseName,
+  replaceDatabaseName,
+} from '../../dev/databaseAdmin.ts';
 import { configSchema, parseConfig } from '../../src/config.ts';
 import { createPool } from '../../src/db/client.ts';
 import { setUpTestContext } from '../support/context.ts';
@@ -19,19 +24,26 @@ describe('configuration', () => {
   it('names every missing variable', () => {
     const environment = { ...DEV_SETTINGS, DATABASE_URL: undefined, SMTP_URL: undefined };
 
-    expect(() => parseConfig(configSchema, environment)).toThrow('DATABASE_URL is not set; SMTP_URL is not set');
+    expect(() => parseConfig(configSchema, environment)).toThrow(
+      'DATABASE_URL is not set; SMTP_URL is not set',
+    );
   });
 
   it('names an invalid variable without printing its value', () => {
     const environment = { ...DEV_SETTINGS, SERVER_SECRET: 'hunter2' };
 
-    expect(() => parseConfig(configSchema, environment)).toThrow(/^Invalid configuration: SERVER_SECRET(?!.*hunter2)/);
+    expect(() => parseConfig(configSchema, environment)).toThrow(
+      /^Invalid configuration: SERVER_SECRET(?!.*hunter2)/,
+    );
   });
 
   it('exits with one line that names DATABASE_URL when the database does not exist', async () => {
     const result = await runEntryPoint('src/main.ts', { DATABASE_URL: getUnusedDatabaseUrl() });
 
-    expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(/^Cannot connect to DATABASE_URL: .*\n$/) });
+    expect(result).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringMatching(/^Cannot connect to DATABASE_URL: .*\n$/),
+    });
   });
 });
 
@@ -40,7 +52,10 @@ describe('API process', () => {
     const { token } = await signInPlayer(context);
     const api = await startEntryPoint(context, 'src/main.ts');
     const releaseLock = await holdLock(context, 'lock table profiles in share mode');
-    const pendingStatus = createClient(api, token).patch('/me').send({ locale: 'fr' }).then(({ status }) => status);
+    const pendingStatus = createClient(api, token)
+      .patch('/me')
+      .send({ locale: 'fr' })
+      .then(({ status }) => status);
     await waitForBlockedQueries(context, 1);
 
     const pendingExitCode = api.stop('SIGTERM');
@@ -78,7 +93,10 @@ describe('CLI', () => {
   it('fails for an address without an account', async () => {
     const result = await runCli('grant-operator anna@example.org');
 
-    expect(result).toMatchObject({ exitCode: 1, stderr: 'No account has the address anna@example.org; sign in with it first\n' });
+    expect(result).toMatchObject({
+      exitCode: 1,
+      stderr: 'No account has the address anna@example.org; sign in with it first\n',
+    });
   });
 
   it('migrates an empty database', async () => {

@@ -15,7 +15,9 @@ describe('logs', () => {
   it('logs each request under the id that its response carries', async () => {
     const response = await createClient(context).get('/stages/1');
 
-    expect(context.logLines).toMatchObject([{ reqId: response.headers['x-request-id'], route: '/stages/:id', status: 401 }]);
+    expect(context.logLines).toMatchObject([
+      { reqId: response.headers['x-request-id'], route: '/stages/:id', status: 401 },
+    ]);
   });
 
   it('logs no address, code or token during a sign-in', async () => {
@@ -31,7 +33,9 @@ describe('logs', () => {
     await context.pool.query('alter table sign_in_codes add constraint always_fails check (false)');
     onTestFinished(() => context.pool.query('alter table sign_in_codes drop constraint always_fails'));
 
-    await requestCode(context).expect(500, { error: { code: 'internal_error', message: 'Unexpected server error' } });
+    await requestCode(context).expect(500, {
+      error: { code: 'internal_error', message: 'Unexpected server error' },
+    });
 
     expect(JSON.stringify(context.logLines)).toContain('always_fails');
     expect(JSON.stringify(context.logLines)).not.toContain(EMAIL);
@@ -69,7 +73,10 @@ describe('limits', () => {
 
     const response = await sendInvalidWrite(player);
 
-    expect(response).toMatchObject({ status: 429, headers: { 'retry-after': expect.stringMatching(/^\d+$/) } });
+    expect(response).toMatchObject({
+      status: 429,
+      headers: { 'retry-after': expect.stringMatching(/^\d+$/) },
+    });
   });
 
   it('exempts operators from the write limit', async () => {

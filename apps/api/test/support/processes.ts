@@ -18,8 +18,11 @@ export async function startEntryPoint(context, entryPath, settings = {}) {
 export function runEntryPoint(commandLine, settings) {
   const options = { cwd: SERVER_DIRECTORY, env: { ...process.env, ...PROCESS_SETTINGS, ...settings } };
   return new Promise((resolve) => {
-    execFile(process.execPath, [...TYPESCRIPT_ARGUMENTS, ...commandLine.split(' ')], options, (error, stdout, stderr) =>
-      resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
+    execFile(
+      process.execPath,
+      [...TYPESCRIPT_ARGUMENTS, ...commandLine.split(' ')],
+      options,
+      (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
     );
   });
 }
