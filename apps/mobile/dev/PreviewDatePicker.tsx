@@ -18,8 +18,8 @@ export function PreviewDatePicker({ mode, label, value, displayText, onChange }:
   const parts = { date: formatLocalDate(value), time: formatLocalTime(value) };
 
   function changePart(text: string) {
-    const { date, time } = { ...parts, [mode]: text };
-    if (text !== '') onChange(parseLocalDate(date, time));
+    if (text === '') return;
+    onChange(mode === 'date' ? parseLocalDate(text, parts.time) : parseLocalDate(parts.date, text));
   }
 
   return (

@@ -1,5 +1,154 @@
+import { operatorImports } from './operatorImports';
+import { operatorRaces } from './operatorRaces';
+import { operatorResults } from './operatorResults';
+import { operatorRiders } from './operatorRiders';
+
 export const operator = {
+  ...operatorImports,
+  ...operatorRaces,
+  ...operatorResults,
+  ...operatorRiders,
   title: 'Operator console',
+  sections: {
+    races: 'Races',
+    teams: 'Teams',
+    riders: 'Riders',
+    riders_women: 'Riders',
+    leagues: 'Partner leagues',
+    reports: 'Reports',
+    history: 'History',
+  },
+  toDo: {
+    title: 'To do',
+    waiting: 'Waiting for you',
+    manage: 'Manage',
+    jerseyWinners: 'Enter the jersey winners',
+    reports_one: 'Review {{count}} report',
+    reports_other: 'Review {{count, number}} reports',
+    emptyTitle: 'All up to date',
+    emptyMessage: 'A stage appears here as soon as its picks close.',
+  },
+  form: {
+    name: 'Name',
+    nameError: 'Enter a name.',
+    category: 'Category',
+    optional: 'Optional',
+    choose: 'Choose',
+    choiceError: 'Make a choice.',
+    clear: 'Clear: {{label}}',
+    range: 'Enter a whole number from {{minimum}} to {{maximum}}.',
+    hasErrors: 'Check the fields in red.',
+    noMatch: 'Nothing matches',
+    moreMatches: 'Type a name to find more.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here isn’t saved yet.',
+    confirm: 'Discard',
+  },
+  actions: {
+    closePicks: {
+      label: 'Close picks now',
+      question: 'Close picks now?',
+      consequence: '{{name}}: every pick is locked and revealed. A closed stage never reopens.',
+      confirm: 'Close picks',
+      done: 'Picks closed',
+    },
+    cancelStage: {
+      label: 'Cancel the stage',
+      question: 'Call off this stage?',
+      consequence:
+        '{{name}} will score nothing for anyone. Its result is withdrawn, and its jokers and tokens are returned. This can’t be undone.',
+      confirm: 'Call it off',
+      done: 'Stage cancelled',
+    },
+    deleteStage: {
+      label: 'Delete the stage',
+      question: 'Delete this stage?',
+      consequence: '{{name}} leaves the race for good. A stage with picks or a result can only be cancelled.',
+      confirm: 'Delete',
+      done: 'Stage deleted',
+    },
+    deleteRace: {
+      label: 'Delete the race',
+      question: 'Delete this race?',
+      consequence:
+        '{{name}} is deleted for good, with its stages and its start list. Its riders and teams stay.',
+      confirm: 'Delete',
+      done: 'Race deleted',
+    },
+    removeEntry: {
+      label: 'Remove from the start list',
+      question: 'Remove from the start list?',
+      consequence: '{{name}} can no longer be picked. Players who already did are told to change their pick.',
+      confirm: 'Remove',
+      done: 'Start list updated',
+    },
+    deleteTeam: {
+      label: 'Delete the team',
+      question: 'Delete this team?',
+      consequence: '{{name}} is deleted for good.',
+      confirm: 'Delete',
+      done: 'Team deleted',
+    },
+    deleteRider: {
+      label: 'Delete the rider',
+      question: 'Delete this rider?',
+      consequence: '{{name}} is deleted for good.',
+      confirm: 'Delete',
+      done: 'Rider deleted',
+    },
+    deleteLeague: {
+      label: 'Delete the league',
+      question: 'Delete this league?',
+      consequence:
+        '{{name}} is deleted for all its members, with its ranking and its chat. This can’t be undone.',
+      confirm: 'Delete',
+      done: 'League deleted',
+    },
+    removeManager: {
+      question: 'Remove this manager?',
+      consequence: '{{name}} stays in the league as an ordinary member.',
+      confirm: 'Remove',
+      done: 'Manager removed',
+    },
+  },
+  league: {
+    edit: 'Edit the league',
+    saved: 'League saved',
+    emptyMessage: 'Create one for a brand or a media outlet. Any player can join it.',
+    managers: 'Managers',
+    newManager: 'New manager',
+    managerHint: 'A manager sets the logo and the description, and moderates the chat.',
+    playerSearch: 'Start of a pseudo',
+    noManager: 'no manager',
+    noManagerWarning: 'This league has no manager, so nobody moderates its chat.',
+    appoint: 'Appoint',
+    appointed: 'Manager appointed',
+    removeManager: 'Remove {{name}} as manager',
+  },
+  history: {
+    emptyTitle: 'Nothing recorded yet',
+    emptyMessage:
+      'Results, corrections, moved deadlines, cancellations and jersey winners are recorded here.',
+    kinds: {
+      publish_result: 'Result published',
+      publish_provisional: 'Provisional result',
+      correct_result: 'Result corrected',
+      move_deadline: 'Deadline moved',
+      cancel_stage: 'Stage cancelled',
+      enter_jersey_winners: 'Jersey winners',
+    },
+    reason: '“{{reason}}”',
+    deadline: 'From {{before}} to {{after}}',
+    winner: '{{jersey}}: {{name}}',
+    changedWinner: '{{jersey}}: {{name}} (was {{oldName}})',
+    samePositions: 'No position changed.',
+    showAll: 'Show all {{rowCount}}',
+    showFewer: 'Show fewer',
+    deletedRider: 'Deleted rider',
+    deletedOperator: 'Deleted account',
+  },
 };
 
 export const operatorErrors = {

@@ -1,5 +1,154 @@
+import { operatorImports } from './operatorImports';
+import { operatorRaces } from './operatorRaces';
+import { operatorResults } from './operatorResults';
+import { operatorRiders } from './operatorRiders';
+
 export const operator = {
+  ...operatorImports,
+  ...operatorRaces,
+  ...operatorResults,
+  ...operatorRiders,
   title: 'Console opérateur',
+  sections: {
+    races: 'Courses',
+    teams: 'Équipes',
+    riders: 'Coureurs',
+    riders_women: 'Coureuses',
+    leagues: 'Ligues partenaires',
+    reports: 'Signalements',
+    history: 'Historique',
+  },
+  toDo: {
+    title: 'À faire',
+    waiting: 'En attente',
+    manage: 'Gérer',
+    jerseyWinners: 'Attribuer les maillots',
+    reports_one: 'Examiner {{count}} signalement',
+    reports_other: 'Examiner {{count, number}} signalements',
+    emptyTitle: 'Tout est à jour',
+    emptyMessage: 'Une étape apparaît ici dès la clôture de ses pronos.',
+  },
+  form: {
+    name: 'Nom',
+    nameError: 'Saisis un nom.',
+    category: 'Catégorie',
+    optional: 'Facultatif',
+    choose: 'Choisir',
+    choiceError: 'Fais un choix.',
+    clear: 'Effacer : {{label}}',
+    range: 'Saisis un nombre entier de {{minimum}} à {{maximum}}.',
+    hasErrors: 'Vérifie les champs en rouge.',
+    noMatch: 'Aucun résultat',
+    moreMatches: 'Saisis un nom pour en trouver d’autres.',
+  },
+  discard: {
+    title: 'Abandonner tes modifications ?',
+    message: 'Ce que tu as saisi ici n’est pas encore enregistré.',
+    confirm: 'Abandonner',
+  },
+  actions: {
+    closePicks: {
+      label: 'Clôturer les pronos',
+      question: 'Clôturer maintenant ?',
+      consequence: '{{name}} : tous les pronos sont figés et dévoilés. Une étape close ne rouvre jamais.',
+      confirm: 'Clôturer',
+      done: 'Pronos clos',
+    },
+    cancelStage: {
+      label: 'Annuler l’étape',
+      question: 'Annuler cette étape ?',
+      consequence:
+        '{{name}} ne comptera pour personne. Son résultat est retiré, ses jokers et ses jetons sont rendus. C’est définitif.',
+      confirm: 'Confirmer l’annulation',
+      done: 'Étape annulée',
+    },
+    deleteStage: {
+      label: 'Supprimer l’étape',
+      question: 'Supprimer cette étape ?',
+      consequence:
+        '{{name}} disparaît de la course. Une étape qui a des pronos ou un résultat peut seulement être annulée.',
+      confirm: 'Supprimer',
+      done: 'Étape supprimée',
+    },
+    deleteRace: {
+      label: 'Supprimer la course',
+      question: 'Supprimer cette course ?',
+      consequence:
+        '{{name}} disparaît définitivement, avec ses étapes et sa liste de départ. Les équipes et leurs effectifs restent.',
+      confirm: 'Supprimer',
+      done: 'Course supprimée',
+    },
+    removeEntry: {
+      label: 'Retirer de la liste de départ',
+      question: 'Retirer de la liste ?',
+      consequence: '{{name}} ne sera plus au choix. Les joueurs concernés seront invités à changer de prono.',
+      confirm: 'Retirer',
+      done: 'Liste de départ à jour',
+    },
+    deleteTeam: {
+      label: 'Supprimer l’équipe',
+      question: 'Supprimer cette équipe ?',
+      consequence: '{{name}} disparaît définitivement.',
+      confirm: 'Supprimer',
+      done: 'Équipe supprimée',
+    },
+    deleteRider: {
+      label: 'Supprimer la fiche',
+      question: 'Supprimer cette fiche ?',
+      consequence: 'La fiche « {{name}} » disparaît définitivement.',
+      confirm: 'Supprimer',
+      done: 'Fiche supprimée',
+    },
+    deleteLeague: {
+      label: 'Supprimer la ligue',
+      question: 'Supprimer cette ligue ?',
+      consequence:
+        '{{name}} disparaît pour tous ses membres, avec son classement et son chat. C’est définitif.',
+      confirm: 'Supprimer',
+      done: 'Ligue supprimée',
+    },
+    removeManager: {
+      question: 'Retirer ce rôle ?',
+      consequence: '{{name}} reste dans la ligue comme simple membre.',
+      confirm: 'Retirer',
+      done: 'Rôle retiré',
+    },
+  },
+  league: {
+    edit: 'Modifier la ligue',
+    saved: 'Ligue enregistrée',
+    emptyMessage: 'Crées-en une pour une marque ou un média. Tous les joueurs peuvent la rejoindre.',
+    managers: 'Gestionnaires',
+    newManager: 'Gestionnaire à nommer',
+    managerHint: 'Ce rôle permet de choisir le logo et la description, et de modérer le chat.',
+    playerSearch: 'Début d’un pseudo',
+    noManager: 'sans gestionnaire',
+    noManagerWarning: 'Cette ligue n’a pas de gestionnaire : personne ne modère son chat.',
+    appoint: 'Nommer',
+    appointed: 'Nomination enregistrée',
+    removeManager: 'Retirer le rôle de {{name}}',
+  },
+  history: {
+    emptyTitle: 'Rien pour l’instant',
+    emptyMessage: 'Résultats, corrections, clôtures déplacées, annulations et maillots sont consignés ici.',
+    kinds: {
+      publish_result: 'Résultat publié',
+      publish_provisional: 'Résultat provisoire',
+      correct_result: 'Résultat corrigé',
+      move_deadline: 'Clôture déplacée',
+      cancel_stage: 'Étape annulée',
+      enter_jersey_winners: 'Maillots attribués',
+    },
+    reason: '« {{reason}} »',
+    deadline: 'Du {{before}} au {{after}}',
+    winner: '{{jersey}} : {{name}}',
+    changedWinner: '{{jersey}} : {{name}} (avant : {{oldName}})',
+    samePositions: 'Aucune place n’a changé.',
+    showAll: 'Voir les {{rowCount}} lignes',
+    showFewer: 'Réduire',
+    deletedRider: 'Fiche supprimée',
+    deletedOperator: 'Compte supprimé',
+  },
 };
 
 export const operatorErrors = {

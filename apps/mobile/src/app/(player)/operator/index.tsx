@@ -1,0 +1,1 @@
+export { ToDoScreen as default } from '@/features/operator/home/ToDoScreen';

@@ -1,0 +1,1 @@
+export { OperatorLeagueListScreen as default } from '@/features/operator/leagues/OperatorLeagueListScreen';

@@ -1,0 +1,1 @@
+export { LeagueFormScreen as default } from '@/features/operator/leagues/LeagueFormScreen';

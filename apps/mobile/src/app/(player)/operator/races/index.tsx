@@ -1,0 +1,1 @@
+export { OperatorRaceListScreen as default } from '@/features/operator/races/OperatorRaceListScreen';

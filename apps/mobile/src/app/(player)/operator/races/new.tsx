@@ -1,0 +1,1 @@
+export { RaceFormScreen as default } from '@/features/operator/races/RaceFormScreen';

@@ -1,0 +1,1 @@
+export { RiderListScreen as default } from '@/features/operator/riders/RiderListScreen';

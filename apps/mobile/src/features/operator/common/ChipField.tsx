@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import type { Category } from '@/api/schema.generated';
+import { Chip } from '@/ui/Chip';
+import { Field } from '@/ui/Field';
+import { Row } from '@/ui/Layout';
+
+interface ChipFieldProps<Value extends string | number> {
+  label: string;
+  hint?: string;
+  options: { value: Value; label: string }[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+/** One choice among a few, all in view. */
+export function ChipField<Value extends string | number>({
+  label,
+  hint,
+  options,
+  selectedValue,
+  onSelect,
+}: ChipFieldProps<Value>) {
+  return (
+    <Field label={label} hint={hint}>
+      <Row wrap role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            isSelected={option.value === selectedValue}
+            onPress={() => onSelect(option.value)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const CATEGORIES: Category[] = ['men', 'women'];
+
+/** Returns the options of a ChipField or of SegmentedTabs. */
+export function useCategoryOptions() {
+  const { t } = useTranslation();
+  return CATEGORIES.map((value) => ({ value, label: t(`races.categories.${value}`) }));
+}
