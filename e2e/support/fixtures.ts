@@ -5,7 +5,10 @@ import { startApi, startPreview } from './servers.ts';
 export { expect } from '@playwright/test';
 
 function createStorageState(previewUrl, apiUrl, account) {
-  const localStorage = [{ name: 'dossard.previewApiUrl', value: apiUrl }];
+  const localStorage = [
+    { name: 'dossard.previewApiUrl', value: apiUrl },
+    { name: 'dossard.previewNotificationPermission', value: 'granted' },
+  ];
   if (account) {
     const session = { token: account.token, userId: account.id, hasPseudo: account.pseudo !== null };
     localStorage.push({ name: 'dossard.session', value: JSON.stringify(session) });
