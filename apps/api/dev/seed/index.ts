@@ -4,6 +4,7 @@ import { getLastPlayerKey } from '../../src/services/players.ts';
 import { deleteAllRows } from '../databaseAdmin.ts';
 import { runJobs } from '../jobs.ts';
 import { createRandom } from '../random.ts';
+import { listBadgeEvents } from './badges.ts';
 import { createCalendar } from './calendar.ts';
 import { listLeagueEvents } from './leagues.ts';
 import { listPickEvents } from './picks.ts';
@@ -21,6 +22,7 @@ const EVENT_SOURCES: ((season: DemoSeason) => DemoEvent[])[] = [
   listPickEvents,
   listLeagueEvents,
   listResultEvents,
+  listBadgeEvents,
 ];
 
 function createContextAt(dependencies: Dependencies, time: Date): Context {

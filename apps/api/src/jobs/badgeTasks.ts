@@ -1,3 +1,10 @@
-import type { Task } from './defineTask.ts';
+import { awardBadges } from '../services/badges/awardBadges.ts';
+import { checkLeagueBadgeJob } from '../services/badges/badgeRequests.ts';
+import { checkLeagueBadge } from '../services/badges/leagueBadge.ts';
+import { awardBadgesJob } from '../services/scoring/followUpJobs.ts';
+import { defineTask } from './defineTask.ts';
 
-export const badgeTasks: Task[] = [];
+export const badgeTasks = [
+  defineTask(awardBadgesJob, (context, { raceId }) => awardBadges(context, raceId)),
+  defineTask(checkLeagueBadgeJob, (context, { playerKey }) => checkLeagueBadge(context, playerKey)),
+];

@@ -10,6 +10,7 @@ import type { Period } from '../rankings/scope.ts';
 import { storeSeasonRanking } from '../rankings/seasonRanking.ts';
 import { createRaceRankingHeader, loadRaceOutcome, type RaceOutcome } from '../scoring/raceOutcome.ts';
 import { loadRaceScores, type RaceScores } from '../scoring/raceScores.ts';
+import { storePartnerHonours } from '../statistics/partnerHonours.ts';
 import { type LeagueRoster, loadLeagueRoster } from './leagueRoster.ts';
 import { applyLeagueRules, type BaseScores } from './leagueScores.ts';
 import { listScoredRaces, matchPeriod } from './periodOutcomes.ts';
@@ -39,6 +40,7 @@ async function storeLeagueRace(
   const scores = await applyLeagueRules(tx, roster, outcome, baseScores);
   const standings = calculateLeagueStandings(roster.playerKeys.length, [scores]);
   await storeRanking(tx, createRaceRankingHeader(outcome, leagueId), roster, standings);
+  await storePartnerHonours(tx, roster, outcome.raceId, scores);
   const summary = { medians: getRaceMedians(scores), lastJoinNumber };
   await tx
     .insert(partnerRaceSummaries)

@@ -32,24 +32,31 @@ function matchRoster(playerKey: Column, roster: Roster): SQL | undefined {
   return roster.hasAllPlayers ? undefined : equalsAny(playerKey, [...roster.playerKeys]);
 }
 
-async function fillPicks(db: Database, roster: Roster, stages: RosterStage[]): Promise<void> {
-  const groups = await db
+/** Lists the players of `roster` by stage and picked selection. */
+export function listPickGroups(db: Database, roster: Roster, stageIds: string[]) {
+  return db
     .select({
       stageId: picks.stageId,
       selectionId: pickSelectionId,
       playerKeys: aggregateKeys(picks.playerKey),
     })
     .from(picks)
-    .where(
-      and(
-        equalsAny(
-          picks.stageId,
-          stages.map(({ id }) => id),
-        ),
-        matchRoster(picks.playerKey, roster),
-      ),
-    )
+    .where(and(equalsAny(picks.stageId, stageIds), matchRoster(picks.playerKey, roster)))
     .groupBy(picks.stageId, picks.riderId, picks.teamId);
+}
+
+/** Lists the players of `roster` by joker stage. */
+export function listJokerGroups(db: Database, roster: Roster, stageIds: string[]) {
+  return db
+    .select({ stageId: jokers.stageId, playerKeys: aggregateKeys(jokers.playerKey) })
+    .from(jokers)
+    .where(and(equalsAny(jokers.stageId, stageIds), matchRoster(jokers.playerKey, roster)))
+    .groupBy(jokers.stageId);
+}
+
+async function fillPicks(db: Database, roster: Roster, stages: RosterStage[]): Promise<void> {
+  const stageIds = stages.map(({ id }) => id);
+  const groups = await listPickGroups(db, roster, stageIds);
   for (const stage of stages) {
     for (const { selectionId, playerKeys } of groups.filter(({ stageId }) => stageId === stage.id)) {
       const points = stage.pointsBySelection[selectionId] ?? MAX_STAGE_POINTS;
@@ -60,26 +67,15 @@ async function fillPicks(db: Database, roster: Roster, stages: RosterStage[]): P
 }
 
 async function fillJokers(db: Database, roster: Roster, stages: RosterStage[]): Promise<void> {
-  const groups = await db
-    .select({ stageId: jokers.stageId, playerKeys: aggregateKeys(jokers.playerKey) })
-    .from(jokers)
-    .where(
-      and(
-        equalsAny(
-          jokers.stageId,
-          stages.map(({ id }) => id),
-        ),
-        matchRoster(jokers.playerKey, roster),
-      ),
-    )
-    .groupBy(jokers.stageId);
+  const stageIds = stages.map(({ id }) => id);
+  const groups = await listJokerGroups(db, roster, stageIds);
   for (const stage of stages) {
     const playerKeys = groups.find(({ stageId }) => stageId === stage.id)?.playerKeys ?? [];
     for (const playerKey of playerKeys) stage.jokerFlags[roster.findIndex(playerKey)] = 1;
   }
 }
 
-async function loadJerseyPoints(
+export async function loadJerseyPoints(
   db: Database,
   roster: Roster,
   { raceId, jerseyWinners }: RaceOutcome,

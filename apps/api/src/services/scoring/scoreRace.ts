@@ -26,7 +26,7 @@ async function storeRankings(tx: Database, outcome: RaceOutcome): Promise<void> 
   await storeRanking(tx, createRaceRankingHeader(outcome, null), roster, standings);
   await storeSeasonRanking(tx, outcome.season, null, roster);
   await storePartnerRankings(tx, outcome, roster, scores);
-  await storeRaceStatistics(tx, outcome, roster, scores);
+  await storeRaceStatistics(tx, scores);
 }
 
 async function recordFailure({ db, now }: Context, raceId: string, error: unknown): Promise<void> {
