@@ -12,6 +12,7 @@ CREATE TYPE "public"."jersey" AS ENUM('gc', 'points', 'kom', 'youth');--> statem
 CREATE TYPE "public"."stage_status" AS ENUM('open', 'locked', 'scored', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."stage_type" AS ENUM('flat', 'hilly', 'mountain', 'time_trial', 'team_time_trial');--> statement-breakpoint
 CREATE TYPE "public"."result_status" AS ENUM('finished', 'dnf', 'dns', 'otl', 'dsq');--> statement-breakpoint
+CREATE TYPE "public"."badge_code" AS ENUM('first_winner', 'top_ten_streak', 'perfect_joker', 'hat_trick', 'three_leagues', 'every_stage', 'sprinter', 'climber', 'time_trialist', 'team_winner', 'comeback', 'jersey_collector');--> statement-breakpoint
 CREATE TABLE "counters" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" integer NOT NULL
@@ -399,6 +400,35 @@ CREATE TABLE "selection_scores" (
 	CONSTRAINT "selection_scores_stage_id_selection_id_pk" PRIMARY KEY("stage_id","selection_id")
 );
 --> statement-breakpoint
+CREATE TABLE "locked_pick_counts" (
+	"stage_id" uuid PRIMARY KEY NOT NULL,
+	"count_by_selection" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "partner_honours" (
+	"league_id" uuid NOT NULL,
+	"race_id" uuid NOT NULL,
+	"honours" jsonb NOT NULL,
+	CONSTRAINT "partner_honours_league_id_race_id_pk" PRIMARY KEY("league_id","race_id")
+);
+--> statement-breakpoint
+CREATE TABLE "player_badges" (
+	"player_key" integer NOT NULL,
+	"code" "badge_code" NOT NULL,
+	"race_id" uuid,
+	"unlocked_at" timestamp (3) with time zone NOT NULL,
+	"is_celebrated" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "player_badges_player_key_code_pk" PRIMARY KEY("player_key","code")
+);
+--> statement-breakpoint
+CREATE TABLE "stage_aggregates" (
+	"stage_id" uuid PRIMARY KEY NOT NULL,
+	"count_by_selection" jsonb NOT NULL,
+	"pick_count" integer NOT NULL,
+	"total_points" integer NOT NULL,
+	"exact_winner_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "worker_heartbeats" (
 	"worker_id" text PRIMARY KEY NOT NULL,
 	"seen_at" timestamp (3) with time zone NOT NULL
@@ -478,6 +508,12 @@ ALTER TABLE "rank_blocks" ADD CONSTRAINT "rank_blocks_ranking_id_rankings_id_fk"
 ALTER TABLE "rankings" ADD CONSTRAINT "rankings_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rankings" ADD CONSTRAINT "rankings_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "selection_scores" ADD CONSTRAINT "selection_scores_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locked_pick_counts" ADD CONSTRAINT "locked_pick_counts_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partner_honours" ADD CONSTRAINT "partner_honours_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partner_honours" ADD CONSTRAINT "partner_honours_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "player_badges" ADD CONSTRAINT "player_badges_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "player_badges" ADD CONSTRAINT "player_badges_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stage_aggregates" ADD CONSTRAINT "stage_aggregates_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "profiles_avatar_image_id_index" ON "profiles" USING btree ("avatar_image_id");--> statement-breakpoint
 CREATE INDEX "profiles_pseudo_prefix_index" ON "profiles" USING btree ("pseudo_key" collate "C");--> statement-breakpoint

@@ -10,7 +10,15 @@ import { statisticsTasks } from './statisticsTasks.ts';
 
 /** Each group has its own worker slots, so a slow push adapter cannot delay scoring. */
 export const taskGroups: Task[][] = [
-  [...scoringTasks, ...leagueTasks, ...chatTasks, ...statisticsTasks, ...badgeTasks, ...accountTasks, ...maintenanceTasks],
+  [
+    ...scoringTasks,
+    ...leagueTasks,
+    ...chatTasks,
+    ...statisticsTasks,
+    ...badgeTasks,
+    ...accountTasks,
+    ...maintenanceTasks,
+  ],
   notificationTasks,
 ];
 

@@ -3,7 +3,13 @@ import { defineRoute } from '../http/defineRoute.ts';
 import { idParamsSchema, idSchema } from '../schemas/common.ts';
 import { createPageSchema, memberParamsSchema, searchQuerySchema } from '../schemas/leagues.ts';
 import { headToHeadSchema, honoursSchema } from '../schemas/leagueStatistics.ts';
-import { formGuideSchema, raceStatisticsSchema, riderSchema, riderStatisticsSchema, stageStatisticsSchema } from '../schemas/statistics.ts';
+import {
+  formGuideSchema,
+  raceStatisticsSchema,
+  riderSchema,
+  riderStatisticsSchema,
+  stageStatisticsSchema,
+} from '../schemas/statistics.ts';
 import { getFormGuide } from '../services/statistics/formGuide.ts';
 import { getHeadToHead } from '../services/statistics/headToHead.ts';
 import { getHonours } from '../services/statistics/honours.ts';
@@ -79,7 +85,8 @@ export const statisticsRoutes = [
       query: raceQuerySchema,
       response: headToHeadSchema,
     },
-    ({ context, caller, params, query }) => getHeadToHead(context, caller, { leagueId: params.id, userId: params.userId, ...query }),
+    ({ context, caller, params, query }) =>
+      getHeadToHead(context, caller, { leagueId: params.id, userId: params.userId, ...query }),
   ),
   defineRoute(
     {

@@ -25,7 +25,12 @@ function getCompetingPoints(members: MemberHistory, stage: StagePoints, index: n
   return stage.basePoints[index] ?? MAX_STAGE_POINTS;
 }
 
-export function isStageWinner(members: MemberHistory, stage: StagePoints, index: number, bestPoints: number): boolean {
+export function isStageWinner(
+  members: MemberHistory,
+  stage: StagePoints,
+  index: number,
+  bestPoints: number,
+): boolean {
   return bestPoints < MAX_STAGE_POINTS && getCompetingPoints(members, stage, index) === bestPoints;
 }
 
@@ -59,7 +64,10 @@ function listLeaders(playerKeys: Int32Array, winCounts: Uint8Array): RaceHonours
  * A stage goes to the best pick, before jokers and tokens, among the members for whom it counts as their own.
  * Equal picks share it, and nobody wins with MAX_STAGE_POINTS.
  */
-export function calculateHonours(members: MemberHistory & { playerKeys: Int32Array }, raceStages: StagePoints[]): RaceHonours {
+export function calculateHonours(
+  members: MemberHistory & { playerKeys: Int32Array },
+  raceStages: StagePoints[],
+): RaceHonours {
   const winCounts = new Uint8Array(members.playerKeys.length);
   const stages = [];
   for (const stage of raceStages) {

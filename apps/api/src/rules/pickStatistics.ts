@@ -25,7 +25,10 @@ export function calculateAverage(values: number[]): number | null {
   return calculateRatio(sumValues(values), values.length);
 }
 
-export function createPickGroups(countBySelection: CountBySelection, pointsBySelection: Record<string, number>): PickGroup[] {
+export function createPickGroups(
+  countBySelection: CountBySelection,
+  pointsBySelection: Record<string, number>,
+): PickGroup[] {
   return Object.entries(countBySelection).map(([selectionId, pickCount]) => ({
     pickCount,
     basePoints: pointsBySelection[selectionId] ?? MAX_STAGE_POINTS,

@@ -24,7 +24,8 @@ export interface ResultSummary {
 
 export function summarizeResults(placings: RiderPlacing[]): ResultSummary {
   const positions = placings.flatMap(({ position }) => position ?? []);
-  const countPlacings = (lastPosition: number) => positions.filter((position) => position <= lastPosition).length;
+  const countPlacings = (lastPosition: number) =>
+    positions.filter((position) => position <= lastPosition).length;
   return {
     stageCount: placings.length,
     placingCount: positions.length,

@@ -7,7 +7,9 @@ export const badgeSchema = z
   .object({
     code: badgeCodeSchema,
     unlockedAt: z.date().nullable(),
-    progress: z.int().meta({ description: 'From 0 to `target`: the best of the races in progress, or of the latest race' }),
+    progress: z
+      .int()
+      .meta({ description: 'From 0 to `target`: the best of the races in progress, or of the latest race' }),
     target: z.int(),
   })
   .meta({ id: 'Badge' });

@@ -26,10 +26,17 @@ const comparisonSchema = z
   .meta({ id: 'Comparison' });
 export type Comparison = z.infer<typeof comparisonSchema>;
 
-const contestantSchema = publicPlayerSchema.extend({ totalPoints: z.int(), stageWinCount: z.int() }).meta({ id: 'Contestant' });
+const contestantSchema = publicPlayerSchema
+  .extend({ totalPoints: z.int(), stageWinCount: z.int() })
+  .meta({ id: 'Contestant' });
 
 export const headToHeadSchema = z
-  .object({ leagueName: z.string(), own: contestantSchema, rival: contestantSchema, comparisons: z.array(comparisonSchema) })
+  .object({
+    leagueName: z.string(),
+    own: contestantSchema,
+    rival: contestantSchema,
+    comparisons: z.array(comparisonSchema),
+  })
   .meta({ id: 'HeadToHead' });
 export type HeadToHead = z.infer<typeof headToHeadSchema>;
 
@@ -51,7 +58,9 @@ export const honoursSchema = z
   .object({
     leagueName: z.string(),
     stages: z.array(stageHonourSchema),
-    leaders: z.array(publicPlayerSchema.extend({ winCount: z.int() })).meta({ description: 'At most 100 members with a stage win, most wins first' }),
+    leaders: z
+      .array(publicPlayerSchema.extend({ winCount: z.int() }))
+      .meta({ description: 'At most 100 members with a stage win, most wins first' }),
     pastRaces: z.array(raceHonourSchema).meta({ description: 'Latest first' }),
   })
   .meta({ id: 'Honours' });

@@ -5,11 +5,22 @@ import { selectionSchema, teamSchema } from './startLists.ts';
 
 export const raceReferenceSchema = raceSchema.pick({ id: true, name: true, year: true });
 export const stageReferenceSchema = stageSchema
-  .pick({ id: true, raceId: true, number: true, date: true, type: true, startTown: true, finishTown: true, status: true })
+  .pick({
+    id: true,
+    raceId: true,
+    number: true,
+    date: true,
+    type: true,
+    startTown: true,
+    finishTown: true,
+    status: true,
+  })
   .meta({ id: 'StageReference' });
 export type StageReference = z.infer<typeof stageReferenceSchema>;
 
-const selectionCountSchema = z.object({ selection: selectionSchema, pickCount: z.int() }).meta({ id: 'SelectionCount' });
+const selectionCountSchema = z
+  .object({ selection: selectionSchema, pickCount: z.int() })
+  .meta({ id: 'SelectionCount' });
 export type SelectionCount = z.infer<typeof selectionCountSchema>;
 
 const averagePointsSchema = z
@@ -26,8 +37,13 @@ export type PickAverages = z.infer<typeof pickAveragesSchema>;
 
 export const stageStatisticsSchema = pickAveragesSchema
   .extend({
-    distribution: z.array(selectionCountSchema).meta({ description: 'Most picked first; empty until the stage locks' }),
-    percentile: z.int().nullable().meta({ description: "The percentage of the other picks that cost more than the caller's" }),
+    distribution: z
+      .array(selectionCountSchema)
+      .meta({ description: 'Most picked first; empty until the stage locks' }),
+    percentile: z
+      .int()
+      .nullable()
+      .meta({ description: "The percentage of the other picks that cost more than the caller's" }),
   })
   .meta({ id: 'StageStatistics' });
 export type StageStatistics = z.infer<typeof stageStatisticsSchema>;
@@ -40,21 +56,32 @@ export const raceStatisticsSchema = pickAveragesSchema
     playerCount: z.int(),
     ownAveragePoints: averagePointsSchema,
     stages: z.array(comparedStageSchema).meta({ description: 'The scored stages, in racing order' }),
-    bestStageId: z.string().nullable().meta({ description: "The caller's best pick; of equal ones, that of the hardest stage" }),
+    bestStageId: z
+      .string()
+      .nullable()
+      .meta({ description: "The caller's best pick; of equal ones, that of the hardest stage" }),
     mostPickedRiders: z.array(selectionCountSchema),
   })
   .meta({ id: 'RaceStatistics' });
 export type RaceStatistics = z.infer<typeof raceStatisticsSchema>;
 
 export const riderSchema = z
-  .object({ id: z.string(), name: z.string(), category: categorySchema, nationality: z.string().nullable(), team: teamSchema })
+  .object({
+    id: z.string(),
+    name: z.string(),
+    category: categorySchema,
+    nationality: z.string().nullable(),
+    team: teamSchema,
+  })
   .meta({ id: 'Rider' });
 export type Rider = z.infer<typeof riderSchema>;
 
 const riderPlacingSchema = z
   .object({
     position: z.int().nullable(),
-    status: resultStatusSchema.nullable().meta({ description: 'Null when the result does not list the rider' }),
+    status: resultStatusSchema
+      .nullable()
+      .meta({ description: 'Null when the result does not list the rider' }),
   })
   .meta({ id: 'RiderPlacing' });
 
@@ -74,9 +101,13 @@ export const riderStatisticsSchema = resultSummarySchema
     rider: riderSchema,
     pickCount: z.int().meta({ description: 'On locked and scored stages' }),
     races: z
-      .array(raceReferenceSchema.extend({ bib: z.int(), team: teamSchema, abandonedAtStage: z.int().nullable() }))
+      .array(
+        raceReferenceSchema.extend({ bib: z.int(), team: teamSchema, abandonedAtStage: z.int().nullable() }),
+      )
       .meta({ description: 'Every race that the rider entered, latest first, whatever `raceId`' }),
-    stageTypes: z.array(resultSummarySchema.extend({ type: stageTypeSchema }).meta({ id: 'StageTypeSummary' })),
+    stageTypes: z.array(
+      resultSummarySchema.extend({ type: stageTypeSchema }).meta({ id: 'StageTypeSummary' }),
+    ),
     results: z
       .array(riderPlacingSchema.extend({ stage: stageReferenceSchema }).meta({ id: 'RiderResult' }))
       .meta({ description: 'The latest results, latest first' }),

@@ -5,7 +5,15 @@ import { setUpTestContext } from '../support/context.ts';
 import { runJobs } from '../support/jobs.ts';
 import { createPrivateLeague, insertMembers, leaveLeague } from '../support/leagues.ts';
 import { signInPlayer, signInPlayers } from '../support/players.ts';
-import { assertSuccess, cancelStage, createOpenStage, enterJerseyWinners, pickRider, scoreStage, setJoker } from '../support/races.ts';
+import {
+  assertSuccess,
+  cancelStage,
+  createOpenStage,
+  enterJerseyWinners,
+  pickRider,
+  scoreStage,
+  setJoker,
+} from '../support/races.ts';
 
 const context = setUpTestContext();
 const FIRST_SCORING_TIME = '2030-07-01T12:00:01.000Z';
@@ -100,7 +108,10 @@ describe('awards', () => {
 
   it('unlocks the jersey badge when the race finishes', async () => {
     const { anna, race, stage, rider, riders } = await createPickedRace({ jerseys: ['gc', 'kom', 'youth'] });
-    await anna.put(`/races/${race.id}/jersey-picks`).send({ gc: rider.id, kom: rider.id }).expect(assertSuccess);
+    await anna
+      .put(`/races/${race.id}/jersey-picks`)
+      .send({ gc: rider.id, kom: rider.id })
+      .expect(assertSuccess);
     await scoreStage(context, stage, riders.toReversed());
 
     await enterJerseyWinners(context, race, { gc: rider.id, kom: rider.id, youth: rider.id });

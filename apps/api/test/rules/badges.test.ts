@@ -24,7 +24,11 @@ const TIME_TRIAL = { type: 'time_trial' };
 
 describe.each([
   ['first_winner', { stages: createStages([2]) }, { stages: createStages([1]) }],
-  ['top_ten_streak', { stages: createStages([10, 10, 10, 10, 11]) }, { stages: createStages([10, 10, 10, 10, 10]) }],
+  [
+    'top_ten_streak',
+    { stages: createStages([10, 10, 10, 10, 11]) },
+    { stages: createStages([10, 10, 10, 10, 10]) },
+  ],
   ['perfect_joker', { jokerStage: createStage(39) }, { jokerStage: createStage(40) }],
   ['hat_trick', { stages: createStages([1, 30, 1, 2]) }, { stages: createStages([1, 30, 1, 1]) }],
   [
@@ -49,7 +53,11 @@ describe.each([
 });
 
 it.each([
-  ['top_ten_streak', 'across a missed stage', { stages: [createStage(2), MISSED_STAGE, ...createStages([2, 2, 2, 2])] }],
+  [
+    'top_ten_streak',
+    'across a missed stage',
+    { stages: [createStage(2), MISSED_STAGE, ...createStages([2, 2, 2, 2])] },
+  ],
   ['top_ten_streak', 'with a team pick', { stages: [createStage(6, TEAM), ...createStages([2, 2, 2, 2])] }],
   ['perfect_joker', 'without a pick', { jokerStage: MISSED_STAGE }],
   ['every_stage', 'in a race of four stages', { stageCount: 4, stages: createStages([9, 9, 9, 9]) }],

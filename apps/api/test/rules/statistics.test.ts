@@ -50,11 +50,15 @@ describe('calculateHonours', () => {
       joinTimes: new Float64Array(memberCount),
       rejoinFlags: new Uint8Array(memberCount),
     };
-    return calculateHonours(members, [{ id: 'stage', cutoffTime: 1, basePoints: new Uint8Array(memberCount).fill(1) }]);
+    return calculateHonours(members, [
+      { id: 'stage', cutoffTime: 1, basePoints: new Uint8Array(memberCount).fill(1) },
+    ]);
   }
 
   it('counts every winner of a stage and names three', () => {
-    expect(calculateSharedStage(500).stages).toEqual([{ stageId: 'stage', basePoints: 1, winnerCount: 500, winnerKeys: [1, 2, 3] }]);
+    expect(calculateSharedStage(500).stages).toEqual([
+      { stageId: 'stage', basePoints: 1, winnerCount: 500, winnerKeys: [1, 2, 3] },
+    ]);
   });
 
   it('lists at most 100 leaders', () => {

@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { setUpTestContext } from '../support/context.ts';
 import { runJobs } from '../support/jobs.ts';
-import { createLeagueWithRace, createPrivateLeague, joinLeague, leaveLeague, spendMalus } from '../support/leagues.ts';
+import {
+  createLeagueWithRace,
+  createPrivateLeague,
+  joinLeague,
+  leaveLeague,
+  spendMalus,
+} from '../support/leagues.ts';
 import { assertSuccess, enterJerseyWinners, pickRider, scoreStage, setJoker } from '../support/races.ts';
 
 const context = setUpTestContext();
@@ -59,7 +65,12 @@ describe('head to head', () => {
 
     const { body } = await requestHeadToHead(fixture, anna, boris);
 
-    expect(body.comparisons.at(-1)).toMatchObject({ stage: null, own: { points: 0 }, rival: { points: 20 }, gap: -18 });
+    expect(body.comparisons.at(-1)).toMatchObject({
+      stage: null,
+      own: { points: 0 },
+      rival: { points: 20 },
+      gap: -18,
+    });
   });
 
   it("omits the rival's open picks", async () => {
@@ -144,7 +155,10 @@ describe('honours', () => {
     await setJoker(fixture.chloe, fixture.stage);
     await scoreStages(fixture, 1);
 
-    expect(await getHonours(fixture)).toMatchObject({ stages: [{ winnerCount: 0, isOwnWin: false }], leaders: [] });
+    expect(await getHonours(fixture)).toMatchObject({
+      stages: [{ winnerCount: 0, isOwnWin: false }],
+      leaders: [],
+    });
   });
 
   it('gives a late member no stage from before joining', async () => {

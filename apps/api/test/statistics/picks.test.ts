@@ -2,7 +2,15 @@ import { describe, expect, it } from 'vitest';
 import { setUpTestContext } from '../support/context.ts';
 import { runScheduledTasks } from '../support/jobs.ts';
 import { signInPlayers } from '../support/players.ts';
-import { assertSuccess, cancelStage, createOpenStage, passDeadline, pickRider, scoreStage, setJoker } from '../support/races.ts';
+import {
+  assertSuccess,
+  cancelStage,
+  createOpenStage,
+  passDeadline,
+  pickRider,
+  scoreStage,
+  setJoker,
+} from '../support/races.ts';
 
 const context = setUpTestContext();
 
@@ -105,7 +113,11 @@ describe('stage statistics', () => {
 
     await scoreStage(context, stage, riders.toReversed());
 
-    expect(await getStatistics(anna, stage)).toMatchObject({ averagePoints: 10.5, exactWinnerShare: 0, percentile: 0 });
+    expect(await getStatistics(anna, stage)).toMatchObject({
+      averagePoints: 10.5,
+      exactWinnerShare: 0,
+      percentile: 0,
+    });
   });
 
   it('reveals nothing of a stage cancelled before its deadline', async () => {

@@ -11,13 +11,15 @@ const context = setUpTestContext();
  */
 async function createResults(outcomes, raceOptions = {}) {
   const fixture = await createOpenStage(context, { stageCount: outcomes.length + 1, ...raceOptions });
-  for (const [index, outcome] of outcomes.entries()) await publishOutcome(fixture, fixture.stages[index], outcome);
+  for (const [index, outcome] of outcomes.entries())
+    await publishOutcome(fixture, fixture.stages[index], outcome);
   return { ...fixture, openStage: fixture.stages.at(-1) };
 }
 
 function publishOutcome({ riders }, stage, outcome) {
   const rows = [{ riderId: riders[1].id, position: 5, status: 'finished' }];
-  if (typeof outcome === 'number') rows.push({ riderId: riders[0].id, position: outcome, status: 'finished' });
+  if (typeof outcome === 'number')
+    rows.push({ riderId: riders[0].id, position: outcome, status: 'finished' });
   if (typeof outcome === 'string') rows.push({ riderId: riders[0].id, position: null, status: outcome });
   return scoreStage(context, stage, [], { riderIds: undefined, rows, isProvisional: true });
 }
@@ -28,15 +30,26 @@ describe('rider statistics', () => {
   }
 
   it('has no average position without a placing', async () => {
-    expect(await getStatistics(await createResults([]))).toMatchObject({ winCount: 0, pickCount: 0, averagePosition: null });
+    expect(await getStatistics(await createResults([]))).toMatchObject({
+      winCount: 0,
+      pickCount: 0,
+      averagePosition: null,
+    });
   });
 
   it('counts wins, podiums and top tens', async () => {
-    expect(await getStatistics(await createResults([1, 3, 10, 11]))).toMatchObject({ winCount: 1, podiumCount: 2, topTenCount: 3 });
+    expect(await getStatistics(await createResults([1, 3, 10, 11]))).toMatchObject({
+      winCount: 1,
+      podiumCount: 2,
+      topTenCount: 3,
+    });
   });
 
   it('averages uncapped positions over the placings alone', async () => {
-    expect(await getStatistics(await createResults([2, 121, null, 'dnf']))).toMatchObject({ averagePosition: 61.5, placingCount: 2 });
+    expect(await getStatistics(await createResults([2, 121, null, 'dnf']))).toMatchObject({
+      averagePosition: 61.5,
+      placingCount: 2,
+    });
   });
 
   it('counts a non-finish, but not an absence from a result', async () => {
@@ -86,14 +99,20 @@ describe('rider statistics', () => {
   it('covers every race without raceId', async () => {
     await createResults([1]);
 
-    expect(await getStatistics(await createResults([4]))).toMatchObject({ winCount: 1, averagePosition: 2.5 });
+    expect(await getStatistics(await createResults([4]))).toMatchObject({
+      winCount: 1,
+      averagePosition: 2.5,
+    });
   });
 
   it('covers one race with raceId', async () => {
     await createResults([1]);
     const fixture = await createResults([4]);
 
-    expect(await getStatistics(fixture, { raceId: fixture.race.id })).toMatchObject({ winCount: 0, averagePosition: 4 });
+    expect(await getStatistics(fixture, { raceId: fixture.race.id })).toMatchObject({
+      winCount: 0,
+      averagePosition: 4,
+    });
   });
 
   it('answers 404 for an unknown race', async () => {

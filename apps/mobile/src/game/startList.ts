@@ -1,4 +1,4 @@
-import type { Selection, StartEntry, StartList, Team } from '@/api/schema.generated';
+import type { Contender, FormGuide, Selection, StartEntry, StartList, Team } from '@/api/schema.generated';
 import { splitSearchWords } from './search';
 
 export interface RiderOption {
@@ -6,6 +6,8 @@ export interface RiderOption {
   selection: Selection;
   nationality: string | null;
   searchText: string;
+  /** Set on the shortlist's copy of a rider. */
+  contender?: Contender;
 }
 
 export interface TeamOption {
@@ -14,7 +16,11 @@ export interface TeamOption {
   riders: RiderOption[];
 }
 
-export type StartListItem = RiderOption | TeamOption | { kind: 'header'; team: Team };
+export type StartListItem =
+  | RiderOption
+  | TeamOption
+  | { kind: 'header'; team: Team }
+  | { kind: 'shortlistHeader'; stageType: FormGuide['stageType'] };
 
 function createRiderOption(
   { riderId, name, surname, bib, abandonedAtStage, nationality }: StartEntry,
@@ -64,4 +70,23 @@ export function searchStartList(
     if (riders.length === 0) return [];
     return kind === 'team' ? [team] : [{ kind: 'header', team: team.selection.team }, ...riders];
   });
+}
+
+/** Returns the rows that go above the teams: none until a rider has a good result on the stage type. */
+export function listShortlistItems(
+  teams: TeamOption[],
+  { stageType, shortlist }: FormGuide,
+): StartListItem[] {
+  const riders = teams.flatMap((team) => team.riders);
+  const options = shortlist.flatMap((contender) => {
+    const rider = riders.find(({ selection }) => selection.id === contender.riderId);
+    return rider ? { ...rider, contender } : [];
+  });
+  return options.length === 0 ? [] : [{ kind: 'shortlistHeader', stageType }, ...options];
+}
+
+export function getItemKey(item: StartListItem): string {
+  if (item.kind === 'shortlistHeader') return item.kind;
+  if (item.kind === 'header') return `header:${item.team.id}`;
+  return item.kind === 'rider' && item.contender ? `shortlist:${item.selection.id}` : item.selection.id;
 }

@@ -9,7 +9,9 @@ import { races, stages } from './races.ts';
 
 function definePickCounts() {
   return {
-    stageId: uuid().primaryKey().references(() => stages.id, { onDelete: 'cascade' }),
+    stageId: uuid()
+      .primaryKey()
+      .references(() => stages.id, { onDelete: 'cascade' }),
     countBySelection: jsonb().$type<CountBySelection>().notNull(),
   };
 }
@@ -30,7 +32,9 @@ export const partnerHonours = pgTable(
   'partner_honours',
   {
     leagueId: defineLeagueId(),
-    raceId: uuid().notNull().references(() => races.id, { onDelete: 'cascade' }),
+    raceId: uuid()
+      .notNull()
+      .references(() => races.id, { onDelete: 'cascade' }),
     honours: jsonb().$type<RaceHonours>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.leagueId, table.raceId] })],

@@ -43,7 +43,12 @@ function excludeKeys(playerKeys: number[], excludedKeys: number[]): number[] {
 }
 
 /** Selecting from `profiles` skips an account that was deleted since the snapshot. */
-async function insertBadges({ db, now }: Context, raceId: string, code: BadgeCode, playerKeys: number[]): Promise<void> {
+async function insertBadges(
+  { db, now }: Context,
+  raceId: string,
+  code: BadgeCode,
+  playerKeys: number[],
+): Promise<void> {
   if (playerKeys.length === 0) return;
   await db.execute(sql`
     insert into ${playerBadges} (player_key, code, race_id, unlocked_at)
@@ -52,7 +57,11 @@ async function insertBadges({ db, now }: Context, raceId: string, code: BadgeCod
 }
 
 function matchBadges(raceId: string, code: BadgeCode, playerKeys: number[]) {
-  return and(equalsAny(playerBadges.playerKey, playerKeys), eq(playerBadges.code, code), eq(playerBadges.raceId, raceId));
+  return and(
+    equalsAny(playerBadges.playerKey, playerKeys),
+    eq(playerBadges.code, code),
+    eq(playerBadges.raceId, raceId),
+  );
 }
 
 /** Withdraws the badges that `raceId` no longer earns. One that another race earns passes to it, with its date. */
@@ -71,13 +80,21 @@ async function withdrawBadges(db: Database, raceId: string, losses: KeysByBadge)
       const earnerKeys = new Set(earners.get(code));
       const keptKeys = loserKeys.filter((playerKey) => earnerKeys.has(playerKey));
       if (keptKeys.length === 0) continue;
-      await db.update(playerBadges).set({ raceId: otherRaceId }).where(matchBadges(raceId, code, keptKeys));
+      await db
+        .update(playerBadges)
+        .set({ raceId: otherRaceId })
+        .where(matchBadges(raceId, code, keptKeys));
     }
     await db.delete(playerBadges).where(matchBadges(raceId, code, loserKeys));
   }
 }
 
-async function awardBatch(context: Context, raceId: string, records: RaceRecords, playerKeys: number[]): Promise<void> {
+async function awardBatch(
+  context: Context,
+  raceId: string,
+  records: RaceRecords,
+  playerKeys: number[],
+): Promise<void> {
   const holderGroups = await listHolderGroups(context.db, playerKeys);
   const losses: KeysByBadge = new Map();
   for (const [code, earnerKeys] of listEarners(records, playerKeys)) {

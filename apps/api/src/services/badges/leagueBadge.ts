@@ -9,7 +9,11 @@ import { listMemberships } from '../leagues/access.ts';
 export function checkLeagueBadge({ db }: Context, playerKey: number): Promise<void> {
   return db.transaction(async (tx) => {
     // Delays a concurrent deletion of the account, which would fail the insert.
-    await tx.select({ id: profiles.id }).from(profiles).where(eq(profiles.playerKey, playerKey)).for('key share');
+    await tx
+      .select({ id: profiles.id })
+      .from(profiles)
+      .where(eq(profiles.playerKey, playerKey))
+      .for('key share');
     const qualifyingLeague = (await listMemberships(tx, playerKey))[LEAGUE_BADGE.target - 1];
     if (!qualifyingLeague) return;
     await tx

@@ -17,14 +17,20 @@ type Progress = Pick<Badge, 'code' | 'progress' | 'target'>;
 
 export function listUnlockedBadges(db: Database, playerKey: number) {
   const { code, unlockedAt, isCelebrated } = playerBadges;
-  return db.select({ code, unlockedAt, isCelebrated }).from(playerBadges).where(eq(playerBadges.playerKey, playerKey)).orderBy(code);
+  return db
+    .select({ code, unlockedAt, isCelebrated })
+    .from(playerBadges)
+    .where(eq(playerBadges.playerKey, playerKey))
+    .orderBy(code);
 }
 
 /** Returns the live races or, between races, the latest one. */
 async function loadCurrentOutcomes(tx: Database, now: Date): Promise<RaceOutcome[]> {
   const calendar = await listRaces(tx, now);
   const currentRace = findCurrentRace(calendar);
-  const raceIds = calendar.filter((race) => race.status === 'live' || race === currentRace).map(({ id }) => id);
+  const raceIds = calendar
+    .filter((race) => race.status === 'live' || race === currentRace)
+    .map(({ id }) => id);
   return loadOutcomes(tx, await listScoredRaces(tx, equalsAny(races.id, raceIds)));
 }
 
@@ -60,7 +66,11 @@ export async function listNewBadgeCodes({ db }: Context, playerKey: number): Pro
   return badges.filter(({ isCelebrated }) => !isCelebrated).map(({ code }) => code);
 }
 
-export async function markBadgesCelebrated({ db }: Context, playerKey: number, codes: BadgeCode[]): Promise<void> {
+export async function markBadgesCelebrated(
+  { db }: Context,
+  playerKey: number,
+  codes: BadgeCode[],
+): Promise<void> {
   await db
     .update(playerBadges)
     .set({ isCelebrated: true })

@@ -28,16 +28,29 @@ export interface RaceRecords {
 }
 
 function createStageTable(stage: ScoredStage, type: StageType, playerCount: number): StageTable {
-  const missedStage = { type, pickKind: null, basePoints: MAX_STAGE_POINTS, isProvisional: stage.isProvisional };
+  const missedStage = {
+    type,
+    pickKind: null,
+    basePoints: MAX_STAGE_POINTS,
+    isProvisional: stage.isProvisional,
+  };
   return { ...stage, type, records: [missedStage], recordIndexes: new Uint16Array(playerCount) };
 }
 
 async function loadRiderIds(db: Database, raceId: string): Promise<Set<string>> {
-  const rows = await db.select({ id: startEntries.riderId }).from(startEntries).where(eq(startEntries.raceId, raceId));
+  const rows = await db
+    .select({ id: startEntries.riderId })
+    .from(startEntries)
+    .where(eq(startEntries.raceId, raceId));
   return new Set(rows.map(({ id }) => id));
 }
 
-async function fillTables(db: Database, roster: Roster, tables: StageTable[], riderIds: Set<string>): Promise<void> {
+async function fillTables(
+  db: Database,
+  roster: Roster,
+  tables: StageTable[],
+  riderIds: Set<string>,
+): Promise<void> {
   const stageIds = tables.map(({ id }) => id);
   const groups = await listPickGroups(db, roster, stageIds);
   for (const { id, type, isProvisional, pointsBySelection, records, recordIndexes } of tables) {
@@ -64,7 +77,11 @@ async function loadJokerIndexes(db: Database, roster: Roster, stageIds: string[]
 }
 
 /** Loads what the badge rules read, for every player of `roster`. `tx` must be the snapshot of `outcome`. */
-export async function loadRaceRecords(tx: Database, roster: Roster, outcome: RaceOutcome): Promise<RaceRecords> {
+export async function loadRaceRecords(
+  tx: Database,
+  roster: Roster,
+  outcome: RaceOutcome,
+): Promise<RaceRecords> {
   const playerCount = roster.playerKeys.length;
   const raceStages = await tx
     .select({ id: stages.id, type: stages.type })
@@ -85,7 +102,9 @@ export async function loadRaceRecords(tx: Database, roster: Roster, outcome: Rac
 
   function getRecord(playerKey: number): RaceRecord {
     const index = roster.findIndex(playerKey);
-    const stageRecords = tables.map(({ records, recordIndexes }) => records[recordIndexes[index] ?? 0] ?? records[0]);
+    const stageRecords = tables.map(
+      ({ records, recordIndexes }) => records[recordIndexes[index] ?? 0] ?? records[0],
+    );
     const wrongJerseyCount = (jerseyPoints[index] ?? 0) / WRONG_JERSEY_POINTS;
     return {
       stages: stageRecords,

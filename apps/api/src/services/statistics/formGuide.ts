@@ -21,8 +21,16 @@ const MAX_CACHED_GUIDES = 30;
 const guideCache = createLruCache<FormGuide>(MAX_CACHED_GUIDES);
 
 /** Returns a guide whose shortlist has every contender, eligible or not. */
-async function buildFullGuide(db: Database, stageType: StageType, riderIds: string[], raceIds: string[]): Promise<FormGuide> {
-  const results = await listRiderResults(db, and(equalsAny(startEntries.riderId, riderIds), equalsAny(startEntries.raceId, raceIds)));
+async function buildFullGuide(
+  db: Database,
+  stageType: StageType,
+  riderIds: string[],
+  raceIds: string[],
+): Promise<FormGuide> {
+  const results = await listRiderResults(
+    db,
+    and(equalsAny(startEntries.riderId, riderIds), equalsAny(startEntries.raceId, raceIds)),
+  );
   const placingsByRider: FormGuide['placingsByRider'] = {};
   const contenders = [];
   for (const riderId of riderIds) {
@@ -50,7 +58,9 @@ export function getFormGuide({ db }: Context, stageId: string): Promise<FormGuid
     const guide = await guideCache.getOrLoad(JSON.stringify([stage.type, riderIds, scoredRaces]), () =>
       buildFullGuide(tx, stage.type, riderIds, raceIds),
     );
-    const eligibleIds = new Set(entries.filter((entry) => isEligible(entry, stage.number)).map(({ riderId }) => riderId));
+    const eligibleIds = new Set(
+      entries.filter((entry) => isEligible(entry, stage.number)).map(({ riderId }) => riderId),
+    );
     const shortlist = guide.shortlist.filter(({ riderId }) => eligibleIds.has(riderId));
     return { ...guide, shortlist: shortlist.slice(0, SHORTLIST_LENGTH) };
   });

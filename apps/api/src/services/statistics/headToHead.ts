@@ -14,14 +14,22 @@ import { listScoredStages } from './stageReferences.ts';
 type Side = 'own' | 'rival';
 
 /** A null `stage` stands for the jerseys. */
-function findScore(breakdowns: Breakdowns, playerKey: number, stage: StageReference | null): ComparedScore | null {
+function findScore(
+  breakdowns: Breakdowns,
+  playerKey: number,
+  stage: StageReference | null,
+): ComparedScore | null {
   const { score, selection, jokerUsed } = stage
     ? breakdowns.getStageBreakdown(playerKey, stage.id)
     : { score: breakdowns.getJerseyScore(playerKey), selection: null, jokerUsed: false };
   return score && { points: score.points, source: score.source, selection, jokerUsed };
 }
 
-function listComparisons(breakdowns: Breakdowns, stages: (StageReference | null)[], keys: Record<Side, number>): Comparison[] {
+function listComparisons(
+  breakdowns: Breakdowns,
+  stages: (StageReference | null)[],
+  keys: Record<Side, number>,
+): Comparison[] {
   const comparisons = [];
   let gap = 0;
   for (const stage of stages) {
@@ -34,7 +42,11 @@ function listComparisons(breakdowns: Breakdowns, stages: (StageReference | null)
   return comparisons;
 }
 
-function presentContestant({ userId, pseudo, avatarUrl }: PublicPlayer, comparisons: Comparison[], side: Side) {
+function presentContestant(
+  { userId, pseudo, avatarUrl }: PublicPlayer,
+  comparisons: Comparison[],
+  side: Side,
+) {
   const otherSide = side === 'own' ? 'rival' : 'own';
   return {
     userId,
@@ -62,7 +74,10 @@ export function getHeadToHead(
       stageIds: stages.map(({ id }) => id),
     });
     const comparedStages = outcome.jerseyWinners.length > 0 ? [...stages, null] : stages;
-    const comparisons = listComparisons(breakdowns, comparedStages, { own: own.playerKey, rival: rival.playerKey });
+    const comparisons = listComparisons(breakdowns, comparedStages, {
+      own: own.playerKey,
+      rival: rival.playerKey,
+    });
     return {
       leagueName: league.name,
       own: presentContestant(own.member, comparisons, 'own'),

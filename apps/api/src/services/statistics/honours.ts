@@ -53,11 +53,19 @@ async function loadNamedMembers(db: Database, leagueId: string, honours: RaceHon
   return loadPublicPlayers(db, [...roster.playerKeys]);
 }
 
-async function loadStageHonours(tx: Database, league: LeagueRow, callerKey: number, raceId: string): Promise<Pick<Honours, 'stages' | 'leaders'>> {
+async function loadStageHonours(
+  tx: Database,
+  league: LeagueRow,
+  callerKey: number,
+  raceId: string,
+): Promise<Pick<Honours, 'stages' | 'leaders'>> {
   const outcomes = await loadPeriodOutcomes(tx, await resolvePeriod(tx, { raceId }));
   const { roster, races: raceScores } = await loadLeagueScores(tx, league, [callerKey], outcomes);
   const stageScores = raceScores.flatMap((race) => race.stages);
-  const honours = league.type === 'partner' ? await loadPartnerHonours(tx, league.id, raceId) : calculateHonours(roster, stageScores);
+  const honours =
+    league.type === 'partner'
+      ? await loadPartnerHonours(tx, league.id, raceId)
+      : calculateHonours(roster, stageScores);
   const members = await loadNamedMembers(tx, league.id, honours);
   const scoredStages = await listScoredStages(tx, raceId);
   return {
@@ -76,7 +84,12 @@ async function loadStageHonours(tx: Database, league: LeagueRow, callerKey: numb
   };
 }
 
-export function getHonours({ db }: Context, callerKey: number, leagueId: string, raceId: string): Promise<Honours> {
+export function getHonours(
+  { db }: Context,
+  callerKey: number,
+  leagueId: string,
+  raceId: string,
+): Promise<Honours> {
   return readSnapshot(db, async (tx) => {
     const { league } = await requireMembership(tx, leagueId, callerKey);
     return {

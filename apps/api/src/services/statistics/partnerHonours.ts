@@ -6,7 +6,12 @@ import type { LeagueRaceScores } from '../../rules/leagueScoring.ts';
 import type { LeagueRoster } from '../leagues/leagueRoster.ts';
 
 /** `roster` must be the whole league. */
-export async function storePartnerHonours(tx: Database, roster: LeagueRoster, raceId: string, scores: LeagueRaceScores): Promise<void> {
+export async function storePartnerHonours(
+  tx: Database,
+  roster: LeagueRoster,
+  raceId: string,
+  scores: LeagueRaceScores,
+): Promise<void> {
   const honours = calculateHonours(roster, scores.stages);
   await tx
     .insert(partnerHonours)
@@ -14,7 +19,11 @@ export async function storePartnerHonours(tx: Database, roster: LeagueRoster, ra
     .onConflictDoUpdate({ target: [partnerHonours.leagueId, partnerHonours.raceId], set: { honours } });
 }
 
-export async function loadPartnerHonours(db: Database, leagueId: string, raceId: string): Promise<RaceHonours> {
+export async function loadPartnerHonours(
+  db: Database,
+  leagueId: string,
+  raceId: string,
+): Promise<RaceHonours> {
   const [row] = await db
     .select()
     .from(partnerHonours)

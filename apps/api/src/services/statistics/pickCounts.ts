@@ -31,7 +31,13 @@ export async function storeDuePickCounts({ db, now }: Context): Promise<void> {
     .select({ id: stages.id })
     .from(stages)
     .leftJoin(lockedPickCounts, eq(lockedPickCounts.stageId, stages.id))
-    .where(and(inArray(stages.status, ['open', 'locked']), lte(stages.deadline, now), isNull(lockedPickCounts.stageId)));
+    .where(
+      and(
+        inArray(stages.status, ['open', 'locked']),
+        lte(stages.deadline, now),
+        isNull(lockedPickCounts.stageId),
+      ),
+    );
   for (const { id } of dueStages) {
     const { status } = await lockStageIfDue(db, now, id);
     if (status === 'locked') await db.transaction((tx) => storeLockedPickCounts(tx, id));
@@ -41,7 +47,11 @@ export async function storeDuePickCounts({ db, now }: Context): Promise<void> {
 const storedCounts = sql<CountBySelection>`coalesce(${stageAggregates.countBySelection}, ${lockedPickCounts.countBySelection}, '{}')`;
 
 /** Evaluates `value` for each locked or scored stage that matches `stageCondition`. */
-async function listRevealedValues<Value>(db: Database, value: SQL<Value>, stageCondition: SQL): Promise<Value[]> {
+async function listRevealedValues<Value>(
+  db: Database,
+  value: SQL<Value>,
+  stageCondition: SQL,
+): Promise<Value[]> {
   const rows = await db
     .select({ value })
     .from(stages)
@@ -58,5 +68,9 @@ export function listPickCounts(db: Database, stageCondition: SQL): Promise<Count
 
 /** As `listPickCounts`, for one rider. */
 export function listRiderPickCounts(db: Database, riderId: string, stageCondition: SQL): Promise<number[]> {
-  return listRevealedValues(db, sql<number>`coalesce((${storedCounts} ->> ${riderId}::text)::int, 0)`, stageCondition);
+  return listRevealedValues(
+    db,
+    sql<number>`coalesce((${storedCounts} ->> ${riderId}::text)::int, 0)`,
+    stageCondition,
+  );
 }

@@ -5,9 +5,22 @@ import { selectionScores } from '../../db/schema/scores.ts';
 import { stageAggregates } from '../../db/schema/statistics.ts';
 import type { Context } from '../../dependencies.ts';
 import { MAX_STAGE_POINTS } from '../../rules/constants.ts';
-import { calculateAverage, calculatePercentile, calculatePickTotals, calculateRatio, createPickGroups, mergePickCounts, sumValues } from '../../rules/pickStatistics.ts';
+import {
+  calculateAverage,
+  calculatePercentile,
+  calculatePickTotals,
+  calculateRatio,
+  createPickGroups,
+  mergePickCounts,
+  sumValues,
+} from '../../rules/pickStatistics.ts';
 import type { Selection } from '../../schemas/startLists.ts';
-import type { PickAverages, RaceStatistics, SelectionCount, StageStatistics } from '../../schemas/statistics.ts';
+import type {
+  PickAverages,
+  RaceStatistics,
+  SelectionCount,
+  StageStatistics,
+} from '../../schemas/statistics.ts';
 import { getStageRow } from '../deadlines.ts';
 import { presentDistribution } from '../leagues/pickCounts.ts';
 import { getRaceRow } from '../races.ts';
@@ -36,7 +49,11 @@ async function loadPointsBySelection(db: Database, stageId: string): Promise<Rec
   return Object.fromEntries(rows.map(({ selectionId, points }) => [selectionId, points]));
 }
 
-export async function getStageStatistics(context: Context, playerKey: number, stageId: string): Promise<StageStatistics> {
+export async function getStageStatistics(
+  context: Context,
+  playerKey: number,
+  stageId: string,
+): Promise<StageStatistics> {
   await storeDuePickCounts(context);
   return readSnapshot(context.db, async (tx) => {
     const { raceId, status } = await getStageRow(tx, stageId);
@@ -67,14 +84,22 @@ function comparePicks(a: ComparedStage, b: ComparedStage): number {
   return getBasePoints(a) - getBasePoints(b) || (b.averagePoints ?? 0) - (a.averagePoints ?? 0);
 }
 
-async function listMostPickedRiders(db: Database, raceId: string, selections: Map<string, Selection>): Promise<SelectionCount[]> {
+async function listMostPickedRiders(
+  db: Database,
+  raceId: string,
+  selections: Map<string, Selection>,
+): Promise<SelectionCount[]> {
   const counts = mergePickCounts(await listPickCounts(db, eq(stages.raceId, raceId)));
   return presentDistribution(new Map(Object.entries(counts)), selections)
     .filter(({ selection }) => selection.kind === 'rider')
     .slice(0, MOST_PICKED_RIDER_COUNT);
 }
 
-export async function getRaceStatistics(context: Context, playerKey: number, raceId: string): Promise<RaceStatistics> {
+export async function getRaceStatistics(
+  context: Context,
+  playerKey: number,
+  raceId: string,
+): Promise<RaceStatistics> {
   await storeDuePickCounts(context);
   return readSnapshot(context.db, async (tx) => {
     const { year } = await getRaceRow(tx, raceId);

@@ -15,7 +15,12 @@ export function listRiderResults(db: Database, condition: SQL | undefined) {
     .select({ riderId, stage: stageReferenceColumns, position, status })
     .from(startEntries)
     .innerJoin(stages, and(eq(stages.raceId, startEntries.raceId), eq(stages.status, 'scored')))
-    .leftJoin(selectionScores, and(eq(selectionScores.stageId, stages.id), eq(selectionScores.selectionId, riderId)))
-    .where(and(condition, or(isNotNull(status), isNull(abandonedAtStage), gt(abandonedAtStage, stages.number))))
+    .leftJoin(
+      selectionScores,
+      and(eq(selectionScores.stageId, stages.id), eq(selectionScores.selectionId, riderId)),
+    )
+    .where(
+      and(condition, or(isNotNull(status), isNull(abandonedAtStage), gt(abandonedAtStage, stages.number))),
+    )
     .orderBy(desc(stages.date), desc(stages.number), stages.id);
 }

@@ -44,13 +44,20 @@ function listEnteredRaces(db: Database, riderId: string): Promise<RiderStatistic
 }
 
 /** Covers one race or, without `raceId`, every race that the rider entered. */
-export async function getRiderStatistics(context: Context, riderId: string, raceId?: string): Promise<RiderStatistics> {
+export async function getRiderStatistics(
+  context: Context,
+  riderId: string,
+  raceId?: string,
+): Promise<RiderStatistics> {
   await storeDuePickCounts(context);
   return readSnapshot(context.db, async (tx) => {
     const rider = await getRider(tx, riderId);
     const enteredRaces = await listEnteredRaces(tx, riderId);
     const coveredRaces = raceId === undefined ? enteredRaces : [await getRaceRow(tx, raceId)];
-    const isCovered = equalsAny(stages.raceId, coveredRaces.map(({ id }) => id));
+    const isCovered = equalsAny(
+      stages.raceId,
+      coveredRaces.map(({ id }) => id),
+    );
     const results = await listRiderResults(tx, and(eq(startEntries.riderId, riderId), isCovered));
     const stageTypes = STAGE_TYPES.map((type) => ({
       type,
@@ -62,7 +69,9 @@ export async function getRiderStatistics(context: Context, riderId: string, race
       pickCount: sumValues(await listRiderPickCounts(tx, riderId, isCovered)),
       races: enteredRaces,
       stageTypes: stageTypes.filter(({ stageCount }) => stageCount > 0),
-      results: results.slice(0, LISTED_RESULT_COUNT).map(({ stage, position, status }) => ({ stage, position, status })),
+      results: results
+        .slice(0, LISTED_RESULT_COUNT)
+        .map(({ stage, position, status }) => ({ stage, position, status })),
     };
   });
 }

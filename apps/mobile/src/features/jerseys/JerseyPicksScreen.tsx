@@ -7,6 +7,7 @@ import { FallbackScreen } from '@/features/common/QueryFallback';
 import { Screen, ScreenFooter } from '@/features/common/Screen';
 import { CountdownLabel } from '@/features/pick/Countdown';
 import { SaveStatus } from '@/features/pick/SaveStatus';
+import { openRider } from '@/features/statistics/navigation';
 import { getJerseyState } from '@/game/saves';
 import { areJerseysOpen } from '@/game/stages';
 import { useQueuedSaves } from '@/stores/saveQueue';
@@ -36,8 +37,10 @@ function JerseyRow({ race, storedPick: { jersey, rider, winner, points }, choice
     : t('pick.missed');
   const caption = winner ? t('races.jerseys.winner', { name: winner.name }) : choice?.team.name;
   const storedStatus = rider?.abandonedAtStage === null ? 'saved' : 'ineligible';
+  const namedRider = choice ?? winner;
+  const openNamedRider = namedRider ? () => openRider(namedRider.id, race.id) : undefined;
   return (
-    <ListRow onPress={isOpen ? () => router.push(`/races/${race.id}/jerseys/${jersey}`) : undefined}>
+    <ListRow onPress={isOpen ? () => router.push(`/races/${race.id}/jerseys/${jersey}`) : openNamedRider}>
       <Jersey color={race.jerseyColors[jersey]} size={56} />
       <Column fill>
         <Text variant="label" color="accentText">
@@ -58,7 +61,7 @@ function JerseyRow({ race, storedPick: { jersey, rider, winner, points }, choice
           {points}
         </Text>
       )}
-      {isOpen && <Icon name="chevron-right" color="textSecondary" />}
+      {(isOpen || namedRider) && <Icon name="chevron-right" color="textSecondary" />}
     </ListRow>
   );
 }

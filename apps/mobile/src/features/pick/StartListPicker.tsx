@@ -2,10 +2,18 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { refetchActiveQueries } from '@/api/queryClient';
 import { useStartList } from '@/api/races';
 import type { Selection, Stage } from '@/api/schema.generated';
+import { useFormGuide } from '@/api/statistics';
 import { QueryFallback } from '@/features/common/QueryFallback';
-import { groupByTeam, searchStartList, type StartListItem } from '@/game/startList';
+import {
+  getItemKey,
+  groupByTeam,
+  listShortlistItems,
+  searchStartList,
+  type StartListItem,
+} from '@/game/startList';
 import { spacing } from '@/theme';
 import { Button } from '@/ui/Button';
 import { playSelectionHaptic } from '@/ui/haptics';
@@ -22,15 +30,29 @@ interface StartListPickerProps {
   kind: Selection['kind'];
   selectedId: string | undefined;
   onSelect: (selection: Selection) => void;
+  /** False when the choice is not about the stage, so that its type suggests nobody. */
+  hasShortlist?: boolean;
 }
 
 /** A searchable start list that fills the rest of its screen. */
-export function StartListPicker({ stage, kind, selectedId, onSelect }: StartListPickerProps) {
+export function StartListPicker({
+  stage,
+  kind,
+  selectedId,
+  onSelect,
+  hasShortlist = true,
+}: StartListPickerProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const listRef = useRef<FlashListRef<StartListItem>>(null);
   const startListQuery = useStartList(stage.raceId);
   const teams = startListQuery.data && groupByTeam(startListQuery.data);
+  // Optional: the list neither waits for the form guide nor reports its failure.
+  const formGuide = useFormGuide(stage.id).data;
+  const placingsByRider = formGuide?.placingsByRider ?? {};
+  const formLabel = Object.keys(placingsByRider).length > 0 ? t('statistics.form.lastThree') : undefined;
+  const isShortlistShown = hasShortlist && kind === 'rider' && query === '';
+  const shortlistItems = isShortlistShown && teams && formGuide ? listShortlistItems(teams, formGuide) : [];
 
   useEffect(() => {
     listRef.current?.scrollToTop();
@@ -43,11 +65,15 @@ export function StartListPicker({ stage, kind, selectedId, onSelect }: StartList
   }
 
   function renderItem({ item }: { item: StartListItem }) {
-    if (item.kind === 'header') return <SectionHeader label={item.team.name} />;
+    if (item.kind === 'header') return <SectionHeader label={item.team.name} detail={formLabel} />;
+    if (item.kind === 'shortlistHeader')
+      return <SectionHeader label={t(`statistics.form.shortlists.${item.stageType}`)} detail={formLabel} />;
     return (
       <OptionRow
         option={item}
+        raceId={stage.raceId}
         stageNumber={stage.number}
+        recentPlacings={placingsByRider[item.selection.id]}
         isSelected={item.selection.id === selectedId}
         onSelect={selectOption}
       />
@@ -69,11 +95,11 @@ export function StartListPicker({ stage, kind, selectedId, onSelect }: StartList
       {teams ? (
         <List
           ref={listRef}
-          data={searchStartList(teams, kind, query)}
-          keyExtractor={(item) => (item.kind === 'header' ? `header:${item.team.id}` : item.selection.id)}
+          data={[...shortlistItems, ...searchStartList(teams, kind, query)]}
+          keyExtractor={getItemKey}
           getItemType={(item) => item.kind}
           renderItem={renderItem}
-          onRefresh={startListQuery.refetch}
+          onRefresh={refetchActiveQueries}
           ListEmptyComponent={
             <EmptyState title={t('pick.noMatchTitle')} message={t('pick.noMatchMessage')}>
               <Button variant="secondary" label={t('common.clearSearch')} onPress={() => setQuery('')} />

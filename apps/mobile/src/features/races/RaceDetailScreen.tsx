@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRace } from '@/api/races';
 import type { RaceDetail } from '@/api/schema.generated';
@@ -6,6 +7,7 @@ import { Screen } from '@/features/common/Screen';
 import { JerseyCard } from '@/features/jerseys/JerseyCard';
 import { areJerseysOpen, findNextOpenStage, isStageOpen } from '@/game/stages';
 import { useDeadlineClock } from '@/stores/serverClock';
+import { IconButton } from '@/ui/Button';
 import { PageTitle, SectionHeader } from '@/ui/Labels';
 import { EmptyState } from '@/ui/Messages';
 import { List } from '@/ui/Scrollables';
@@ -51,8 +53,18 @@ export function RaceDetailScreen({ raceId }: { raceId: string }) {
   if (!race) return <FallbackScreen query={raceQuery} />;
 
   const nextStageId = findNextOpenStage(race.stages, time)?.id;
+  const statisticsButton = (
+    <IconButton
+      icon="bar-chart-2"
+      label={t('statistics.title')}
+      onPress={() => router.push(`/races/${raceId}/statistics`)}
+    />
+  );
   return (
-    <Screen label={`${t(`races.categories.${race.category}`)} · ${formatRaceDates(race)}`}>
+    <Screen
+      label={`${t(`races.categories.${race.category}`)} · ${formatRaceDates(race)}`}
+      action={statisticsButton}
+    >
       <List
         data={race.stages}
         keyExtractor={({ id }) => id}

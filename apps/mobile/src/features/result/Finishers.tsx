@@ -4,11 +4,12 @@ import { useStageResult } from '@/api/races';
 import type { Stage } from '@/api/schema.generated';
 import { QueryFallback } from '@/features/common/QueryFallback';
 import { SelectionBib } from '@/features/pick/SelectionBib';
+import { openRider } from '@/features/statistics/navigation';
 import { SectionHeader } from '@/ui/Labels';
 import { ListRow, RowText } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 
-export function Finishers({ stage: { id, pick } }: { stage: Stage }) {
+export function Finishers({ stage: { id, raceId, pick } }: { stage: Stage }) {
   const { t } = useTranslation();
   const resultQuery = useStageResult(id);
   return (
@@ -19,7 +20,7 @@ export function Finishers({ stage: { id, pick } }: { stage: Stage }) {
         const isPicked =
           rider.id === pick?.riderId || (rider.team.id === pick?.teamId && position === pick.position);
         return (
-          <ListRow key={rider.id} isHighlighted={isPicked}>
+          <ListRow key={rider.id} isHighlighted={isPicked} onPress={() => openRider(rider.id, raceId)}>
             <Text variant="number" style={styles.position}>
               {position}
             </Text>

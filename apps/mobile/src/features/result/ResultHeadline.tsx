@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Category, Stage } from '@/api/schema.generated';
-import { getHeadlineKey } from '@/game/pickOutcome';
 import { useFormat } from '@/i18n/useFormat';
+import { textVariants } from '@/theme';
 import { Column } from '@/ui/Layout';
 import { Banner } from '@/ui/Messages';
 import { Reveal } from '@/ui/Reveal';
 import { Text } from '@/ui/Text';
+import { useResultText } from './useResultText';
 
 export function ResultHeadline({ stage, category }: { stage: Stage; category: Category }) {
   const { t } = useTranslation();
-  const { formatDate, formatOrdinal } = useFormat();
-  const { pick, playerPoints, correctedAt } = stage;
-  // In French a team's position reads "1re place".
-  const position =
-    pick?.position && formatOrdinal(pick.position, category === 'women' || pick.selection.kind === 'team');
+  const { formatDate } = useFormat();
+  const { headline, comparison } = useResultText(stage, category);
+  const { playerPoints, correctedAt } = stage;
   return (
     <Column inset gap="md">
       <Reveal offsetY={16}>
@@ -26,7 +26,10 @@ export function ResultHeadline({ stage, category }: { stage: Stage; category: Ca
           {playerPoints}
         </Text>
         <Text role="heading" variant="heading" align="center">
-          {t(getHeadlineKey(pick), { name: pick?.selection.shortName, position })}
+          {headline}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center" style={styles.comparison}>
+          {comparison}
         </Text>
       </Reveal>
       {stage.isProvisional && <Banner message={t('result.provisional')} />}
@@ -39,3 +42,5 @@ export function ResultHeadline({ stage, category }: { stage: Stage; category: Ca
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ comparison: { minHeight: textVariants.caption.lineHeight } });

@@ -4,11 +4,13 @@ import { FallbackScreen } from '@/features/common/QueryFallback';
 import { Screen } from '@/features/common/Screen';
 import { StagePickScreen } from '@/features/pick/StagePickScreen';
 import { useRaceText } from '@/features/races/useRaceText';
+import { StageStatistics } from '@/features/statistics/StageStatistics';
 import { Column } from '@/ui/Layout';
 import { ScrollContent } from '@/ui/Scrollables';
 import { Finishers } from './Finishers';
 import { PointsBreakdown } from './PointsBreakdown';
 import { ResultHeadline } from './ResultHeadline';
+import { ShareResultButton } from './ShareResultButton';
 
 export function StageResultScreen({ raceId, stageId }: { raceId: string; stageId: string }) {
   const { getStageHeading } = useRaceText();
@@ -19,12 +21,13 @@ export function StageResultScreen({ raceId, stageId }: { raceId: string; stageId
   const stage = race.stages.find(({ id }) => id === stageId);
   if (stage?.status !== 'scored') return <StagePickScreen raceId={raceId} stageId={stageId} />;
   return (
-    <Screen label={getStageHeading(stage)}>
+    <Screen label={getStageHeading(stage)} action={<ShareResultButton race={race} stage={stage} />}>
       <ScrollContent onRefresh={refetchActiveQueries}>
         <Column gap="lg">
           <ResultHeadline stage={stage} category={race.category} />
           <PointsBreakdown stage={stage} />
         </Column>
+        <StageStatistics stage={stage} />
         <Finishers stage={stage} />
       </ScrollContent>
     </Screen>

@@ -1,0 +1,1 @@
+export { RiderSearchScreen as default } from '@/features/riders/RiderSearchScreen';
