@@ -15,7 +15,7 @@ const recapSchema = z
     stageId: z.string(),
     stageNumber: z.int(),
     finishTown: z.string().nullable(),
-    winnerName: z.string().nullable(),
+    winnerNames: z.array(z.string()),
     isProvisional: z.boolean(),
     exactWinnerCount: z.int(),
     exactWinners: z.array(publicPlayerSchema).meta({ description: 'The first few who picked the winner' }),
@@ -82,7 +82,7 @@ export type ChatError = z.infer<typeof chatErrorSchema>;
 const acknowledgementSchema = z.union([
   z.object({ ok: z.literal(true), message: chatMessageSchema.optional() }),
   z.object({ ok: z.literal(false), error: chatErrorSchema }),
-]);
+]).meta({ unusedIO: 'output' });
 export type Acknowledgement = z.infer<typeof acknowledgementSchema>;
 
 export const deletedEventSchema = z.object({

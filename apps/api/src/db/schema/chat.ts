@@ -27,8 +27,8 @@ export const stageRecaps = pgTable('stage_recaps', {
   stageId: uuid()
     .primaryKey()
     .references(() => stages.id, { onDelete: 'cascade' }),
-  /** Null when the result places nobody first. */
-  winnerName: text(),
+  /** Several after a tie; none when the result places nobody first. */
+  winnerNames: text().array().notNull(),
   isProvisional: boolean().notNull(),
   /** A hash of the results on which the recaps depend. They are posted again when it changes. */
   resultsHash: text().notNull(),
@@ -87,6 +87,7 @@ export const readMarkers = pgTable(
     playerKey: definePlayerKey(),
     readNumber: integer().notNull().default(0),
     notifiedNumber: integer().notNull().default(0),
+    /** Null unless a notification was sent after the latest read. */
     notifiedAt: defineTimestamp(),
   },
   (table) => [primaryKey({ columns: [table.leagueId, table.playerKey] }), index().on(table.playerKey)],

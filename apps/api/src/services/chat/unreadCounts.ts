@@ -1,4 +1,4 @@
-import { and, count, eq, gt, gte, sql } from 'drizzle-orm';
+import { and, type Column, count, eq, gt, gte, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { messages, readMarkers } from '../../db/schema/chat.ts';
 import { memberships } from '../../db/schema/leagues.ts';
@@ -13,15 +13,18 @@ export const isMarkerOfMember = and(
   eq(readMarkers.playerKey, memberships.playerKey),
 );
 
-const lastUnscannedNumber = sql`(
-  select older.sequence_number from ${messages} as older
-  where older.league_id = ${memberships.leagueId}
-  order by older.sequence_number desc offset ${MAX_SCANNED_MESSAGES} limit 1)`;
+/** Matches the newest MAX_SCANNED_MESSAGES messages of a league. */
+export function matchRecentMessages(leagueId: string | Column): SQL {
+  return sql`${messages.sequenceNumber} > coalesce((
+    select older.sequence_number from ${messages} as older
+    where older.league_id = ${leagueId}
+    order by older.sequence_number desc offset ${MAX_SCANNED_MESSAGES} limit 1), 0)`;
+}
 
 /** Joins a member's unread `messages` to `memberships` and `read_markers`. */
 export const isUnreadByMember = and(
   eq(messages.leagueId, memberships.leagueId),
-  gt(messages.sequenceNumber, sql`greatest(${readMarkers.readNumber}, ${lastUnscannedNumber}, 0)`),
+  gt(messages.sequenceNumber, sql`coalesce(${readMarkers.readNumber}, 0)`),
   gte(messages.createdAt, memberships.joinedAt),
   eq(messages.isDeleted, false),
   sql`${messages.authorKey} is distinct from ${memberships.playerKey}`,
@@ -33,7 +36,7 @@ export async function loadUnreadCounts(db: Database, playerKey: number): Promise
   const unread = db
     .select({ messageCount: count().as('message_count') })
     .from(messages)
-    .where(isUnreadByMember)
+    .where(and(isUnreadByMember, matchRecentMessages(memberships.leagueId)))
     .as('unread');
   const rows = await db
     .select({ leagueId: memberships.leagueId, messageCount: unread.messageCount })

@@ -1,5 +1,5 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-import type { Database } from '../../db/client.ts';
+import { type Database, equalsAny } from '../../db/client.ts';
 import { memberships } from '../../db/schema/leagues.ts';
 import type { MemberHistory } from '../../rules/leagueScoring.ts';
 import { createRoster, type Roster } from '../rankings/roster.ts';
@@ -15,27 +15,50 @@ function aggregateByPlayer(value: SQL): SQL<number[] | null> {
   return sql`to_json(array_agg(${value} order by ${memberships.playerKey}))`;
 }
 
+const rosterColumns = {
+  playerKeys: aggregateByPlayer(sql`${memberships.playerKey}`),
+  joinTimes: aggregateByPlayer(sql`(date_part('epoch', ${memberships.joinedAt}) * 1000)::bigint`),
+  rejoinFlags: aggregateByPlayer(sql`${memberships.hasRejoined}::int`),
+  lastJoinNumber: sql<number | null>`max(${memberships.joinNumber})`,
+};
+
+interface RosterRow {
+  playerKeys: number[] | null;
+  joinTimes: number[] | null;
+  rejoinFlags: number[] | null;
+  lastJoinNumber: number | null;
+}
+
+function createLeagueRoster(leagueId: string, row: RosterRow | undefined): LeagueRoster {
+  return {
+    ...createRoster(row?.playerKeys ?? []),
+    joinTimes: Float64Array.from(row?.joinTimes ?? []),
+    rejoinFlags: Uint8Array.from(row?.rejoinFlags ?? []),
+    leagueId,
+    hasAllMembers: true,
+    lastJoinNumber: row?.lastJoinNumber ?? 0,
+  };
+}
+
 /** Returns a league's current members, or those of them that match `condition`. */
 export async function loadLeagueRoster(
   db: Database,
   leagueId: string,
   condition?: SQL,
 ): Promise<LeagueRoster> {
-  const [columns] = await db
-    .select({
-      playerKeys: aggregateByPlayer(sql`${memberships.playerKey}`),
-      joinTimes: aggregateByPlayer(sql`(date_part('epoch', ${memberships.joinedAt}) * 1000)::bigint`),
-      rejoinFlags: aggregateByPlayer(sql`${memberships.hasRejoined}::int`),
-      lastJoinNumber: sql<number | null>`max(${memberships.joinNumber})`,
-    })
+  const [row] = await db
+    .select(rosterColumns)
     .from(memberships)
     .where(and(eq(memberships.leagueId, leagueId), condition));
-  return {
-    ...createRoster(columns?.playerKeys ?? []),
-    joinTimes: Float64Array.from(columns?.joinTimes ?? []),
-    rejoinFlags: Uint8Array.from(columns?.rejoinFlags ?? []),
-    leagueId,
-    hasAllMembers: condition === undefined,
-    lastJoinNumber: columns?.lastJoinNumber ?? 0,
-  };
+  return { ...createLeagueRoster(leagueId, row), hasAllMembers: condition === undefined };
+}
+
+/** Returns the rosters of many leagues with one query. A league without members is absent. */
+export async function loadLeagueRosters(db: Database, leagueIds: string[]): Promise<LeagueRoster[]> {
+  const rows = await db
+    .select({ leagueId: memberships.leagueId, ...rosterColumns })
+    .from(memberships)
+    .where(equalsAny(memberships.leagueId, leagueIds))
+    .groupBy(memberships.leagueId);
+  return rows.map((row) => createLeagueRoster(row.leagueId, row));
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { type Database, equalsAny } from '../../db/client.ts';
 import { type LeagueRow, memberships, partnerRaceSummaries, tokens } from '../../db/schema/leagues.ts';
 import { type LeagueRaceScores, type RaceMedians, scoreLeagueRace } from '../../rules/leagueScoring.ts';
@@ -16,36 +16,34 @@ export interface BaseScores {
   jerseyPoints: Uint8Array | null;
 }
 
-function listTokenGroups(db: Database, roster: LeagueRoster, raceId: string) {
+interface TokenGroup {
+  leagueId: string;
+  stageId: string;
+  kind: string;
+  targetKeys: number[];
+}
+
+export function listTokenGroups(db: Database, raceId: string, condition: SQL | undefined): Promise<TokenGroup[]> {
   return db
     .select({
+      leagueId: tokens.leagueId,
       stageId: tokens.stageId,
       kind: tokens.kind,
       targetKeys: sql<number[]>`to_json(array_agg(${tokens.targetKey}))`,
     })
     .from(tokens)
-    .where(
-      and(
-        eq(tokens.leagueId, roster.leagueId),
-        eq(tokens.raceId, raceId),
-        roster.hasAllMembers
-          ? isNotNull(tokens.targetKey)
-          : equalsAny(tokens.targetKey, [...roster.playerKeys]),
-      ),
-    )
-    .groupBy(tokens.stageId, tokens.kind);
+    .where(and(eq(tokens.raceId, raceId), isNotNull(tokens.targetKey), condition))
+    .groupBy(tokens.leagueId, tokens.stageId, tokens.kind);
 }
 
-/** Applies a league's tokens and medians to `baseScores`. A partial `roster` needs `storedMedians`. */
-export async function applyLeagueRules(
-  db: Database,
+/** As `applyLeagueRules`, with the league's `tokenGroups` already loaded. */
+export function scoreWithTokens(
+  tokenGroups: TokenGroup[],
   roster: LeagueRoster,
-  { raceId, finishedAt }: RaceOutcome,
+  { finishedAt }: RaceOutcome,
   baseScores: BaseScores,
   storedMedians?: RaceMedians,
-): Promise<LeagueRaceScores> {
-  const tokenGroups = await listTokenGroups(db, roster, raceId);
-
+): LeagueRaceScores {
   function countTokens(stageId: string, kind: string): Uint8Array {
     const counts = new Uint8Array(roster.playerKeys.length);
     const group = tokenGroups.find((candidate) => candidate.stageId === stageId && candidate.kind === kind);
@@ -66,6 +64,22 @@ export async function applyLeagueRules(
     { stages, finishedAt, jerseyPoints: baseScores.jerseyPoints },
     storedMedians,
   );
+}
+
+/** Applies a league's tokens and medians to `baseScores`. A partial `roster` needs `storedMedians`. */
+export async function applyLeagueRules(
+  db: Database,
+  roster: LeagueRoster,
+  outcome: RaceOutcome,
+  baseScores: BaseScores,
+  storedMedians?: RaceMedians,
+): Promise<LeagueRaceScores> {
+  const condition = and(
+    eq(tokens.leagueId, roster.leagueId),
+    roster.hasAllMembers ? undefined : equalsAny(tokens.targetKey, [...roster.playerKeys]),
+  );
+  const tokenGroups = await listTokenGroups(db, outcome.raceId, condition);
+  return scoreWithTokens(tokenGroups, roster, outcome, baseScores, storedMedians);
 }
 
 async function loadStoredMedians(db: Database, leagueId: string, raceId: string): Promise<RaceMedians> {
