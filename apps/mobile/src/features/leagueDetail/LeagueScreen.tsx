@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type ApiErrorCode, getErrorCode } from '@/api/errors';
 import { useLeague } from '@/api/leagues';
 import type { League } from '@/api/schema.generated';
+import { LeagueChat } from '@/features/chat/LeagueChat';
 import { FallbackScreen } from '@/features/common/QueryFallback';
 import { RemoteAvatar } from '@/features/common/RemoteAvatar';
 import { Screen } from '@/features/common/Screen';
@@ -70,6 +71,7 @@ function LeagueDetail({ league, tab, onSelectTab }: LeagueDetailProps) {
         onSelect={onSelectTab}
       />
       {selectedTab === 'ranking' && <LeagueRanking league={league} />}
+      {selectedTab === 'chat' && <LeagueChat league={league} />}
       {selectedTab === 'members' && <MemberList league={league} />}
       {selectedTab === 'settings' && <LeagueSettings league={league} />}
     </Screen>
