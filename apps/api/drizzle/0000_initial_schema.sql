@@ -98,7 +98,7 @@ CREATE TABLE "read_markers" (
 --> statement-breakpoint
 CREATE TABLE "stage_recaps" (
 	"stage_id" uuid PRIMARY KEY NOT NULL,
-	"winner_name" text,
+	"winner_names" text[] NOT NULL,
 	"is_provisional" boolean NOT NULL,
 	"results_hash" text NOT NULL
 );

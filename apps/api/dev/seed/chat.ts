@@ -20,7 +20,11 @@ interface LineOptions {
 
 type Line = [author: Player, text: string, options?: LineOptions];
 
-async function postLine(context: Context, leagueName: string, [author, text, options = {}]: Line): Promise<void> {
+async function postLine(
+  context: Context,
+  leagueName: string,
+  [author, text, options = {}]: Line,
+): Promise<void> {
   const { db } = context;
   const { id: leagueId } = await getDemoLeague(context, leagueName);
   const { id: messageId, sequenceNumber } = await sendMessage(context, author.playerKey, { leagueId, text });
@@ -57,7 +61,11 @@ function listFriendsEvents(season: DemoSeason): DemoEvent[] {
   const ines = getItem(season.players, 7);
   return [
     ...listConversationEvents(LEAGUE_NAMES.friends, getStageDeadline(season, 1), [
-      [owner, 'Here we go! Same rule as last year: whoever finishes last buys the croissants.', { reactions: [['🚴', player, theo, ines]] }],
+      [
+        owner,
+        'Here we go! Same rule as last year: whoever finishes last buys the croissants.',
+        { reactions: [['🚴', player, theo, ines]] },
+      ],
       [gruppetto, 'I have already opened an account at the bakery.', { reactions: [['😂', owner, camille]] }],
       [player, 'Three weeks of pretending to work. Good luck, all.'],
     ]),
@@ -71,13 +79,26 @@ function listFriendsEvents(season: DemoSeason): DemoEvent[] {
       [owner, 'Keep it for a breakaway day. Nobody ever gets those right.', { reactions: [['👍', ines]] }],
     ]),
     ...listConversationEvents(LEAGUE_NAMES.friends, getStageDeadline(season, 11), [
-      [gruppetto, 'Crosswinds and my sprinter is in the second group. Again.', { reactions: [['😂', player, owner, theo, camille], ['😮', ines]] }],
+      [
+        gruppetto,
+        'Crosswinds and my sprinter is in the second group. Again.',
+        {
+          reactions: [
+            ['😂', player, owner, theo, camille],
+            ['😮', ines],
+          ],
+        },
+      ],
       [theo, 'Wrong chat, sorry', { isDeleted: true }],
     ]),
     ...listConversationEvents(LEAGUE_NAMES.friends, getRecentTime(season, 14), [
       [player, 'I saw that malus, Maelle. See you in the mountains.'],
       [owner, 'Nothing personal 😇'],
-      [owner, 'Watch the last kilometre https://example.org/last-kilometre', { reactions: [['🔥', theo, camille]] }],
+      [
+        owner,
+        'Watch the last kilometre https://example.org/last-kilometre',
+        { reactions: [['🔥', theo, camille]] },
+      ],
     ]),
   ];
 }
@@ -87,7 +108,11 @@ function listClubEvents(season: DemoSeason): DemoEvent[] {
   const clubOwner = getItem(season.players, 21);
   const member = getItem(season.players, 23);
   return listConversationEvents(LEAGUE_NAMES.club, getRecentTime(season, 25), [
-    [clubOwner, 'Sunday: 8:30 at the café, 70 km, home in time for the stage.', { reactions: [['👍', player, member]] }],
+    [
+      clubOwner,
+      'Sunday: 8:30 at the café, 70 km, home in time for the stage.',
+      { reactions: [['👍', player, member]] },
+    ],
     [member, 'Is that a real 70 or your usual 70?'],
     [player, 'Bringing food for 110.', { reactions: [['😂', clubOwner, member]] }],
   ]);
@@ -99,13 +124,30 @@ function listBrandEvents(season: DemoSeason): DemoEvent[] {
   const spammer = getItem(season.players, 51);
   return [
     ...listConversationEvents(LEAGUE_NAMES.brand, getStageDeadline(season, 11), [
-      [manager, 'Halfway! Our head mechanic is in the top ten and will not stop talking about it.', { reactions: [['😂', fan, owner]] }],
+      [
+        manager,
+        'Halfway! Our head mechanic is in the top ten and will not stop talking about it.',
+        { reactions: [['😂', fan, owner]] },
+      ],
       [player, 'Tell him the mountains are coming.'],
     ]),
     ...listConversationEvents(LEAGUE_NAMES.brand, getRecentTime(season, 40), [
       [fan, 'Breakaway or favourites today? I keep changing my pick.'],
-      [spammer, 'GUARANTEED winners every day, first week free!!! https://example.com/tips', { reports: [[fan, 'spam'], [owner, 'spam']] }],
-      [owner, 'Breakaway. Nobody wants to chase the day before the big climbs.', { reactions: [['👍', fan]] }],
+      [
+        spammer,
+        'GUARANTEED winners every day, first week free!!! https://example.com/tips',
+        {
+          reports: [
+            [fan, 'spam'],
+            [owner, 'spam'],
+          ],
+        },
+      ],
+      [
+        owner,
+        'Breakaway. Nobody wants to chase the day before the big climbs.',
+        { reactions: [['👍', fan]] },
+      ],
     ]),
   ];
 }

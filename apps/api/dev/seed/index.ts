@@ -6,6 +6,7 @@ import { runJobs } from '../jobs.ts';
 import { createRandom } from '../random.ts';
 import { listBadgeEvents } from './badges.ts';
 import { createCalendar } from './calendar.ts';
+import { listChatEvents } from './chat.ts';
 import { listLeagueEvents } from './leagues.ts';
 import { listPickEvents } from './picks.ts';
 import { createOperator, createPlayers } from './players.ts';
@@ -22,6 +23,7 @@ const EVENT_SOURCES: ((season: DemoSeason) => DemoEvent[])[] = [
   listPickEvents,
   listLeagueEvents,
   listResultEvents,
+  listChatEvents,
   listBadgeEvents,
 ];
 

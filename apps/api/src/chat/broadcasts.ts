@@ -2,7 +2,14 @@
 import type { ChatEvent } from '../db/chatEvents.ts';
 import type { Revocation } from '../db/revocations.ts';
 import type { EvictedEvent } from '../schemas/chat.ts';
-import { type ChatServer, getAccountRoom, getBlockersRoom, getLeagueRoom, getMemberRoom, getSessionRoom } from './sockets.ts';
+import {
+  type ChatServer,
+  getAccountRoom,
+  getBlockersRoom,
+  getLeagueRoom,
+  getMemberRoom,
+  getSessionRoom,
+} from './sockets.ts';
 
 export function broadcastEvent(io: ChatServer, { name, payload }: ChatEvent): void {
   if (name === 'block') {
@@ -28,7 +35,10 @@ export function applyRevocation(io: ChatServer, revocation: Revocation): void {
       return io.in(getAccountRoom(revocation.userId)).disconnectSockets(true);
     case 'membership': {
       const { leagueId, userId, isBanned } = revocation;
-      return evictRoom(io, getMemberRoom(leagueId, userId), { leagueId, code: isBanned ? 'banned' : 'not_member' });
+      return evictRoom(io, getMemberRoom(leagueId, userId), {
+        leagueId,
+        code: isBanned ? 'banned' : 'not_member',
+      });
     }
     case 'league': {
       const { leagueId } = revocation;

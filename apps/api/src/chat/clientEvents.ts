@@ -4,14 +4,27 @@ import { checkAccess } from '../http/access.ts';
 import { parseInput } from '../http/defineRoute.ts';
 import { convertToRequestError } from '../http/errorHandler.ts';
 import {
-  type Acknowledgement, type ChatError, type ChatMessage, deletePayloadSchema, joinPayloadSchema, messagePayloadSchema, reactPayloadSchema,
+  type Acknowledgement,
+  type ChatError,
+  type ChatMessage,
+  deletePayloadSchema,
+  joinPayloadSchema,
+  messagePayloadSchema,
+  reactPayloadSchema,
 } from '../schemas/chat.ts';
 import { deleteMessage, toggleReaction } from '../services/chat/messageActions.ts';
 import { sendMessage } from '../services/chat/sending.ts';
 import { requireMembership } from '../services/leagues/access.ts';
 import { listBlockedIds } from '../services/moderation/blocks.ts';
 import { findAccountByToken, type Player } from '../services/sessions.ts';
-import { type ChatSocket, CLIENT_EVENT_NAMES, type ClientEventName, getBlockersRoom, getLeagueRoom, getMemberRoom } from './sockets.ts';
+import {
+  type ChatSocket,
+  CLIENT_EVENT_NAMES,
+  type ClientEventName,
+  getBlockersRoom,
+  getLeagueRoom,
+  getMemberRoom,
+} from './sockets.ts';
 
 interface EventInput {
   context: Context;

@@ -73,7 +73,10 @@ export async function startNotificationListener(
     }
     if (activeClient !== client) return;
     isListening = true;
-    heartbeatTimer = setInterval(() => void client.query('select 1').catch(handleFailure), HEARTBEAT_INTERVAL_MS);
+    heartbeatTimer = setInterval(
+      () => void client.query('select 1').catch(handleFailure),
+      HEARTBEAT_INTERVAL_MS,
+    );
   }
 
   await connect();

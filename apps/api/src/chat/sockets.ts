@@ -1,5 +1,12 @@
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
-import type { ChangedEvent, ChatError, ChatMessage, DeletedEvent, EvictedEvent, ReactionEvent } from '../schemas/chat.ts';
+import type {
+  ChangedEvent,
+  ChatError,
+  ChatMessage,
+  DeletedEvent,
+  EvictedEvent,
+  ReactionEvent,
+} from '../schemas/chat.ts';
 import type { Player } from '../services/sessions.ts';
 
 export const CLIENT_EVENT_NAMES = ['join', 'leave', 'message', 'react', 'delete'] as const;

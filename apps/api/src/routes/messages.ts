@@ -27,7 +27,8 @@ export const messageRoutes = [
       query: pageQuerySchema,
       response: messagePageSchema,
     },
-    ({ context, caller, params, query }) => listChangedMessages(context.db, caller.playerKey, params.id, query),
+    ({ context, caller, params, query }) =>
+      listChangedMessages(context.db, caller.playerKey, params.id, query),
   ),
   defineRoute(
     {

@@ -79,10 +79,12 @@ export const deletePayloadSchema = z.object({ messageId: idSchema });
 const chatErrorSchema = errorResponseSchema.shape.error.meta({ id: 'ChatError' });
 export type ChatError = z.infer<typeof chatErrorSchema>;
 
-const acknowledgementSchema = z.union([
-  z.object({ ok: z.literal(true), message: chatMessageSchema.optional() }),
-  z.object({ ok: z.literal(false), error: chatErrorSchema }),
-]).meta({ unusedIO: 'output' });
+const acknowledgementSchema = z
+  .union([
+    z.object({ ok: z.literal(true), message: chatMessageSchema.optional() }),
+    z.object({ ok: z.literal(false), error: chatErrorSchema }),
+  ])
+  .meta({ unusedIO: 'output' });
 export type Acknowledgement = z.infer<typeof acknowledgementSchema>;
 
 export const deletedEventSchema = z.object({

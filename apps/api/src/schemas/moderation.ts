@@ -22,7 +22,10 @@ export const openReportSchema = z
     reportCount: z.int(),
     reasons: z.array(reportReasonSchema),
     firstReportedAt: z.date(),
-    messageText: z.string().nullable().meta({ description: 'Null unless the target is a message that is not deleted' }),
+    messageText: z
+      .string()
+      .nullable()
+      .meta({ description: 'Null unless the target is a message that is not deleted' }),
     player: publicPlayerSchema
       .nullable()
       .meta({ description: 'The reported player, the message’s author or the private league’s owner' }),
@@ -32,5 +35,7 @@ export const openReportSchema = z
   .meta({ id: 'OpenReport' });
 export type OpenReport = z.infer<typeof openReportSchema>;
 
-export const suspendedPlayerSchema = publicPlayerSchema.extend({ suspendedAt: z.date() }).meta({ id: 'SuspendedPlayer' });
+export const suspendedPlayerSchema = publicPlayerSchema
+  .extend({ suspendedAt: z.date() })
+  .meta({ id: 'SuspendedPlayer' });
 export type SuspendedPlayer = z.infer<typeof suspendedPlayerSchema>;

@@ -1,5 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { createChat, createSocket, emitForErrorCode, emitSuccessfully, listTexts, openChat, postMessage, sendText } from '../support/chat.ts';
+import {
+  createChat,
+  createSocket,
+  emitForErrorCode,
+  emitSuccessfully,
+  listTexts,
+  openChat,
+  postMessage,
+  sendText,
+} from '../support/chat.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { createPrivateLeague } from '../support/leagues.ts';
 import { signInAccount, signInPlayer } from '../support/players.ts';
@@ -38,7 +47,12 @@ describe('membership', () => {
     const { id: messageId } = await postMessage(context, anna, league);
     const socket = createSocket(context, (await signInPlayer(context)).token);
 
-    const code = await emitForErrorCode(socket, name, { leagueId: league.id, text: 'Hi', messageId, emoji: '👍' });
+    const code = await emitForErrorCode(socket, name, {
+      leagueId: league.id,
+      text: 'Hi',
+      messageId,
+      emoji: '👍',
+    });
 
     expect(code).toBe('not_member');
   });
@@ -56,7 +70,9 @@ describe('membership', () => {
     const { league, anna, boris, borisSocket } = await openChat(context, 'partner');
     await anna.put(`/leagues/${league.id}/bans/${boris.id}`).expect(assertSuccess);
 
-    expect(await emitForErrorCode(borisSocket, 'message', { leagueId: league.id, text: 'Hi' })).toBe('banned');
+    expect(await emitForErrorCode(borisSocket, 'message', { leagueId: league.id, text: 'Hi' })).toBe(
+      'banned',
+    );
   });
 
   it('stops delivery to a socket that leaves the chat', async () => {
@@ -70,7 +86,11 @@ describe('membership', () => {
 
 describe('eviction on another instance', () => {
   it.each([
-    ['removal', 'not_member', ({ anna, boris, league }) => anna.delete(`/leagues/${league.id}/members/${boris.id}`)],
+    [
+      'removal',
+      'not_member',
+      ({ anna, boris, league }) => anna.delete(`/leagues/${league.id}/members/${boris.id}`),
+    ],
     ['a ban', 'banned', ({ anna, boris, league }) => anna.put(`/leagues/${league.id}/bans/${boris.id}`)],
     ['leaving', 'not_member', ({ boris, league }) => boris.post(`/leagues/${league.id}/leave`)],
   ])('ends delivery after %s', async (_, code, endMembership) => {

@@ -3,7 +3,20 @@ import { createDatabase } from '../../src/db/client.ts';
 import { messages } from '../../src/db/schema/chat.ts';
 import { deleteMessage } from '../../src/services/chat/messageActions.ts';
 import { allocateRevision } from '../../src/services/chat/revisions.ts';
-import { blockPlayer, createChat, emitSuccessfully, getChanges, getHistory, listTexts, markRead, openChat, postMessage, sendText, startInstance, waitUntil } from '../support/chat.ts';
+import {
+  blockPlayer,
+  createChat,
+  emitSuccessfully,
+  getChanges,
+  getHistory,
+  listTexts,
+  markRead,
+  openChat,
+  postMessage,
+  sendText,
+  startInstance,
+  waitUntil,
+} from '../support/chat.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { joinLeague } from '../support/leagues.ts';
 import { signInPlayer } from '../support/players.ts';
@@ -22,7 +35,12 @@ async function beginMessage(player, league, text) {
   await client.query('begin');
   const revision = await allocateRevision(tx, league.id);
   await tx.insert(messages).values({
-    leagueId: league.id, authorKey: player.playerKey, text, revision, sequenceNumber: revision, createdAt: context.clock.getTime(),
+    leagueId: league.id,
+    authorKey: player.playerKey,
+    text,
+    revision,
+    sequenceNumber: revision,
+    createdAt: context.clock.getTime(),
   });
   return () => client.query('commit').finally(() => client.release());
 }

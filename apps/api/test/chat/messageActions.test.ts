@@ -1,6 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { eraseMessages } from '../../src/services/chat/erasure.ts';
-import { emitForErrorCode, emitSuccessfully, getChanges, getHistory, listTexts, openChat, sendText } from '../support/chat.ts';
+import {
+  emitForErrorCode,
+  emitSuccessfully,
+  getChanges,
+  getHistory,
+  listTexts,
+  openChat,
+  sendText,
+} from '../support/chat.ts';
 import { setUpTestContext } from '../support/context.ts';
 
 const context = setUpTestContext();
@@ -92,7 +100,11 @@ describe('deletion', () => {
     const copies = [
       ...(await getHistory(anna, league)).entries,
       ...(await getChanges(anna, league, {})).entries,
-      await emitSuccessfully(borisSocket, 'message', { id: messageId, leagueId: league.id, text: 'Secret plan' }),
+      await emitSuccessfully(borisSocket, 'message', {
+        id: messageId,
+        leagueId: league.id,
+        text: 'Secret plan',
+      }),
     ];
 
     expect(copies).toMatchObject(Array(3).fill({ isDeleted: true, text: null }));

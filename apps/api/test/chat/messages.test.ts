@@ -1,6 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createChat, createSocket, emitForErrorCode, emitSuccessfully, getHistory, joinChat, listTexts, openChat, sendText } from '../support/chat.ts';
+import {
+  createChat,
+  createSocket,
+  emitForErrorCode,
+  emitSuccessfully,
+  getHistory,
+  joinChat,
+  listTexts,
+  openChat,
+  sendText,
+} from '../support/chat.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { createPrivateLeague } from '../support/leagues.ts';
 import { signInPlayer } from '../support/players.ts';
@@ -95,14 +105,17 @@ describe('text', () => {
     expect(await emitForErrorCode(socket, 'message', { leagueId: league.id, text })).toBe(expectedCode);
   });
 
-  it.each(['join', 'leave', 'message', 'react', 'delete'])('refuses malformed payloads of %s', async (name) => {
-    const { socket } = await openOwnChat();
-    const payloads = [null, 7, 'text', [], {}, { leagueId: 1, messageId: {}, text: [] }, Buffer.from('x')];
+  it.each(['join', 'leave', 'message', 'react', 'delete'])(
+    'refuses malformed payloads of %s',
+    async (name) => {
+      const { socket } = await openOwnChat();
+      const payloads = [null, 7, 'text', [], {}, { leagueId: 1, messageId: {}, text: [] }, Buffer.from('x')];
 
-    const codes = await Promise.all(payloads.map((payload) => emitForErrorCode(socket, name, payload)));
+      const codes = await Promise.all(payloads.map((payload) => emitForErrorCode(socket, name, payload)));
 
-    expect(new Set(codes)).toEqual(new Set(['invalid_request']));
-  });
+      expect(new Set(codes)).toEqual(new Set(['invalid_request']));
+    },
+  );
 
   it('emits the error to a client that asks for no acknowledgement', async () => {
     const { league, socket } = await openOwnChat();

@@ -11,7 +11,10 @@ const context = setUpTestContext();
 /** As `createChat`. Only Anna has a device. */
 async function createChatWithDevice(type) {
   const fixture = await createChat(context, type);
-  await fixture.anna.put('/me/push-token').send({ token: 'anna-device', platform: 'ios' }).expect(assertSuccess);
+  await fixture.anna
+    .put('/me/push-token')
+    .send({ token: 'anna-device', platform: 'ios' })
+    .expect(assertSuccess);
   return fixture;
 }
 
@@ -29,7 +32,12 @@ describe('chat notification', () => {
     await runJobs(context);
 
     expect(context.pushGateway.pushes).toMatchObject([
-      { userId: anna.id, title: 'Les Baroudeurs', body: 'Boris: Allez', route: `/leagues/${league.id}?tab=chat` },
+      {
+        userId: anna.id,
+        title: 'Les Baroudeurs',
+        body: 'Boris: Allez',
+        route: `/leagues/${league.id}?tab=chat`,
+      },
     ]);
   });
 

@@ -49,11 +49,17 @@ describe('recaps', () => {
 
     for (const stage of stages) await scoreStage(context, stage, annaWins);
 
-    expect(await getLatestRecap(anna, league)).toMatchObject({ stageNumber: 2, leader: { pseudo: 'Anna' }, isNewLeader: false });
+    expect(await getLatestRecap(anna, league)).toMatchObject({
+      stageNumber: 2,
+      leader: { pseudo: 'Anna' },
+      isNewLeader: false,
+    });
   });
 
   it('names the team that wins a team time trial', async () => {
-    const { league, stage, riders, anna } = await createLeagueWithRace(context, { stageTypes: ['team_time_trial'] });
+    const { league, stage, riders, anna } = await createLeagueWithRace(context, {
+      stageTypes: ['team_time_trial'],
+    });
 
     await scoreStage(context, stage, riders);
 
@@ -96,7 +102,9 @@ describe('recaps', () => {
 
     await cancelStage(context, stage);
 
-    expect((await getHistory(anna, league)).entries).toMatchObject([{ kind: 'recap', isDeleted: true, recap: null }]);
+    expect((await getHistory(anna, league)).entries).toMatchObject([
+      { kind: 'recap', isDeleted: true, recap: null },
+    ]);
   });
 
   it('changes nothing when the job runs again', async () => {

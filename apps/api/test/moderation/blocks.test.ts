@@ -1,5 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { blockPlayer, createChat, emitForErrorCode, getHistory, joinChat, listTexts, openChat, postMessage } from '../support/chat.ts';
+import {
+  blockPlayer,
+  createChat,
+  emitForErrorCode,
+  getHistory,
+  joinChat,
+  listTexts,
+  openChat,
+  postMessage,
+} from '../support/chat.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { assertSuccess } from '../support/races.ts';
 
@@ -47,7 +56,10 @@ describe('blocks', () => {
     await fixture.boris.delete(`/me/blocks/${fixture.chloe.id}`).expect(assertSuccess);
     await postAsChloeThenAnna(fixture);
 
-    expect(listTexts(await fixture.borisSocket.waitForEvents('message', 2))).toEqual(['From Chloe', 'From Anna']);
+    expect(listTexts(await fixture.borisSocket.waitForEvents('message', 2))).toEqual([
+      'From Chloe',
+      'From Anna',
+    ]);
   });
 
   it('lists a player blocked twice once', async () => {
@@ -75,6 +87,8 @@ describe('word filter in chat', () => {
     const { anna, league } = await createChat(context, type);
     const socket = await joinChat(context, anna, league);
 
-    expect(await emitForErrorCode(socket, 'message', { leagueId: league.id, text: 'sale pédé' })).toBe(expectedCode);
+    expect(await emitForErrorCode(socket, 'message', { leagueId: league.id, text: 'sale pédé' })).toBe(
+      expectedCode,
+    );
   });
 });

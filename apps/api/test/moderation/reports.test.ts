@@ -136,7 +136,10 @@ describe('resolution', () => {
 
     await requestResolution(operator, league, 'remove_content').expect(assertSuccess);
 
-    expect((await anna.get(`/leagues/${league.id}`)).body).toMatchObject({ name: 'Peloton', description: null });
+    expect((await anna.get(`/leagues/${league.id}`)).body).toMatchObject({
+      name: 'Peloton',
+      description: null,
+    });
   });
 });
 

@@ -26,7 +26,12 @@ export async function startInstance(context, port = 0) {
 
 /** Returns a client that records its events. `instance` is the test context or a `startInstance` result. */
 export function createSocket(instance, token) {
-  const socket = io(instance.url, { transports: ['websocket'], auth: { token }, forceNew: true, reconnectionDelay: 20 });
+  const socket = io(instance.url, {
+    transports: ['websocket'],
+    auth: { token },
+    forceNew: true,
+    reconnectionDelay: 20,
+  });
   onTestFinished(() => void socket.close());
   const events = [];
   socket.onAny((name, payload) => events.push({ name, payload }));

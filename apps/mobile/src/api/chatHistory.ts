@@ -1,5 +1,12 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
-import { addChanges, addOlderPage, applyLiveEvent, type ChatHistory, createHistory, type LiveEvent } from '@/game/chatHistory';
+import {
+  addChanges,
+  addOlderPage,
+  applyLiveEvent,
+  type ChatHistory,
+  createHistory,
+  type LiveEvent,
+} from '@/game/chatHistory';
 import { fetchClient } from './client';
 import { ApiError } from './errors';
 import { queryClient } from './queryClient';
@@ -63,7 +70,9 @@ async function loadOlderHistory(leagueId: string, history: ChatHistory): Promise
   const page = await fetchPage('/leagues/{id}/messages', leagueId, { cursor: history.olderCursor });
   const currentHistory = getCachedHistory(leagueId) ?? history;
   // The history may have started again from the newest page during the request.
-  return currentHistory.olderCursor === history.olderCursor ? addOlderPage(currentHistory, page) : currentHistory;
+  return currentHistory.olderCursor === history.olderCursor
+    ? addOlderPage(currentHistory, page)
+    : currentHistory;
 }
 
 export function storeLiveEvent(event: LiveEvent): void {
@@ -87,7 +96,8 @@ export function invalidateHistory(leagueId: string): Promise<void> {
 export function hideMessagesOf(userId: string): void {
   queryClient.setQueriesData<ChatHistory>(
     { queryKey: [HISTORY_KEY] },
-    (history) => history && { ...history, messages: history.messages.filter(({ author }) => author?.userId !== userId) },
+    (history) =>
+      history && { ...history, messages: history.messages.filter(({ author }) => author?.userId !== userId) },
   );
 }
 

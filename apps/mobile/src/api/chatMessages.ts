@@ -2,7 +2,12 @@ import { notifyManager, useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import type { Reaction } from '@/game/chatHistory';
 import type { OutgoingMessage } from '@/game/chatRows';
-import { addOutgoingMessage, removeOutgoingMessages, setIsSending, setOutgoingError } from '@/stores/chatOutbox';
+import {
+  addOutgoingMessage,
+  removeOutgoingMessages,
+  setIsSending,
+  setOutgoingError,
+} from '@/stores/chatOutbox';
 import { storeLiveEvent } from './chatHistory';
 import { emitChatEvent } from './chatSocket';
 import { getErrorCode } from './errors';

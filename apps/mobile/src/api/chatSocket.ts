@@ -5,7 +5,16 @@ import { resolveApiUrl } from './address';
 import { ApiError } from './errors';
 import { invalidatePaths } from './queryClient';
 import type {
-  ChatAcknowledgement, ChatChangedEvent, ChatDeletedEvent, ChatDeletePayload, ChatEvictedEvent, ChatJoinPayload, ChatMessage, ChatMessagePayload, ChatReactionEvent, ChatReactPayload,
+  ChatAcknowledgement,
+  ChatChangedEvent,
+  ChatDeletedEvent,
+  ChatDeletePayload,
+  ChatEvictedEvent,
+  ChatJoinPayload,
+  ChatMessage,
+  ChatMessagePayload,
+  ChatReactionEvent,
+  ChatReactPayload,
 } from './schema.generated';
 
 const TIMEOUT_MS = 10_000;

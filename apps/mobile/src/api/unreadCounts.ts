@@ -28,7 +28,10 @@ export function updateUnreadCount(leagueId: string, update: (unreadCount: number
 
   patchQueries(['get', '/leagues/{id}', { params: { path: { id: leagueId } } }], patchLeague);
   for (const path of ['/home', '/leagues']) {
-    patchQueries<{ leagues: League[] }>(['get', path], (data) => ({ ...data, leagues: data.leagues.map(patchLeague) }));
+    patchQueries<{ leagues: League[] }>(['get', path], (data) => ({
+      ...data,
+      leagues: data.leagues.map(patchLeague),
+    }));
   }
 }
 
@@ -37,7 +40,10 @@ async function sendReadMarker(leagueId: string): Promise<void> {
   pendingMarkers.delete(leagueId);
   if (sequenceNumber === undefined) return;
   try {
-    await fetchClient.PUT('/leagues/{id}/read-marker', { params: { path: { id: leagueId } }, body: { sequenceNumber } });
+    await fetchClient.PUT('/leagues/{id}/read-marker', {
+      params: { path: { id: leagueId } },
+      body: { sequenceNumber },
+    });
     updateUnreadCount(leagueId, () => 0);
   } catch (error) {
     console.warn(`The read marker of league ${leagueId} was not stored; its messages stay unread`, error);

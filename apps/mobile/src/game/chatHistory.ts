@@ -1,4 +1,10 @@
-import type { ChatDeletedEvent, ChatMessage, ChatReactionEvent, MessagePage, ReactionEmoji } from '@/api/schema.generated';
+import type {
+  ChatDeletedEvent,
+  ChatMessage,
+  ChatReactionEvent,
+  MessagePage,
+  ReactionEmoji,
+} from '@/api/schema.generated';
 
 export const REACTION_EMOJIS: ReactionEmoji[] = ['👍', '😂', '😮', '😢', '🔥', '🚴'];
 
@@ -27,7 +33,10 @@ export function createHistory({ entries, nextCursor, revision }: MessagePage): C
   return { messages: mergeMessages([], entries), olderCursor: nextCursor, revision };
 }
 
-export function addOlderPage(history: ChatHistory, { entries, nextCursor, revision }: MessagePage): ChatHistory {
+export function addOlderPage(
+  history: ChatHistory,
+  { entries, nextCursor, revision }: MessagePage,
+): ChatHistory {
   return {
     messages: mergeMessages(entries, history.messages),
     olderCursor: nextCursor,
@@ -49,7 +58,9 @@ export function getReaction({ reactions }: ChatMessage, emoji: ReactionEmoji): R
 }
 
 export function replaceReaction(message: ChatMessage, reaction: Reaction): ChatMessage {
-  const reactions = REACTION_EMOJIS.map((emoji) => (emoji === reaction.emoji ? reaction : getReaction(message, emoji)));
+  const reactions = REACTION_EMOJIS.map((emoji) =>
+    emoji === reaction.emoji ? reaction : getReaction(message, emoji),
+  );
   return { ...message, reactions: reactions.filter(({ count }) => count > 0) };
 }
 
@@ -62,7 +73,8 @@ function applyToMessage(message: ChatMessage | undefined, event: LiveEvent): Cha
   if (event.name === 'message') return event.payload;
   if (!message) return undefined;
   const { revision } = event.payload;
-  if (event.name === 'deleted') return { ...message, revision, isDeleted: true, text: null, recap: null, reactions: [] };
+  if (event.name === 'deleted')
+    return { ...message, revision, isDeleted: true, text: null, recap: null, reactions: [] };
   const { emoji, count, isAdded } = event.payload;
   const isOwn = event.isOwn ? isAdded : getReaction(message, emoji).isOwn;
   return replaceReaction({ ...message, revision }, { emoji, count, isOwn });
@@ -74,5 +86,7 @@ export function applyLiveEvent(history: ChatHistory, event: LiveEvent): ChatHist
   const message = history.messages.find(({ id }) => id === messageId);
   if (message && message.revision >= event.payload.revision) return history;
   const changedMessage = applyToMessage(message, event);
-  return changedMessage ? addChanges(history, { entries: [changedMessage], revision: history.revision }) : history;
+  return changedMessage
+    ? addChanges(history, { entries: [changedMessage], revision: history.revision })
+    : history;
 }

@@ -46,7 +46,10 @@ function areOnSameDay(earlier: ChatMessage, later: ChatMessage): boolean {
 
 function areInSameGroup(earlier: ChatMessage | undefined, later: ChatMessage | undefined): boolean {
   if (!earlier?.author || earlier.author.userId !== later?.author?.userId) return false;
-  return areOnSameDay(earlier, later) && Date.parse(later.createdAt) - Date.parse(earlier.createdAt) < GROUP_INTERVAL_MS;
+  return (
+    areOnSameDay(earlier, later) &&
+    Date.parse(later.createdAt) - Date.parse(earlier.createdAt) < GROUP_INTERVAL_MS
+  );
 }
 
 interface RowSources {
@@ -57,7 +60,12 @@ interface RowSources {
 }
 
 /** Lists the rows from the oldest message to the unconfirmed ones. */
-export function listChatRows({ messages, hasOlderMessages, outgoingMessages, ownUserId }: RowSources): ChatRow[] {
+export function listChatRows({
+  messages,
+  hasOlderMessages,
+  outgoingMessages,
+  ownUserId,
+}: RowSources): ChatRow[] {
   // The recap of a cancelled stage has no content.
   const visibleMessages = messages.filter(({ kind, recap }) => kind === 'text' || recap !== null);
   const rows: ChatRow[] = [];
@@ -68,9 +76,9 @@ export function listChatRows({ messages, hasOlderMessages, outgoingMessages, own
     const isFirstOfDay = previous ? !areOnSameDay(previous, message) : !hasOlderMessages;
     if (isFirstOfDay) rows.push({ type: 'day', key: `day:${key}`, createdAt });
     if (recap) {
- rows.push({ type: 'recap', key, message, recap });
- continue;
- }
+      rows.push({ type: 'recap', key, message, recap });
+      continue;
+    }
     rows.push({
       type: 'message',
       key,

@@ -10,6 +10,8 @@ export interface TextPart {
 export function splitLinks(text: string): TextPart[] {
   return tokenize(text).map((token) => {
     const url = token.toHref('https');
-    return token.isLink && /^https?:\/\//i.test(url) ? { text: token.toString(), url } : { text: token.toString() };
+    return token.isLink && /^https?:\/\//i.test(url)
+      ? { text: token.toString(), url }
+      : { text: token.toString() };
   });
 }

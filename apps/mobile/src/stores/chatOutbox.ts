@@ -18,7 +18,8 @@ const useSendingStore = create<{ messageIds: string[] }>(() => ({ messageIds: []
 
 // Restoring the session at start-up is an account change too, and must keep the outbox.
 useSessionStore.subscribe(({ session }, previous) => {
-  if (previous.session && session?.userId !== previous.session.userId) useChatOutboxStore.setState(EMPTY_OUTBOX);
+  if (previous.session && session?.userId !== previous.session.userId)
+    useChatOutboxStore.setState(EMPTY_OUTBOX);
 });
 
 export function setDraft(leagueId: string, text: string): void {
@@ -37,8 +38,11 @@ export function setOutgoingError(messageId: string, errorCode: OutgoingMessage['
 
 export function removeOutgoingMessages(removedMessages: { id: string }[]): void {
   const { messages } = useChatOutboxStore.getState();
-  const remainingMessages = messages.filter((message) => !removedMessages.some(({ id }) => id === message.id));
-  if (remainingMessages.length < messages.length) useChatOutboxStore.setState({ messages: remainingMessages });
+  const remainingMessages = messages.filter(
+    (message) => !removedMessages.some(({ id }) => id === message.id),
+  );
+  if (remainingMessages.length < messages.length)
+    useChatOutboxStore.setState({ messages: remainingMessages });
 }
 
 /** Moves a failed message back into the composer, ahead of what is typed there. */

@@ -9,11 +9,18 @@ import { removeMessages } from './erasure.ts';
 import { allocateRevision } from './revisions.ts';
 
 export async function getMessageRow(db: Database, messageId: string): Promise<MessageRow> {
-  return requireRow(await db.select().from(messages).where(eq(messages.id, messageId)), `Message ${messageId}`);
+  return requireRow(
+    await db.select().from(messages).where(eq(messages.id, messageId)),
+    `Message ${messageId}`,
+  );
 }
 
 /** Adds the player's reaction, or removes it when it exists. */
-export function toggleReaction(db: Database, userId: string, { messageId, emoji }: ReactPayload): Promise<void> {
+export function toggleReaction(
+  db: Database,
+  userId: string,
+  { messageId, emoji }: ReactPayload,
+): Promise<void> {
   return db.transaction(async (tx) => {
     const { playerKey } = await lockPlayer(tx, userId);
     const { leagueId } = await getMessageRow(tx, messageId);
@@ -25,7 +32,13 @@ export function toggleReaction(db: Database, userId: string, { messageId, emoji 
 
     const { rowCount } = await tx
       .delete(reactions)
-      .where(and(eq(reactions.messageId, messageId), eq(reactions.playerKey, playerKey), eq(reactions.emoji, emoji)));
+      .where(
+        and(
+          eq(reactions.messageId, messageId),
+          eq(reactions.playerKey, playerKey),
+          eq(reactions.emoji, emoji),
+        ),
+      );
     const isAdded = rowCount === 0;
     if (isAdded) await tx.insert(reactions).values({ messageId, playerKey, emoji });
     const count = (reactionCounts[emoji] ?? 0) + (isAdded ? 1 : -1);

@@ -8,7 +8,11 @@ import type { ChatMessage, Recap } from '../../schemas/chat.ts';
 import { loadPublicPlayers } from '../players.ts';
 
 /** Presents a message as a reader without reactions sees it. */
-export function presentMessage(row: MessageRow, author: PublicPlayer | null, recap: Recap | null = null): ChatMessage {
+export function presentMessage(
+  row: MessageRow,
+  author: PublicPlayer | null,
+  recap: Recap | null = null,
+): ChatMessage {
   const { id, leagueId, sequenceNumber, revision, text, isDeleted, reactionCounts } = row;
   return {
     id,
@@ -19,9 +23,11 @@ export function presentMessage(row: MessageRow, author: PublicPlayer | null, rec
     author,
     text,
     recap,
-    reactions: REACTION_EMOJIS.map((emoji) => ({ emoji, count: reactionCounts[emoji] ?? 0, isOwn: false })).filter(
-      ({ count }) => count > 0,
-    ),
+    reactions: REACTION_EMOJIS.map((emoji) => ({
+      emoji,
+      count: reactionCounts[emoji] ?? 0,
+      isOwn: false,
+    })).filter(({ count }) => count > 0),
     isDeleted,
     createdAt: row.createdAt.toISOString(),
   };
@@ -52,7 +58,11 @@ function listStageFacts(db: Database, stageIds: string[]) {
 }
 
 /** Presents `rows` to the player `readerKey`, with three queries whatever their number. */
-export async function presentMessages(db: Database, rows: MessageRow[], readerKey: number): Promise<ChatMessage[]> {
+export async function presentMessages(
+  db: Database,
+  rows: MessageRow[],
+  readerKey: number,
+): Promise<ChatMessage[]> {
   if (rows.length === 0) return [];
   const messageIds = rows.map(({ id }) => id);
   const stageIds = rows.flatMap(({ stageId }) => stageId ?? []);
@@ -89,7 +99,10 @@ export async function presentMessages(db: Database, rows: MessageRow[], readerKe
     const ownEmojis = ownReactions.filter(({ messageId }) => messageId === row.id).map(({ emoji }) => emoji);
     return {
       ...message,
-      reactions: message.reactions.map((reaction) => ({ ...reaction, isOwn: ownEmojis.includes(reaction.emoji) })),
+      reactions: message.reactions.map((reaction) => ({
+        ...reaction,
+        isOwn: ownEmojis.includes(reaction.emoji),
+      })),
     };
   });
 }

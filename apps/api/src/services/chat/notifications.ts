@@ -32,7 +32,11 @@ interface UnreadSummary {
 }
 
 /** Lists the members who have unread messages from players, among the rows that match `condition`. */
-function summarizeUnread(db: Database, leagueId: string, condition: SQL | undefined): Promise<UnreadSummary[]> {
+function summarizeUnread(
+  db: Database,
+  leagueId: string,
+  condition: SQL | undefined,
+): Promise<UnreadSummary[]> {
   const newestFirst = sql`order by ${messages.sequenceNumber} desc`;
   return db
     .select({
@@ -52,7 +56,9 @@ function summarizeUnread(db: Database, leagueId: string, condition: SQL | undefi
 function composeBody(locale: Locale, { messageCount, lastPseudo, lastText }: UnreadSummary): string {
   const codePoints = Array.from(lastText);
   const preview =
-    codePoints.length > MAX_PREVIEW_LENGTH ? `${codePoints.slice(0, MAX_PREVIEW_LENGTH).join('')}…` : lastText;
+    codePoints.length > MAX_PREVIEW_LENGTH
+      ? `${codePoints.slice(0, MAX_PREVIEW_LENGTH).join('')}…`
+      : lastText;
   const { heading, line } = {
     en: { heading: `${messageCount} new messages`, line: `${lastPseudo}: ${preview}` },
     fr: { heading: `${messageCount} nouveaux messages`, line: `${lastPseudo}\u00a0: ${preview}` },
@@ -77,7 +83,10 @@ export const messageNotification: NotificationType<{ leagueId: string; raceId?: 
   },
 };
 
-export function requestNotification(tx: Database, { leagueId, sequenceNumber, createdAt }: MessageRow): Promise<void> {
+export function requestNotification(
+  tx: Database,
+  { leagueId, sequenceNumber, createdAt }: MessageRow,
+): Promise<void> {
   const windowIndex = Math.floor(createdAt.getTime() / GROUPING_WINDOW_MS);
   const options = { key: `${leagueId}:${windowIndex}`, delayMs: GROUPING_WINDOW_MS + READ_MARKER_WAIT_MS };
   return enqueueJob(tx, notifyMessagesJob, { leagueId, sequenceNumber }, options);

@@ -89,7 +89,10 @@ async function storeRecaps(tx: Database, now: Date, drafts: RecapDraft[]): Promi
       as drafts ("leagueId" uuid, "stageId" uuid, recap jsonb, revision int)
     on conflict (stage_id, league_id)
       do update set recap = excluded.recap, revision = excluded.revision, is_deleted = false`);
-  await publishBulkChange(tx, rows.map(({ leagueId }) => leagueId));
+  await publishBulkChange(
+    tx,
+    rows.map(({ leagueId }) => leagueId),
+  );
 }
 
 /** Posts, updates or removes the recaps of the next LEAGUES_PER_BATCH leagues, and enqueues the following batch. */
@@ -116,7 +119,10 @@ export function postRecapBatch({ pool, now }: Context, batch: RecapBatch): Promi
       };
     });
     await db.transaction((tx) =>
-      removeMessages(tx, sql`${equalsAny(messages.stageId, cancelledIds)} and ${equalsAny(messages.leagueId, leagueIds)}`),
+      removeMessages(
+        tx,
+        sql`${equalsAny(messages.stageId, cancelledIds)} and ${equalsAny(messages.leagueId, leagueIds)}`,
+      ),
     );
     await db.transaction(async (tx) => {
       await storeRecaps(tx, now, drafts);

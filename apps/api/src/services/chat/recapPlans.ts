@@ -23,7 +23,11 @@ function hashResults(outcome: RaceOutcome, stageIndex: number): string {
   return createHash('sha256').update(JSON.stringify(inputs)).digest('hex');
 }
 
-async function listWinnerNames(tx: Database, stageId: string, selections: Map<string, Selection>): Promise<string[]> {
+async function listWinnerNames(
+  tx: Database,
+  stageId: string,
+  selections: Map<string, Selection>,
+): Promise<string[]> {
   const rows = await tx
     .select({ selectionId: selectionScores.selectionId, stageType: stages.type })
     .from(selectionScores)
@@ -53,8 +57,13 @@ async function updateStageRecaps(tx: Database, outcome: RaceOutcome): Promise<st
   const changedIds = [];
   for (const [stageIndex, { id: stageId, isProvisional }] of outcome.stages.entries()) {
     const resultsHash = hashResults(outcome, stageIndex);
-    if (storedRecaps.some((stored) => stored.stageId === stageId && stored.resultsHash === resultsHash)) continue;
-    const fields = { resultsHash, isProvisional, winnerNames: await listWinnerNames(tx, stageId, selections) };
+    if (storedRecaps.some((stored) => stored.stageId === stageId && stored.resultsHash === resultsHash))
+      continue;
+    const fields = {
+      resultsHash,
+      isProvisional,
+      winnerNames: await listWinnerNames(tx, stageId, selections),
+    };
     await tx
       .insert(stageRecaps)
       .values({ stageId, ...fields })
@@ -71,6 +80,7 @@ export function planRecaps({ db }: Context, raceId: string): Promise<void> {
     const race = await findRaceRow(tx, raceId);
     if (!race) return;
     const stageIds = await updateStageRecaps(tx, await loadRaceOutcome(tx, race));
-    if (stageIds.length > 0) await enqueueJob(tx, postRecapBatchJob, { raceId, stageIds, afterLeagueId: null });
+    if (stageIds.length > 0)
+      await enqueueJob(tx, postRecapBatchJob, { raceId, stageIds, afterLeagueId: null });
   });
 }

@@ -22,7 +22,10 @@ const RATE_WINDOW_MS = 10 * SECOND_MS;
 function requireValidLength(text: string): void {
   const codePointCount = Array.from(text).length;
   if (codePointCount <= MAX_MESSAGE_LENGTH) return;
-  throw new RequestError('too_long', `text has ${codePointCount} code points; the limit is ${MAX_MESSAGE_LENGTH}`);
+  throw new RequestError(
+    'too_long',
+    `text has ${codePointCount} code points; the limit is ${MAX_MESSAGE_LENGTH}`,
+  );
 }
 
 /** Serializes one player's messages across sockets, leagues and processes until `tx` ends. */
@@ -65,7 +68,11 @@ async function findResentMessage(
 }
 
 /** Stores and publishes a message. A repeated `id` returns the stored message and publishes nothing. */
-export async function sendMessage({ db, now }: Context, authorKey: number, payload: MessagePayload): Promise<ChatMessage> {
+export async function sendMessage(
+  { db, now }: Context,
+  authorKey: number,
+  payload: MessagePayload,
+): Promise<ChatMessage> {
   const { id, leagueId, text } = payload;
   requireValidLength(text);
   return db.transaction(async (tx) => {

@@ -23,7 +23,11 @@ interface TokenGroup {
   targetKeys: number[];
 }
 
-export function listTokenGroups(db: Database, raceId: string, condition: SQL | undefined): Promise<TokenGroup[]> {
+export function listTokenGroups(
+  db: Database,
+  raceId: string,
+  condition: SQL | undefined,
+): Promise<TokenGroup[]> {
   return db
     .select({
       leagueId: tokens.leagueId,

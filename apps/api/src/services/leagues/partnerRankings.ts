@@ -62,7 +62,11 @@ async function storeLeagueSeason(tx: Database, roster: LeagueRoster, season: num
   await storeSeasonRanking(tx, season, leagueId, rankedRoster);
 }
 
-export function extractMemberScores(scores: RaceScores, overallRoster: Roster, { playerKeys }: Roster): BaseScores {
+export function extractMemberScores(
+  scores: RaceScores,
+  overallRoster: Roster,
+  { playerKeys }: Roster,
+): BaseScores {
   const overallIndexes = playerKeys.map((playerKey) => overallRoster.findIndex(playerKey));
 
   function extractValues(values: Uint8Array): Uint8Array {

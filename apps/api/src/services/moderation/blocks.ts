@@ -34,13 +34,22 @@ export async function listBlockedPlayers(
   return { entries: entries.map(({ player }) => player), nextCursor };
 }
 
-export async function setBlocked(db: Database, blockerId: string, blockedId: string, isBlocked: boolean): Promise<void> {
-  if (blockedId === blockerId) throw new RequestError('self_target', `Player ${blockerId} cannot block themselves`);
+export async function setBlocked(
+  db: Database,
+  blockerId: string,
+  blockedId: string,
+  isBlocked: boolean,
+): Promise<void> {
+  if (blockedId === blockerId)
+    throw new RequestError('self_target', `Player ${blockerId} cannot block themselves`);
   await db.transaction(async (tx) => {
     const { playerKey: blockerKey } = await lockPlayer(tx, blockerId);
     const { playerKey: blockedKey } = await lockPlayer(tx, blockedId);
     if (isBlocked) await tx.insert(blocks).values({ blockerKey, blockedKey }).onConflictDoNothing();
-    else await tx.delete(blocks).where(and(eq(blocks.blockerKey, blockerKey), eq(blocks.blockedKey, blockedKey)));
+    else
+      await tx
+        .delete(blocks)
+        .where(and(eq(blocks.blockerKey, blockerKey), eq(blocks.blockedKey, blockedKey)));
     await publishChatEvents(tx, [{ name: 'block', payload: { blockerId, blockedId, isBlocked } }]);
   });
 }

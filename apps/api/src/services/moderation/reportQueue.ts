@@ -65,17 +65,23 @@ export async function listOpenReports(
     .limit(limit + 1);
 
   const page = createPage(rows, limit, (row) => row.report_groups.firstReportId);
-  const entries = page.entries.map(({ report_groups: group, messages: message, leagues: league, profiles: profile }) => ({
-    targetId: group.targetId,
-    kind: getReportKind(group),
-    reportCount: group.reportCount,
-    reasons: group.reasons,
-    firstReportedAt: group.firstReportedAt,
-    messageText: message?.text ?? null,
-    player: profile && { userId: profile.id, pseudo: profile.pseudo ?? '', avatarUrl: getImageUrl(profile.avatarImageId) },
-    league: league && presentLeagueProfile(league),
-    canSuspend: profile?.role === 'player',
-  }));
+  const entries = page.entries.map(
+    ({ report_groups: group, messages: message, leagues: league, profiles: profile }) => ({
+      targetId: group.targetId,
+      kind: getReportKind(group),
+      reportCount: group.reportCount,
+      reasons: group.reasons,
+      firstReportedAt: group.firstReportedAt,
+      messageText: message?.text ?? null,
+      player: profile && {
+        userId: profile.id,
+        pseudo: profile.pseudo ?? '',
+        avatarUrl: getImageUrl(profile.avatarImageId),
+      },
+      league: league && presentLeagueProfile(league),
+      canSuspend: profile?.role === 'player',
+    }),
+  );
   return { entries, nextCursor: page.nextCursor };
 }
 
@@ -94,11 +100,17 @@ export function resolveReports(
 
     if (resolution === 'suspend_account') {
       if (!player || !canSuspend) {
-        throw new RequestError('not_suspendable', `Target ${targetId} belongs to no account, or to an operator`);
+        throw new RequestError(
+          'not_suspendable',
+          `Target ${targetId} belongs to no account, or to an operator`,
+        );
       }
       await suspendAccount(tx, now, player.userId);
     }
     if (resolution !== 'dismiss') await removeContent(tx, kind, targetId);
-    await tx.update(reports).set({ resolution, operatorId, resolvedAt: now }).where(and(isReportOpen, isTarget));
+    await tx
+      .update(reports)
+      .set({ resolution, operatorId, resolvedAt: now })
+      .where(and(isReportOpen, isTarget));
   });
 }

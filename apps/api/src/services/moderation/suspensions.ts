@@ -27,7 +27,10 @@ export async function liftSuspension(db: Database, userId: string): Promise<void
   requireRow(rows, `Player ${userId}`);
 }
 
-export async function listSuspendedPlayers(db: Database, { cursor = 0, limit }: PageQuery): Promise<Page<SuspendedPlayer>> {
+export async function listSuspendedPlayers(
+  db: Database,
+  { cursor = 0, limit }: PageQuery,
+): Promise<Page<SuspendedPlayer>> {
   const suspendedAt = sql`${profiles.suspendedAt}`.mapWith(profiles.suspendedAt);
   const rows = await db
     .select({ playerKey: playerKeyColumn, player: { ...publicPlayerColumns, suspendedAt } })

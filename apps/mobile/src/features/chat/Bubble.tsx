@@ -30,7 +30,13 @@ export function Bubble({ text, isOwn }: { text: string | null; isOwn: boolean })
           url === undefined ? (
             partText
           ) : (
-            <Text key={index} role="link" color={isOwn ? 'background' : 'info'} onPress={() => openLink(url)} style={styles.link}>
+            <Text
+              key={index}
+              role="link"
+              color={isOwn ? 'background' : 'info'}
+              onPress={() => openLink(url)}
+              style={styles.link}
+            >
               {partText}
             </Text>
           ),

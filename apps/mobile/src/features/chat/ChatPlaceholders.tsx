@@ -21,7 +21,16 @@ export function PlaceholderArea({ children }: { children: ReactNode }) {
 export function ChatSkeleton() {
   const { t } = useTranslation();
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')} fill inset gap="lg" justify="flex-end" style={styles.skeleton}>
+    <Column
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      fill
+      inset
+      gap="lg"
+      justify="flex-end"
+      style={styles.skeleton}
+    >
       {BUBBLE_WIDTHS.map((width) => (
         <Row key={width} align="flex-start">
           <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} />

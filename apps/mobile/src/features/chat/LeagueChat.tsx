@@ -23,7 +23,9 @@ function Conversation({ league, history }: { league: League; history: ChatHistor
 
   const pendingToggle = reactionMutation.isPending ? reactionMutation.variables : undefined;
   const messages = history.messages.map((message) =>
-    message.id === pendingToggle?.messageId ? replaceReaction(message, pendingToggle.expectedReaction) : message,
+    message.id === pendingToggle?.messageId
+      ? replaceReaction(message, pendingToggle.expectedReaction)
+      : message,
   );
 
   function reactToMessage(message: ChatMessage, emoji: ReactionEmoji) {
@@ -42,7 +44,12 @@ function Conversation({ league, history }: { league: League; history: ChatHistor
 
   return (
     <>
-      <MessageList leagueId={league.id} history={{ ...history, messages }} onReact={reactToMessage} onOpenMenu={openMenu} />
+      <MessageList
+        leagueId={league.id}
+        history={{ ...history, messages }}
+        onReact={reactToMessage}
+        onOpenMenu={openMenu}
+      />
       {selectedMessage && (
         <MessageMenu
           league={league}

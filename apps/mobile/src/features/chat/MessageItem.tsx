@@ -45,17 +45,26 @@ export function MessageItem({ row, onReact, onOpenMenu }: MessageHandlers & { ro
   return (
     <View style={[styles.item, isFirstOfGroup && styles.firstOfGroup]}>
       <View style={styles.gutter}>{!isOwn && isFirstOfGroup && <AuthorAvatar message={message} />}</View>
-      <Column fill align={isOwn ? 'flex-end' : 'flex-start'} style={isOwn ? styles.ownColumn : styles.otherColumn}>
+      <Column
+        fill
+        align={isOwn ? 'flex-end' : 'flex-start'}
+        style={isOwn ? styles.ownColumn : styles.otherColumn}
+      >
         {!isOwn && isFirstOfGroup && (
           <Row wrap gap="xs" style={styles.heading}>
-            <Text variant="captionStrong" style={styles.pseudo}>{pseudo}</Text>
+            <Text variant="captionStrong" style={styles.pseudo}>
+              {pseudo}
+            </Text>
             {timeText}
           </Row>
         )}
         {text === null ? (
           bubble
         ) : (
-          <LongPressTarget label={t('chat.messageLabel', { pseudo, time, text })} onLongPress={() => onOpenMenu(message)}>
+          <LongPressTarget
+            label={t('chat.messageLabel', { pseudo, time, text })}
+            onLongPress={() => onOpenMenu(message)}
+          >
             {bubble}
           </LongPressTarget>
         )}

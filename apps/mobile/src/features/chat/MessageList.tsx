@@ -57,12 +57,22 @@ function HistoryStart({ isComplete, isLoading, onLoad }: HistoryStartProps) {
   return <Button variant="plain" icon="refresh-cw" label={t('chat.loadOlder')} onPress={onLoad} />;
 }
 
-function ScrollToEndButton({ newMessageCount: count, onPress }: { newMessageCount: number; onPress: () => void }) {
+function ScrollToEndButton({
+  newMessageCount: count,
+  onPress,
+}: {
+  newMessageCount: number;
+  onPress: () => void;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = count > 0 ? t('chat.newMessages', { count }) : t('chat.scrollToEnd');
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.endButton, count > 0 && styles.accentButton]}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.endButton, count > 0 && styles.accentButton]}
+    >
       {count > 0 && (
         <Text variant="captionStrong" color="textOnAccent">
           {label}
@@ -89,7 +99,12 @@ export function MessageList({ leagueId, history, ...handlers }: MessageListProps
   const { messages, olderCursor } = history;
   const outbox = useChatOutboxStore((state) => state.messages);
   const outgoingMessages = outbox.filter((message) => message.leagueId === leagueId);
-  const rows = listChatRows({ messages, outgoingMessages, ownUserId, hasOlderMessages: olderCursor !== null });
+  const rows = listChatRows({
+    messages,
+    outgoingMessages,
+    ownUserId,
+    hasOlderMessages: olderCursor !== null,
+  });
   const lastOutgoingMessage = outgoingMessages.at(-1);
 
   useEffect(() => {
@@ -127,7 +142,11 @@ export function MessageList({ leagueId, history, ...handlers }: MessageListProps
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.historyStart}>
-            <HistoryStart isComplete={olderCursor === null} isLoading={olderRequest.isPending} onLoad={loadOlderMessages} />
+            <HistoryStart
+              isComplete={olderCursor === null}
+              isLoading={olderRequest.isPending}
+              onLoad={loadOlderMessages}
+            />
           </View>
         }
       />

@@ -63,19 +63,49 @@ function ModerationRows({ league, message, onOverlayChange }: ModerationRowsProp
   const pseudo = message.author?.pseudo;
   return (
     <>
-      {canReport && <MenuRow icon="flag" title={t('chat.actions.reportMessage')} onPress={() => onOverlayChange('report')} />}
-      {canBlock && <MenuRow icon="slash" title={t('chat.actions.block', { pseudo })} onPress={() => onOverlayChange('block')} />}
+      {canReport && (
+        <MenuRow
+          icon="flag"
+          title={t('chat.actions.reportMessage')}
+          onPress={() => onOverlayChange('report')}
+        />
+      )}
+      {canBlock && (
+        <MenuRow
+          icon="slash"
+          title={t('chat.actions.block', { pseudo })}
+          onPress={() => onOverlayChange('block')}
+        />
+      )}
       {canDelete && (
-        <MenuRow icon="trash-2" title={t('chat.actions.delete')} titleColor="danger" onPress={() => onOverlayChange('delete')} />
+        <MenuRow
+          icon="trash-2"
+          title={t('chat.actions.delete')}
+          titleColor="danger"
+          onPress={() => onOverlayChange('delete')}
+        />
       )}
       {canBan && (
-        <MenuRow icon="user-x" title={t('chat.actions.ban', { pseudo })} titleColor="danger" onPress={() => onOverlayChange('ban')} />
+        <MenuRow
+          icon="user-x"
+          title={t('chat.actions.ban', { pseudo })}
+          titleColor="danger"
+          onPress={() => onOverlayChange('ban')}
+        />
       )}
     </>
   );
 }
 
-function DeleteDialog({ messageId, isOpen, onClose }: { messageId: string; isOpen: boolean; onClose: () => void }) {
+function DeleteDialog({
+  messageId,
+  isOpen,
+  onClose,
+}: {
+  messageId: string;
+  isOpen: boolean;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const deleteMessage = useDeleteMessage();
   return (
@@ -127,11 +157,21 @@ export function MessageMenu({ league, message, overlay, onOverlayChange, onReact
         {text !== null && <TextActionRows text={text} onDone={closeOverlay} />}
         <ModerationRows league={league} message={message} onOverlayChange={onOverlayChange} />
       </Sheet>
-      <ReportSheet target={{ kind: 'message', id, name: title }} isOpen={overlay === 'report'} onClose={closeOverlay} />
+      <ReportSheet
+        target={{ kind: 'message', id, name: title }}
+        isOpen={overlay === 'report'}
+        onClose={closeOverlay}
+      />
       <DeleteDialog messageId={id} isOpen={overlay === 'delete'} onClose={closeOverlay} />
       {author && <BlockDialog player={author} isOpen={overlay === 'block'} onClose={closeOverlay} />}
       {author && (
-        <RemoveMemberDialog kind="ban" leagueId={league.id} member={author} isOpen={overlay === 'ban'} onClose={closeOverlay} />
+        <RemoveMemberDialog
+          kind="ban"
+          leagueId={league.id}
+          member={author}
+          isOpen={overlay === 'ban'}
+          onClose={closeOverlay}
+        />
       )}
     </>
   );

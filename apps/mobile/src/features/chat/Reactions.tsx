@@ -70,7 +70,13 @@ const useStyles = createThemedStyles((colors) => ({
   pills: { maxWidth: '100%', rowGap: 0, marginTop: -spacing.xs, marginBottom: -spacing.xs },
   frame: { borderWidth: 1, borderColor: colors.border, borderRadius: MIN_TOUCH_SIZE },
   pill: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-  picker: { flexDirection: 'row', justifyContent: 'space-between', gap: 2, paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
+  picker: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: 2,
+    paddingHorizontal: spacing.page,
+    paddingBottom: spacing.sm,
+  },
   choice: { flex: 1, maxWidth: 52, aspectRatio: 1, alignItems: 'center', backgroundColor: colors.surface },
   own: { backgroundColor: colors.selectedBackground, borderColor: colors.cardBorder },
 }));

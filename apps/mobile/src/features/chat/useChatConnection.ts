@@ -13,7 +13,8 @@ function refreshLeagues(): void {
 function handleServerEvents(socket: ChatSocket): void {
   socket.on('message', (payload) => {
     storeLiveEvent({ name: 'message', payload });
-    if (payload.author?.userId !== getSession()?.userId) updateUnreadCount(payload.leagueId, (count) => count + 1);
+    if (payload.author?.userId !== getSession()?.userId)
+      updateUnreadCount(payload.leagueId, (count) => count + 1);
   });
   socket.on('reaction', (payload) =>
     storeLiveEvent({ name: 'reaction', payload, isOwn: payload.userId === getSession()?.userId }),
@@ -24,7 +25,10 @@ function handleServerEvents(socket: ChatSocket): void {
     refreshLeagues();
   });
   // A player who is leaving or deleting the league must not see its refusal before the screen closes.
-  socket.on('evicted', ({ code }) => (code === 'banned' || queryClient.isMutating() === 0) && refreshLeagues());
+  socket.on(
+    'evicted',
+    ({ code }) => (code === 'banned' || queryClient.isMutating() === 0) && refreshLeagues(),
+  );
 }
 
 /**

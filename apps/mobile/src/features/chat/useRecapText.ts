@@ -25,7 +25,9 @@ export function useRecapText(recap: Recap) {
     const { winnerNames, finishTown: town } = recap;
     if (winnerNames.length === 0) return t('chat.recap.noWinner');
     const values = { names: joinNames(winnerNames), count: winnerNames.length };
-    return town === null ? t('chat.recap.wins', values) : contractArticle(t('chat.recap.winsIn', { ...values, town }));
+    return town === null
+      ? t('chat.recap.wins', values)
+      : contractArticle(t('chat.recap.winsIn', { ...values, town }));
   }
 
   function describeExactWinners(): string {
@@ -37,7 +39,9 @@ export function useRecapText(recap: Recap) {
 
   function describeLeader(): string | undefined {
     if (!recap.leader) return undefined;
-    return t(recap.isNewLeader ? 'chat.recap.takesLead' : 'chat.recap.keepsLead', { pseudo: recap.leader.pseudo });
+    return t(recap.isNewLeader ? 'chat.recap.takesLead' : 'chat.recap.keepsLead', {
+      pseudo: recap.leader.pseudo,
+    });
   }
 
   function describeMaluses(): string | undefined {
@@ -52,7 +56,10 @@ export function useRecapText(recap: Recap) {
 
   const stage = getStageName(recap.stageNumber);
   return {
-    label: t(recap.isProvisional ? 'chat.recap.provisionalLabel' : 'chat.recap.label', { race: recap.raceName, stage }),
+    label: t(recap.isProvisional ? 'chat.recap.provisionalLabel' : 'chat.recap.label', {
+      race: recap.raceName,
+      stage,
+    }),
     headline: describeWinner(),
     summary: [describeExactWinners(), describeLeader()].filter(Boolean).join(' · '),
     maluses: describeMaluses(),

@@ -22,7 +22,10 @@ function ReportedContent({ report: { kind, player, league, messageText } }: { re
       <>
         <Row gap="md">
           <RemoteAvatar name={league.name} imagePath={league.logoUrl} size={PICTURE_SIZE} />
-          <RowText title={league.name} subtitle={player ? t('chat.queue.owner', { pseudo: player.pseudo }) : undefined} />
+          <RowText
+            title={league.name}
+            subtitle={player ? t('chat.queue.owner', { pseudo: player.pseudo }) : undefined}
+          />
         </Row>
         {league.description !== null && <Text>{league.description}</Text>}
       </>
@@ -32,7 +35,11 @@ function ReportedContent({ report: { kind, player, league, messageText } }: { re
   return (
     <>
       <Row gap="md">
-        <RemoteAvatar name={pseudo} imagePath={player?.avatarUrl ?? null} size={kind === 'player' ? PICTURE_SIZE : undefined} />
+        <RemoteAvatar
+          name={pseudo}
+          imagePath={player?.avatarUrl ?? null}
+          size={kind === 'player' ? PICTURE_SIZE : undefined}
+        />
         <RowText title={pseudo} subtitle={league?.name} />
       </Row>
       {kind === 'message' && (
@@ -61,12 +68,22 @@ export function ReportCard({ report, onResolve }: ReportCardProps) {
 
   function renderAction(resolution: ReportResolution) {
     const color = resolution === 'dismiss' ? 'textPrimary' : 'danger';
-    return <Chip fill color={color} label={t(`chat.queue.${resolution}.action`)} onPress={() => onResolve(resolution)} />;
+    return (
+      <Chip
+        fill
+        color={color}
+        label={t(`chat.queue.${resolution}.action`)}
+        onPress={() => onResolve(resolution)}
+      />
+    );
   }
 
   return (
     <Card isMain={false} style={styles.card}>
-      <LabelRow label={t(`chat.queue.kinds.${kind}`)} detail={formatDate(report.firstReportedAt, 'dayMonth')} />
+      <LabelRow
+        label={t(`chat.queue.kinds.${kind}`)}
+        detail={formatDate(report.firstReportedAt, 'dayMonth')}
+      />
       <ReportedContent report={report} />
       <Text variant="caption" color="textSecondary">
         {summary.join(' · ')}

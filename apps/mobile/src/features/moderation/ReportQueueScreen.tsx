@@ -68,7 +68,10 @@ function ReportList() {
         data={reportsQuery.data.pages.flatMap(({ entries }) => entries)}
         keyExtractor={({ targetId }) => targetId}
         renderItem={({ item: report }) => (
-          <ReportCard report={report} onResolve={(resolution) => setDecision({ report, resolution, isOpen: true })} />
+          <ReportCard
+            report={report}
+            onResolve={(resolution) => setDecision({ report, resolution, isOpen: true })}
+          />
         )}
         ListEmptyComponent={
           <EmptyState title={t('chat.queue.emptyTitle')} message={t('chat.queue.emptyMessage')}>
@@ -76,7 +79,9 @@ function ReportList() {
           </EmptyState>
         }
       />
-      {decision && <DecisionDialog {...decision} onClose={() => setDecision({ ...decision, isOpen: false })} />}
+      {decision && (
+        <DecisionDialog {...decision} onClose={() => setDecision({ ...decision, isOpen: false })} />
+      )}
     </>
   );
 }
@@ -101,7 +106,9 @@ function SuspensionList() {
           mutation={liftSuspension}
         />
       )}
-      ListEmptyComponent={<EmptyState title={t('chat.suspensions.emptyTitle')} message={t('chat.suspensions.emptyMessage')} />}
+      ListEmptyComponent={
+        <EmptyState title={t('chat.suspensions.emptyTitle')} message={t('chat.suspensions.emptyMessage')} />
+      }
     />
   );
 }

@@ -24,7 +24,13 @@ interface RestrictedPlayerRowProps {
 }
 
 /** A blocked or suspended player, with the button that lifts the restriction. */
-export function RestrictedPlayerRow({ player, subtitle, actionLabel, successMessage, mutation }: RestrictedPlayerRowProps) {
+export function RestrictedPlayerRow({
+  player,
+  subtitle,
+  actionLabel,
+  successMessage,
+  mutation,
+}: RestrictedPlayerRowProps) {
   const { t } = useTranslation();
   const { userId, pseudo, avatarUrl } = player;
 
@@ -43,7 +49,12 @@ export function RestrictedPlayerRow({ player, subtitle, actionLabel, successMess
       <RemoteAvatar name={pseudo} imagePath={avatarUrl} />
       <RowText title={pseudo} subtitle={subtitle} />
       <Row>
-        <Chip label={actionLabel} aria-label={`${actionLabel} ${pseudo}`} disabled={mutation.isPending} onPress={liftRestriction} />
+        <Chip
+          label={actionLabel}
+          aria-label={`${actionLabel} ${pseudo}`}
+          disabled={mutation.isPending}
+          onPress={liftRestriction}
+        />
       </Row>
     </ListRow>
   );
