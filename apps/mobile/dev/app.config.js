@@ -2,6 +2,7 @@ module.exports = {
   name: 'Dossard',
   slug: 'dossard-preview',
   scheme: 'dossard',
+  version: require('../package.json').version,
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
   web: { output: 'single' },

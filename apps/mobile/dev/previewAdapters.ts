@@ -1,6 +1,8 @@
 import type { Adapters } from '@/device/adapters';
 import { showNotice } from '@/stores/notices';
 import { PreviewDatePicker } from './PreviewDatePicker';
+import { previewNotifications } from './previewNotifications';
+import { previewAppleSignIn, previewGoogleSignIn } from './previewSignIn';
 
 /** Browser stand-ins for the phone's services. */
 export const previewAdapters: Adapters = {
@@ -11,5 +13,8 @@ export const previewAdapters: Adapters = {
   },
   shareSheet: { shareText: async (message) => showNotice('success', message) },
   inAppBrowser: { openUrl: async (url) => void window.open(url, '_blank', 'noopener') },
+  notifications: previewNotifications,
+  appleSignIn: previewAppleSignIn,
+  googleSignIn: previewGoogleSignIn,
   DatePicker: PreviewDatePicker,
 };

@@ -3,6 +3,7 @@ import { setApiUrl } from './api/address';
 import { persistQueryCache } from './api/cachePersistence';
 import type { Adapters } from './device/adapters';
 import { i18n } from './i18n';
+import { rememberSignedOutLinks, usePendingLinkStore } from './stores/pendingLink';
 import { getLocale, usePreferencesStore } from './stores/preferences';
 import { useSaveQueueStore } from './stores/saveQueue';
 import { useServerClockStore } from './stores/serverClock';
@@ -15,9 +16,11 @@ export async function prepareApp({ secureStorage }: Adapters, apiUrl: string): P
   await Promise.all([
     loadAsync(fontAssets),
     restoreSession(secureStorage),
+    usePendingLinkStore.persist.rehydrate(),
     usePreferencesStore.persist.rehydrate(),
     useSaveQueueStore.persist.rehydrate(),
     useServerClockStore.persist.rehydrate(),
   ]);
+  rememberSignedOutLinks();
   await Promise.all([i18n.changeLanguage(getLocale()), persistQueryCache()]);
 }

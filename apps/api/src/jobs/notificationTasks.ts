@@ -1,4 +1,3 @@
-import { chatNotification } from '../services/notifications/chatPushes.ts';
 import { deliverBatch } from '../services/notifications/delivery.ts';
 import { registerDevice, registerDeviceJob } from '../services/notifications/devices.ts';
 import { enqueueDueReminders, reminderNotification } from '../services/notifications/reminders.ts';
@@ -20,5 +19,4 @@ export const notificationTasks = [
   defineTask(withdrawalNotification.job, (context, batch) =>
     deliverBatch(context, withdrawalNotification, batch),
   ),
-  defineTask(chatNotification.job, (context, batch) => deliverBatch(context, chatNotification, batch)),
 ];

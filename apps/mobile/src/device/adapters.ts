@@ -1,6 +1,9 @@
 import { type ComponentType, createContext, use } from 'react';
+import type { AppleSignIn } from './appleSignIn';
 import type { DatePickerProps } from './datePicker';
+import type { GoogleSignIn } from './googleSignIn';
 import type { InAppBrowser } from './inAppBrowser';
+import type { Notifications } from './notifications';
 import type { SecureStorage } from './secureStorage';
 import type { ShareSheet } from './shareSheet';
 
@@ -9,6 +12,10 @@ export interface Adapters {
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   inAppBrowser: InAppBrowser;
+  notifications: Notifications;
+  /** Null where the phone or the build lacks the provider. */
+  appleSignIn: AppleSignIn | null;
+  googleSignIn: GoogleSignIn | null;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

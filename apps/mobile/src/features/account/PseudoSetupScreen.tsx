@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '@/api/auth';
+import { AvatarPicker } from '@/features/avatar/AvatarPicker';
 import { Screen } from '@/features/common/Screen';
+import { Button } from '@/ui/Button';
 import { PageTitle } from '@/ui/Labels';
+import { Column, Row } from '@/ui/Layout';
 import { ScrollContent } from '@/ui/Scrollables';
-import { TextLink } from '@/ui/TextLink';
+import { Text } from '@/ui/Text';
 import { PseudoForm } from './PseudoForm';
+import { PublicPageLink } from './PublicPageLinks';
 
 export function PseudoSetupScreen() {
   const { t } = useTranslation();
@@ -13,8 +17,18 @@ export function PseudoSetupScreen() {
     <Screen isRoot label={t('account.pseudo.label')}>
       <ScrollContent>
         <PageTitle title={t('account.pseudo.title')} subtitle={t('account.pseudo.message')} />
-        <PseudoForm submitLabel={t('account.pseudo.submit')} />
-        <TextLink label={t('account.pseudo.useOtherAccount')} onPress={signOut.mutate} />
+        <Column gap="lg">
+          <AvatarPicker />
+          <PseudoForm submitLabel={t('account.pseudo.submit')} />
+          <Column inset>
+            <Text variant="caption" color="textSecondary" align="center">{t('account.pseudo.terms')}</Text>
+            <Row wrap gap="lg" justify="center">
+              <PublicPageLink page="terms" />
+              <PublicPageLink page="privacy" />
+            </Row>
+          </Column>
+          <Button variant="plain" label={t('account.pseudo.useOtherAccount')} isLoading={signOut.isPending} onPress={signOut.mutate} />
+        </Column>
       </ScrollContent>
     </Screen>
   );

@@ -1,23 +1,30 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useRequestCode } from '@/api/auth';
 import { Screen } from '@/features/common/Screen';
 import { useErrorMessage } from '@/features/common/useErrorMessage';
 import { isPlausibleEmail } from '@/game/accountForms';
 import { useFormat } from '@/i18n/useFormat';
+import { usePendingLinkStore } from '@/stores/pendingLink';
 import { createThemedStyles, spacing } from '@/theme';
 import { StageProfile } from '@/ui/artwork/StageProfile';
 import { Wordmark } from '@/ui/artwork/Wordmark';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
-import { Column } from '@/ui/Layout';
+import { Column, Row } from '@/ui/Layout';
+import { Banner } from '@/ui/Messages';
 import { ScrollContent } from '@/ui/Scrollables';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { TextLink } from '@/ui/TextLink';
 import { chooseLanguage, LANGUAGES } from './language';
+import { ProviderSignIn } from './ProviderSignIn';
+import { PublicPageLink } from './PublicPageLinks';
+
+/** On a shorter screen the artwork shrinks, to bring the ways of signing in into view. */
+const TALL_SCREEN_HEIGHT = 800;
 
 function LanguageSwitch() {
   const { t } = useTranslation();
@@ -79,6 +86,8 @@ function EmailForm() {
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+  const hasInvite = usePendingLinkStore(({ path }) => path?.startsWith('/invite/'));
   return (
     <Screen isRoot action={<LanguageSwitch />}>
       <ScrollContent>
@@ -89,15 +98,23 @@ export function WelcomeScreen() {
           </Text>
         </Column>
         <View style={styles.artwork}>
-          <StageProfile type="mountain" stageNumber={14} height={160} />
+          <StageProfile type="mountain" stageNumber={14} height={isTallScreen ? 160 : 72} />
         </View>
+        {hasInvite && (
+          <Column inset style={styles.invite}>
+            <Banner icon="users" message={t('account.welcome.invite')} />
+          </Column>
+        )}
         <EmailForm />
-        <Column inset align="center" style={styles.heading}>
-          <Text variant="caption" color="textSecondary">
-            {t('account.welcome.free')}
-          </Text>
+        <ProviderSignIn />
+        <Text variant="caption" color="textSecondary" align="center" style={styles.footnote}>
+          {t('account.welcome.free')}
+        </Text>
+        <Row inset wrap gap="lg" justify="center" style={styles.links}>
           <TextLink label={t('howToPlay.title')} onPress={() => router.push('/how-to-play')} />
-        </Column>
+          <PublicPageLink page="terms" />
+          <PublicPageLink page="privacy" />
+        </Row>
       </ScrollContent>
     </Screen>
   );
@@ -105,7 +122,10 @@ export function WelcomeScreen() {
 
 const useStyles = createThemedStyles((colors) => ({
   languages: { flexDirection: 'row', marginRight: spacing.md },
-  heading: { paddingTop: spacing.page, paddingBottom: spacing.md },
+  heading: { paddingVertical: spacing.md },
+  invite: { paddingBottom: spacing.lg },
+  footnote: { paddingTop: spacing.lg },
+  links: { rowGap: 0 },
   artwork: {
     marginBottom: spacing.xl,
     paddingRight: spacing.page,

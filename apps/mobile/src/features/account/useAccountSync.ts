@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useProfile, useUpdateProfile } from '@/api/profile';
+import { monitorSuspension, useProfile, useUpdateProfile } from '@/api/profile';
 import { useFormat } from '@/i18n/useFormat';
 import { getSession, setSession } from '@/stores/session';
 
@@ -10,6 +10,8 @@ export function useAccountSync(): void {
   const { mutate: updateProfile } = useUpdateProfile();
   const { locale } = useFormat();
   const isOnline = useIsOnline();
+
+  useEffect(() => monitorSuspension(), []);
 
   useEffect(() => {
     const session = getSession();

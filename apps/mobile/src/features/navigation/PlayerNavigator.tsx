@@ -1,8 +1,13 @@
 import { useSaveQueueSender } from '@/api/saves';
+import { PermissionPrompt } from '@/features/notifications/PermissionPrompt';
+import { useNotifications } from '@/features/notifications/useNotifications';
 import { StackNavigator } from './StackNavigator';
+import { usePendingLink } from './usePendingLink';
 
 /** The screens of a signed-in player, and the work that runs for as long as they are signed in. */
 export function PlayerNavigator() {
   useSaveQueueSender();
-  return <StackNavigator />;
+  usePendingLink();
+  useNotifications();
+  return (<><StackNavigator /><PermissionPrompt /></>);
 }

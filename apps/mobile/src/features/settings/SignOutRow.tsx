@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '@/api/auth';
+import { useProfile } from '@/api/profile';
 import { useQueuedSaves } from '@/stores/saveQueue';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { MenuRow } from '@/ui/ListRow';
@@ -9,10 +10,11 @@ export function SignOutRow() {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const queuedCount = useQueuedSaves().length;
+  const email = useProfile().data?.email ?? undefined;
   const signOut = useSignOut();
   return (
     <>
-      <MenuRow icon="log-out" title={t('account.settings.signOut')} onPress={() => setIsConfirming(true)} />
+      <MenuRow icon="log-out" title={t('account.settings.signOut')} subtitle={email} onPress={() => setIsConfirming(true)} />
       <ConfirmDialog
         isOpen={isConfirming}
         title={t('account.settings.signOutTitle')}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/api/connection';
+import { getErrorCode } from '@/api/errors';
+import { showNotice } from '@/stores/notices';
+import { SwitchRow } from '@/ui/SwitchRow';
+
+interface PreferenceSwitchProps {
+  title: string;
+  subtitle: string;
+  storedValue: boolean;
+  saveValue: (value: boolean) => Promise<unknown>;
+}
+
+/** A switch whose value is on the server. It moves at once, and moves back if the save fails. */
+export function PreferenceSwitch({ title, subtitle, storedValue, saveValue }: PreferenceSwitchProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [pendingChange, setPendingChange] = useState<{ value: boolean }>();
+
+  async function changeValue(value: boolean) {
+    const change = { value };
+    setPendingChange(change);
+    await saveValue(value).catch((error: unknown) => showNotice('error', t(`errors.${getErrorCode(error)}`)));
+    setPendingChange((latestChange) => (latestChange === change ? undefined : latestChange));
+  }
+
+  return (
+    <SwitchRow
+      title={title}
+      subtitle={subtitle}
+      value={pendingChange?.value ?? storedValue}
+      disabled={!isOnline}
+      onValueChange={(value) => void changeValue(value)}
+    />
+  );
+}
