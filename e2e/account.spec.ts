@@ -13,7 +13,10 @@ test('deleting the account returns to Welcome and ends the session', async ({ ap
   expect((await player.sendRequest('GET', '/me')).status).toBe(401);
 });
 
-test('a link opened while signed out survives a restart, sign-in and pseudo setup', async ({ api, openApp }) => {
+test('a link opened while signed out survives a restart, sign-in and pseudo setup', async ({
+  api,
+  openApp,
+}) => {
   const { stage } = await createRace(api);
   const page = await openApp(null, stage.pickPath);
   await page.waitForURL('/welcome');

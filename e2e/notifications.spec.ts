@@ -11,10 +11,13 @@ test('two hours before the deadline, only the player without a pick is reminded'
   test.slow();
   const { stage, riders, operator } = await createRace(api, { firstDeadlineInMs: 2 * REMINDER_LEAD_MS });
   const [anna, boris] = [await api.createPlayer('Anna'), await api.createPlayer('Boris')];
-  for (const player of [anna, boris]) await player.callApi('PUT', '/me/push-token', { token: player.id, platform: 'ios' });
+  for (const player of [anna, boris])
+    await player.callApi('PUT', '/me/push-token', { token: player.id, platform: 'ios' });
   await pickRider(boris, stage, riders[0]);
 
-  await operator.callApi('PATCH', `/operator/stages/${stage.id}`, { deadline: new Date(Date.now() + REMINDER_LEAD_MS) });
+  await operator.callApi('PATCH', `/operator/stages/${stage.id}`, {
+    deadline: new Date(Date.now() + REMINDER_LEAD_MS),
+  });
 
   await expect
     .poll(() => api.callApi('GET', `/dev/pushes?userId=${anna.id}`), { timeout: REMINDER_TIMEOUT_MS })

@@ -74,11 +74,24 @@ export default function createConfig(): ExpoConfig {
       '@react-native-community/datetimepicker',
       'expo-apple-authentication',
       'expo-font',
-      ['expo-image-picker', { photosPermission: PHOTO_PERMISSION_TEXTS.en, cameraPermission: false, microphonePermission: false }],
+      [
+        'expo-image-picker',
+        { photosPermission: PHOTO_PERMISSION_TEXTS.en, cameraPermission: false, microphonePermission: false },
+      ],
       ['expo-localization', { supportedLocales: ['en', 'fr'] }],
-      ['expo-notifications', { icon: './assets/notification-icon.png', color: NOTIFICATION_COLOR, defaultChannel: 'deadlineReminder' }],
+      [
+        'expo-notifications',
+        {
+          icon: './assets/notification-icon.png',
+          color: NOTIFICATION_COLOR,
+          defaultChannel: 'deadlineReminder',
+        },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
-      ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: ACCENT_COLOR }],
+      [
+        'expo-splash-screen',
+        { image: './assets/splash.png', imageWidth: 200, backgroundColor: ACCENT_COLOR },
+      ],
       ...listGooglePlugins(),
     ],
     experiments: { typedRoutes: true, reactCompiler: true },

@@ -31,7 +31,12 @@ test('settings', async ({ api, demo, openApp, captureScreen, texts }) => {
   const { settings, notifications, deletion, pseudo } = texts.account;
   const page = await openApp(demo.player, '/settings');
   await captureScreen(page, 'account-settings');
-  const rowTitles = { pseudo: pseudo.field, races: notifications.races.title, 'sign-out': settings.signOut, deletion: deletion.action };
+  const rowTitles = {
+    pseudo: pseudo.field,
+    races: notifications.races.title,
+    'sign-out': settings.signOut,
+    deletion: deletion.action,
+  };
   for (const [name, title] of Object.entries(rowTitles)) {
     await page.getByRole('button', { name: title }).click();
     await captureScreen(page, `account-settings-${name}`);
@@ -43,7 +48,14 @@ test('settings', async ({ api, demo, openApp, captureScreen, texts }) => {
   await captureScreen(page, 'account-settings-offline');
 });
 
-test('notification permission', async ({ api, demo: { race }, openApp, captureScreen, texts, colorScheme }) => {
+test('notification permission', async ({
+  api,
+  demo: { race },
+  openApp,
+  captureScreen,
+  texts,
+  colorScheme,
+}) => {
   const { prompt } = texts.account.notifications;
   const player = await api.createPlayer(`Rookie_${colorScheme}`);
   const page = await openApp(player, `/races/${race.id}/stages/${race.stages.at(-1).id}/pick`);

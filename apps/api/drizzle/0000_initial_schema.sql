@@ -517,6 +517,7 @@ ALTER TABLE "stage_aggregates" ADD CONSTRAINT "stage_aggregates_stage_id_stages_
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "profiles_avatar_image_id_index" ON "profiles" USING btree ("avatar_image_id");--> statement-breakpoint
 CREATE INDEX "profiles_pseudo_prefix_index" ON "profiles" USING btree ("pseudo_key" collate "C");--> statement-breakpoint
+CREATE INDEX "profiles_suspended_index" ON "profiles" USING btree ("player_key") WHERE suspended_at is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_created_at_index" ON "sign_in_codes" USING btree ("email","created_at");--> statement-breakpoint

@@ -7,12 +7,16 @@ const LAUNCH_ROUTE_KEY = 'dossard.previewLaunchRoute';
 const PERMISSIONS: NotificationPermission[] = ['granted', 'requestable', 'denied'];
 
 async function askForPermission(): Promise<void> {
-  localStorage.setItem(PERMISSION_KEY, window.confirm('Allow Dossard to send notifications?') ? 'granted' : 'denied');
+  localStorage.setItem(
+    PERMISSION_KEY,
+    window.confirm('Allow Dossard to send notifications?') ? 'granted' : 'denied',
+  );
 }
 
 /** A browser dialog plays the system's dialog and settings. The pushes themselves are listed on the API's /dev page. */
 export const previewNotifications: Notifications = {
-  getPermission: async () => PERMISSIONS.find((permission) => permission === localStorage.getItem(PERMISSION_KEY)) ?? 'granted',
+  getPermission: async () =>
+    PERMISSIONS.find((permission) => permission === localStorage.getItem(PERMISSION_KEY)) ?? 'granted',
   requestPermission: askForPermission,
   openSystemSettings: askForPermission,
   setChannel: async () => {},

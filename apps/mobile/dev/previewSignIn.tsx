@@ -22,7 +22,11 @@ function AppleButton({ onPress }: { onPress: () => void }) {
 
 export const previewAppleSignIn: AppleSignIn = {
   Button: AppleButton,
-  requestCredential: async () => ({ identityToken: 'apple@dossard.test', authorizationCode: 'preview', nonce: 'preview' }),
+  requestCredential: async () => ({
+    identityToken: 'apple@dossard.test',
+    authorizationCode: 'preview',
+    nonce: 'preview',
+  }),
 };
 
 export const previewGoogleSignIn: GoogleSignIn = {

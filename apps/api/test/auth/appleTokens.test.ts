@@ -29,7 +29,10 @@ async function startAppleMock({ failureCount = 0 } = {}) {
   const server = app.listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => once(server.close(), 'close'));
-  context.appleTokenClient = await createAppleTokenClient(APPLE_SETTINGS, `http://127.0.0.1:${server.address().port}`);
+  context.appleTokenClient = await createAppleTokenClient(
+    APPLE_SETTINGS,
+    `http://127.0.0.1:${server.address().port}`,
+  );
   return requests;
 }
 
@@ -47,7 +50,9 @@ it('exchanges the authorization code after sign-in', async () => {
   await signInWithApple();
   await runJobs(context);
 
-  expect(requests).toMatchObject([{ path: '/auth/token', client_id: 'app.dossard', grant_type: 'authorization_code', code: 'code-1' }]);
+  expect(requests).toMatchObject([
+    { path: '/auth/token', client_id: 'app.dossard', grant_type: 'authorization_code', code: 'code-1' },
+  ]);
 });
 
 it("signs the client secret with the team's key", async () => {
@@ -55,7 +60,9 @@ it("signs the client secret with the team's key", async () => {
   await signInWithApple();
   await runJobs(context);
 
-  const secret = await jwtVerify(requests[0].client_secret, publicKey, { currentDate: context.clock.getTime() });
+  const secret = await jwtVerify(requests[0].client_secret, publicKey, {
+    currentDate: context.clock.getTime(),
+  });
 
   expect(secret).toMatchObject({
     protectedHeader: { alg: 'ES256', kid: 'KEY1234567' },
@@ -83,12 +90,18 @@ it.each([
   await account.delete('/account').expect(204);
   await runJobs(context);
 
-  expect(requests.at(-1)).toMatchObject({ path: '/auth/revoke', token: 'refresh-token-1', token_type_hint: 'refresh_token' });
+  expect(requests.at(-1)).toMatchObject({
+    path: '/auth/revoke',
+    token: 'refresh-token-1',
+    token_type_hint: 'refresh_token',
+  });
 });
 
 it.each([
   { changes: { APPLE_KEY_ID: undefined }, expected: 'Apple sign-in also needs APPLE_KEY_ID' },
   { changes: { APPLE_PRIVATE_KEY: 'not-a-key' }, expected: 'Invalid configuration: APPLE_PRIVATE_KEY' },
 ])('refuses to start with "$expected"', async ({ changes, expected }) => {
-  await expect(createAppleTokenClient({ ...APPLE_SETTINGS, ...changes }, context.url)).rejects.toThrow(expected);
+  await expect(createAppleTokenClient({ ...APPLE_SETTINGS, ...changes }, context.url)).rejects.toThrow(
+    expected,
+  );
 });

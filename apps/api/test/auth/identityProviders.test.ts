@@ -9,7 +9,12 @@ const context = setUpTestContext({ APPLE_CLIENT_ID: 'app.dossard', GOOGLE_WEB_CL
 const NONCE = 'abc';
 const NONCE_DIGEST = 'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad';
 const PROVIDER_CLAIMS = {
-  apple: { iss: 'https://appleid.apple.com', aud: 'app.dossard', nonce: NONCE_DIGEST, email_verified: 'true' },
+  apple: {
+    iss: 'https://appleid.apple.com',
+    aud: 'app.dossard',
+    nonce: NONCE_DIGEST,
+    email_verified: 'true',
+  },
   google: { iss: 'https://accounts.google.com', aud: 'web-client', email_verified: true },
 };
 
@@ -28,11 +33,15 @@ function createClaims(provider, overrides) {
 }
 
 function signToken(provider, claims, { privateKey } = providerKeys, kid = 'key-1') {
-  return new SignJWT(createClaims(provider, claims)).setProtectedHeader({ alg: 'RS256', kid }).sign(privateKey);
+  return new SignJWT(createClaims(provider, claims))
+    .setProtectedHeader({ alg: 'RS256', kid })
+    .sign(privateKey);
 }
 
 function sendToken(provider, identityToken) {
-  return createClient(context).post(`/auth/${provider}`).send({ identityToken, nonce: NONCE, authorizationCode: 'code-1', locale: 'fr' });
+  return createClient(context)
+    .post(`/auth/${provider}`)
+    .send({ identityToken, nonce: NONCE, authorizationCode: 'code-1', locale: 'fr' });
 }
 
 async function signInWithClaims(provider, claims) {
@@ -107,8 +116,11 @@ describe.each(['apple', 'google'])('%s sign-in', (provider) => {
   });
 });
 
-it.each([undefined, NONCE, 'other-digest'])('rejects an Apple token whose nonce claim is %j', async (nonce) => {
-  const response = await sendToken('apple', await signToken('apple', { nonce }));
+it.each([undefined, NONCE, 'other-digest'])(
+  'rejects an Apple token whose nonce claim is %j',
+  async (nonce) => {
+    const response = await sendToken('apple', await signToken('apple', { nonce }));
 
-  expect(response.body.error.code).toBe('invalid_identity_token');
-});
+    expect(response.body.error.code).toBe('invalid_identity_token');
+  },
+);

@@ -28,7 +28,9 @@ it('loads an adapter that is a class instance', async () => {
 });
 
 it('refuses a configuration without an adapter', () => {
-  expect(() => parseConfig(configSchema, { ...DEV_SETTINGS, PUSH_ADAPTER_MODULE: undefined })).toThrow('PUSH_ADAPTER_MODULE is not set');
+  expect(() => parseConfig(configSchema, { ...DEV_SETTINGS, PUSH_ADAPTER_MODULE: undefined })).toThrow(
+    'PUSH_ADAPTER_MODULE is not set',
+  );
 });
 
 it('refuses a module that does not exist', async () => {

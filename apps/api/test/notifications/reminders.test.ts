@@ -4,13 +4,21 @@ import { HOUR_MS, MINUTE_MS } from '../../src/rules/time.ts';
 import { enqueueDueReminders } from '../../src/services/notifications/reminders.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { runJobs } from '../support/jobs.ts';
-import { listPushBodies, runReminders, setTimeBeforeDeadline, signInPlayerWithDevice } from '../support/notifications.ts';
+import {
+  listPushBodies,
+  runReminders,
+  setTimeBeforeDeadline,
+  signInPlayerWithDevice,
+} from '../support/notifications.ts';
 import { assertSuccess, cancelStage, createOpenStage, pickRider } from '../support/races.ts';
 
 const context = setUpTestContext();
 
 async function createUnpickedStage(playerOptions) {
-  return { ...(await createOpenStage(context)), player: await signInPlayerWithDevice(context, playerOptions) };
+  return {
+    ...(await createOpenStage(context)),
+    player: await signInPlayerWithDevice(context, playerOptions),
+  };
 }
 
 async function enqueueReminders(stage) {
@@ -57,7 +65,9 @@ describe('two hours before the deadline', () => {
 
     await runReminders(context, stage);
 
-    expect(listPushBodies(context, player)).toEqual(['Étape 1\u00a0: tu n’as pas encore de prono. Clôture dans 2 heures.']);
+    expect(listPushBodies(context, player)).toEqual([
+      'Étape 1\u00a0: tu n’as pas encore de prono. Clôture dans 2 heures.',
+    ]);
   });
 
   it('sends none for a cancelled stage', async () => {
@@ -114,7 +124,9 @@ describe('timing', () => {
 
     await runReminders(context, stage, 35 * MINUTE_MS);
 
-    expect(listPushBodies(context, player)).toEqual(['Stage 1: you have no pick yet. Picks close in 35 minutes.']);
+    expect(listPushBodies(context, player)).toEqual([
+      'Stage 1: you have no pick yet. Picks close in 35 minutes.',
+    ]);
   });
 
   it('follows a postponed deadline', async () => {

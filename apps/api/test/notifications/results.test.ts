@@ -22,7 +22,12 @@ describe('a published result', () => {
     await scoreStage(context, stage, riders);
 
     expect(context.pushGateway.pushes).toMatchObject([
-      { title: 'Tour de Test', body: 'Stage 1: 3 points, you are 1st', route: `/races/${race.id}/stages/${stage.id}/result`, channelId: 'results' },
+      {
+        title: 'Tour de Test',
+        body: 'Stage 1: 3 points, you are 1st',
+        route: `/races/${race.id}/stages/${stage.id}/result`,
+        channelId: 'results',
+      },
     ]);
   });
 
@@ -34,7 +39,10 @@ describe('a published result', () => {
 
     await scoreStage(context, stages[1], riders);
 
-    expect(listPushBodies(context, player)).toEqual(['Stage 1: 3 points, you are 2nd', 'Stage 2: 1 point, you move up to 1st']);
+    expect(listPushBodies(context, player)).toEqual([
+      'Stage 1: 3 points, you are 2nd',
+      'Stage 2: 1 point, you move up to 1st',
+    ]);
   });
 
   it('counts the joker', async () => {
@@ -101,17 +109,42 @@ describe('a second publication', () => {
 
     await scoreStage(context, stage, [first, second, fourth, third, ...otherRiders]);
 
-    expect(context.pushGateway.pushes).toMatchObject([{ userId: player.id, body: 'Stage 1 (updated): 4 points, you are 2nd' }]);
+    expect(context.pushGateway.pushes).toMatchObject([
+      { userId: player.id, body: 'Stage 1 (updated): 4 points, you are 2nd' },
+    ]);
   });
 });
 
 it.each([
   { locale: 'en', stageNumber: 13, rank: 2, movement: 4, expected: 'Stage 13: 3 points, you move up to 2nd' },
-  { locale: 'en', stageNumber: 0, rank: 1012, movement: -1, expected: 'Prologue: 3 points, you drop to 1,012th' },
-  { locale: 'fr', stageNumber: 13, rank: 1, movement: 1, expected: 'Étape 13\u00a0: 3 points, tu montes à la 1re place' },
-  { locale: 'fr', stageNumber: 13, rank: 23, movement: 0, expected: 'Étape 13\u00a0: 3 points, tu es à la 23e place' },
+  {
+    locale: 'en',
+    stageNumber: 0,
+    rank: 1012,
+    movement: -1,
+    expected: 'Prologue: 3 points, you drop to 1,012th',
+  },
+  {
+    locale: 'fr',
+    stageNumber: 13,
+    rank: 1,
+    movement: 1,
+    expected: 'Étape 13\u00a0: 3 points, tu montes à la 1re place',
+  },
+  {
+    locale: 'fr',
+    stageNumber: 13,
+    rank: 23,
+    movement: 0,
+    expected: 'Étape 13\u00a0: 3 points, tu es à la 23e place',
+  },
 ])('formats "$expected"', ({ locale, stageNumber, rank, movement, expected }) => {
-  const text = formatResult(locale, { stageNumber, edition: 'official', points: 3, standing: { rank, movement } });
+  const text = formatResult(locale, {
+    stageNumber,
+    edition: 'official',
+    points: 3,
+    standing: { rank, movement },
+  });
 
   expect(text).toBe(expected);
 });

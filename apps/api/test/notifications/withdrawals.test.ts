@@ -57,7 +57,9 @@ it('alerts a player whose team has lost its last rider', async () => {
 
   await withdrawRiders(race, riders.slice(0, 4));
 
-  expect(listPushBodies(context, player)).toEqual(['Stage 1: Team Alpha is out of the race. Change your pick before the deadline.']);
+  expect(listPushBodies(context, player)).toEqual([
+    'Stage 1: Team Alpha is out of the race. Change your pick before the deadline.',
+  ]);
 });
 
 it('leads to the jerseys when an open jersey pick withdraws', async () => {
@@ -66,7 +68,9 @@ it('leads to the jerseys when an open jersey pick withdraws', async () => {
 
   await withdrawRiders(race, [rider]);
 
-  expect(context.pushGateway.pushes).toMatchObject([{ userId: player.id, route: `/races/${race.id}/jerseys` }]);
+  expect(context.pushGateway.pushes).toMatchObject([
+    { userId: player.id, route: `/races/${race.id}/jerseys` },
+  ]);
 });
 
 it('sends no alert for a jersey pick that is locked', async () => {

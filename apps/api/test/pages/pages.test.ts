@@ -91,7 +91,10 @@ describe('deletion page', () => {
   it('deletes the account with the e-mailed code', async () => {
     const player = await signInPlayer(context, { email: EMAIL });
 
-    const { text } = await postForm('/delete-account/confirm', { email: EMAIL, code: await receiveDeletionCode() });
+    const { text } = await postForm('/delete-account/confirm', {
+      email: EMAIL,
+      code: await receiveDeletionCode(),
+    });
 
     expect(text).toContain('Your account is deleted');
     expect((await player.get('/me')).status).toBe(401);
@@ -107,20 +110,29 @@ describe('deletion page', () => {
     const player = await signInPlayer(context, { email: EMAIL });
     await receiveDeletionCode();
 
-    const { text } = await postForm('/delete-account/confirm', { email: EMAIL, code: WRONG_CODE }).expect(400);
+    const { text } = await postForm('/delete-account/confirm', { email: EMAIL, code: WRONG_CODE }).expect(
+      400,
+    );
 
     expect(text).toContain('That code is wrong or has expired.');
     expect((await player.get('/me')).status).toBe(200);
   });
 
   it('keeps the choice to erase messages after a wrong code', async () => {
-    const { text } = await postForm('/delete-account/confirm', { email: EMAIL, code: WRONG_CODE, shouldEraseMessages: 'on' });
+    const { text } = await postForm('/delete-account/confirm', {
+      email: EMAIL,
+      code: WRONG_CODE,
+      shouldEraseMessages: 'on',
+    });
 
     expect(text).toContain('type="checkbox" checked');
   });
 
   it('tells the owner of an address that it has no account', async () => {
-    const { text } = await postForm('/delete-account/confirm', { email: EMAIL, code: await receiveDeletionCode() });
+    const { text } = await postForm('/delete-account/confirm', {
+      email: EMAIL,
+      code: await receiveDeletionCode(),
+    });
 
     expect(text).toContain('No Dossard account has this address.');
   });

@@ -25,7 +25,8 @@ export function useUpdateProfile() {
   return api.useMutation('patch', '/me', {
     onSuccess(profile, { body }) {
       // Rankings, member lists and chats all show the pseudo.
-      if (body?.pseudo !== undefined) void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[1] !== '/me' });
+      if (body?.pseudo !== undefined)
+        void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[1] !== '/me' });
       storeProfile(profile);
     },
   });

@@ -43,7 +43,8 @@ async function requestCredential(): Promise<AppleCredential | null> {
       requestedScopes: [AppleAuthenticationScope.EMAIL],
       nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
     });
-    if (!identityToken || !authorizationCode) throw new Error('Apple returned no identityToken or authorizationCode');
+    if (!identityToken || !authorizationCode)
+      throw new Error('Apple returned no identityToken or authorizationCode');
     return { identityToken, authorizationCode, nonce };
   } catch (error) {
     if (error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED') return null;

@@ -43,7 +43,10 @@ export const nativeNotifications: Notifications = {
   async setChannel(category, name) {
     if (Platform.OS !== 'android') return;
     const { HIGH, DEFAULT } = ExpoNotifications.AndroidImportance;
-    await ExpoNotifications.setNotificationChannelAsync(category, { name, importance: category === 'results' ? DEFAULT : HIGH });
+    await ExpoNotifications.setNotificationChannelAsync(category, {
+      name,
+      importance: category === 'results' ? DEFAULT : HIGH,
+    });
   },
 
   async getDevice() {
@@ -68,7 +71,12 @@ export const nativeNotifications: Notifications = {
       async handleNotification(notification) {
         const isShown = shouldShow(getRoute(notification));
         // Android shows no banner for a silent notification.
-        return { shouldShowBanner: isShown, shouldShowList: isShown, shouldPlaySound: isShown, shouldSetBadge: false };
+        return {
+          shouldShowBanner: isShown,
+          shouldShowList: isShown,
+          shouldPlaySound: isShown,
+          shouldSetBadge: false,
+        };
       },
     });
     return () => ExpoNotifications.setNotificationHandler(null);

@@ -4,7 +4,8 @@ export type AppPath = Extract<Href, string>;
 
 const LINK_PATTERN = /^(?:dossard:|https?:\/\/[^/]+)\/*(.*)$/;
 /** Home, the screens that need no player, and the address that starts a development build. */
-const IGNORED_PATH_PATTERN = /^\/(welcome|code|pseudo|suspended|how-to-play|expo-development-client)?([/?#]|$)/;
+const IGNORED_PATH_PATTERN =
+  /^\/(welcome|code|pseudo|suspended|how-to-play|expo-development-client)?([/?#]|$)/;
 
 /** Refuses an absolute or protocol-relative URL, which the router would open outside the app. */
 export function isAppPath(value: unknown): value is AppPath {

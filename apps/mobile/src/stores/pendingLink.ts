@@ -4,7 +4,9 @@ import { createPersistedStore } from './deviceStorage';
 import { getSession } from './session';
 
 /** The screen to open after sign-in. It is stored because the system may end the app while the player reads the code. */
-export const usePendingLinkStore = createPersistedStore<{ path: AppPath | null }>('pendingLink', { path: null });
+export const usePendingLinkStore = createPersistedStore<{ path: AppPath | null }>('pendingLink', {
+  path: null,
+});
 
 function rememberLink(url: string | null): void {
   const path = url && getLinkedPath(url);

@@ -9,7 +9,11 @@ interface Preferences {
   isPermissionBannerDismissed: boolean;
 }
 
-export const usePreferencesStore = createPersistedStore<Preferences>('preferences', { locale: null, hasSeenPermissionPrompt: false, isPermissionBannerDismissed: false });
+export const usePreferencesStore = createPersistedStore<Preferences>('preferences', {
+  locale: null,
+  hasSeenPermissionPrompt: false,
+  isPermissionBannerDismissed: false,
+});
 
 /** Returns the chosen language, or else the first of the device's languages that the app speaks. */
 export function getLocale(): Locale {

@@ -28,7 +28,9 @@ export const profiles = pgTable(
   (table) => [
     index().on(table.avatarImageId),
     index('profiles_pseudo_prefix_index').on(sql`${table.pseudoKey} collate "C"`),
-    index('profiles_suspended_index').on(table.playerKey).where(sql`suspended_at is not null`),
+    index('profiles_suspended_index')
+      .on(table.playerKey)
+      .where(sql`suspended_at is not null`),
   ],
 );
 

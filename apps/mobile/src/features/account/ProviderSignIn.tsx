@@ -28,8 +28,12 @@ export function ProviderSignIn() {
           {t(isPending ? 'account.welcome.signingIn' : 'account.welcome.or')}
         </Text>
       </Row>
-      {appleSignIn && <appleSignIn.Button onPress={() => startSignIn(() => signInWithApple(appleSignIn, locale))} />}
-      {googleSignIn && <GoogleButton onPress={() => startSignIn(() => signInWithGoogle(googleSignIn, locale))} />}
+      {appleSignIn && (
+        <appleSignIn.Button onPress={() => startSignIn(() => signInWithApple(appleSignIn, locale))} />
+      )}
+      {googleSignIn && (
+        <GoogleButton onPress={() => startSignIn(() => signInWithGoogle(googleSignIn, locale))} />
+      )}
       <ErrorText message={error ? t(`errors.${errorCode}`) : undefined} />
     </Column>
   );

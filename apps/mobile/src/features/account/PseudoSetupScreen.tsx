@@ -21,13 +21,20 @@ export function PseudoSetupScreen() {
           <AvatarPicker />
           <PseudoForm submitLabel={t('account.pseudo.submit')} />
           <Column inset>
-            <Text variant="caption" color="textSecondary" align="center">{t('account.pseudo.terms')}</Text>
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('account.pseudo.terms')}
+            </Text>
             <Row wrap gap="lg" justify="center">
               <PublicPageLink page="terms" />
               <PublicPageLink page="privacy" />
             </Row>
           </Column>
-          <Button variant="plain" label={t('account.pseudo.useOtherAccount')} isLoading={signOut.isPending} onPress={signOut.mutate} />
+          <Button
+            variant="plain"
+            label={t('account.pseudo.useOtherAccount')}
+            isLoading={signOut.isPending}
+            onPress={signOut.mutate}
+          />
         </Column>
       </ScrollContent>
     </Screen>

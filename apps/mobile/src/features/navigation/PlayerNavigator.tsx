@@ -1,4 +1,5 @@
 import { useSaveQueueSender } from '@/api/saves';
+import { BadgeCelebration } from '@/features/badges/BadgeCelebration';
 import { PermissionPrompt } from '@/features/notifications/PermissionPrompt';
 import { useNotifications } from '@/features/notifications/useNotifications';
 import { StackNavigator } from './StackNavigator';
@@ -9,5 +10,11 @@ export function PlayerNavigator() {
   useSaveQueueSender();
   usePendingLink();
   useNotifications();
-  return (<><StackNavigator /><PermissionPrompt /></>);
+  return (
+    <>
+      <StackNavigator />
+      <PermissionPrompt />
+      <BadgeCelebration />
+    </>
+  );
 }

@@ -22,11 +22,20 @@ export function PermissionNotice({ onDismiss }: { onDismiss?: () => void }) {
         <Column fill>
           <Text variant="caption">{t('account.notifications.off')}</Text>
           <Text variant="captionStrong" color="info">
-            {t(permission === 'denied' ? 'account.notifications.openSettings' : 'account.notifications.turnOn')}
+            {t(
+              permission === 'denied' ? 'account.notifications.openSettings' : 'account.notifications.turnOn',
+            )}
           </Text>
         </Column>
       </Touchable>
-      {onDismiss && <IconButton icon="x" color="textSecondary" label={t('account.notifications.dismiss')} onPress={onDismiss} />}
+      {onDismiss && (
+        <IconButton
+          icon="x"
+          color="textSecondary"
+          label={t('account.notifications.dismiss')}
+          onPress={onDismiss}
+        />
+      )}
     </Card>
   );
 }
@@ -37,10 +46,19 @@ export function PermissionBanner() {
   const { hasSeenPermissionPrompt, isPermissionBannerDismissed } = usePreferencesStore();
   const hasDeclined = permission === 'denied' || hasSeenPermissionPrompt;
   if (!hasDeclined || isPermissionBannerDismissed) return null;
-  return <PermissionNotice onDismiss={() => usePreferencesStore.setState({ isPermissionBannerDismissed: true })} />;
+  return (
+    <PermissionNotice onDismiss={() => usePreferencesStore.setState({ isPermissionBannerDismissed: true })} />
+  );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, marginTop: spacing.xs, marginBottom: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    padding: 0,
+    marginTop: spacing.xs,
+    marginBottom: spacing.md,
+  },
   action: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
 });

@@ -10,7 +10,8 @@ export function useNotificationPermission() {
     staleTime: 0,
   });
   const { mutate: enableNotifications } = useMutation({
-    mutationFn: () => (permission === 'denied' ? notifications.openSystemSettings() : notifications.requestPermission()),
+    mutationFn: () =>
+      permission === 'denied' ? notifications.openSystemSettings() : notifications.requestPermission(),
     onSettled: () => refetch(),
   });
   return { permission, enableNotifications };

@@ -36,7 +36,10 @@ export function useNotifications(): void {
   useEffect(() => notifications.subscribeToTaps(openTappedRoute), [notifications]);
 
   useEffect(
-    () => notifications.setForegroundFilter((route) => !isAppPath(route) || !isRouteOnScreen(route, pathname, params)),
+    () =>
+      notifications.setForegroundFilter(
+        (route) => !isAppPath(route) || !isRouteOnScreen(route, pathname, params),
+      ),
     [notifications, pathname, params],
   );
 }

@@ -40,7 +40,11 @@ export function DeleteAccountRow() {
         isDestructive
         isLoading={deleteAccount.isPending}
         error={error}
-        onConfirm={() => deleteAccount.mutate({ params: { query: { messages: shouldEraseMessages ? 'erase' : 'anonymize' } } })}
+        onConfirm={() =>
+          deleteAccount.mutate({
+            params: { query: { messages: shouldEraseMessages ? 'erase' : 'anonymize' } },
+          })
+        }
         onCancel={() => setIsConfirming(false)}
       >
         <View style={styles.fullWidth}>

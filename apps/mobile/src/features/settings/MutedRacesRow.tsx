@@ -21,7 +21,11 @@ export function MutedRacesRow({ mutedRaceIds }: { mutedRaceIds: string[] }) {
       <MenuRow
         icon="bell"
         title={t('account.notifications.races.title')}
-        subtitle={count === 0 ? t('account.notifications.races.all') : t('account.notifications.races.muted', { count })}
+        subtitle={
+          count === 0
+            ? t('account.notifications.races.all')
+            : t('account.notifications.races.muted', { count })
+        }
         onPress={() => setIsOpen(true)}
       />
       <Sheet
@@ -37,7 +41,9 @@ export function MutedRacesRow({ mutedRaceIds }: { mutedRaceIds: string[] }) {
             title={race.name}
             subtitle={`${t(`races.categories.${race.category}`)} · ${formatRaceDates(race)}`}
             storedValue={!mutedRaceIds.includes(race.id)}
-            saveValue={(isFollowed) => muteRace.mutateAsync({ params: { path: { id: race.id } }, body: { isMuted: !isFollowed } })}
+            saveValue={(isFollowed) =>
+              muteRace.mutateAsync({ params: { path: { id: race.id } }, body: { isMuted: !isFollowed } })
+            }
           />
         ))}
       </Sheet>

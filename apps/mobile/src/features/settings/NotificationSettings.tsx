@@ -21,7 +21,14 @@ function PreferenceRows() {
 
   if (!preferences && !error) return <Skeleton rowCount={4} />;
   if (!preferences) {
-    return <MenuRow icon="refresh-cw" title={t('common.retry')} subtitle={errorMessage} onPress={() => void refetch()} />;
+    return (
+      <MenuRow
+        icon="refresh-cw"
+        title={t('common.retry')}
+        subtitle={errorMessage}
+        onPress={() => void refetch()}
+      />
+    );
   }
   return (
     <>

@@ -33,7 +33,11 @@ export function SettingsScreen() {
         <SectionHeader label={t('account.settings.language')} />
         <View role="radiogroup" aria-label={t('account.settings.language')}>
           {LANGUAGES.map(({ locale, name }) => (
-            <RadioRow key={locale} isSelected={locale === currentLocale} onPress={() => chooseLanguage(locale)}>
+            <RadioRow
+              key={locale}
+              isSelected={locale === currentLocale}
+              onPress={() => chooseLanguage(locale)}
+            >
               <RowText title={name} />
             </RadioRow>
           ))}

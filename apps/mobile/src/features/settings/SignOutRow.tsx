@@ -14,7 +14,12 @@ export function SignOutRow() {
   const signOut = useSignOut();
   return (
     <>
-      <MenuRow icon="log-out" title={t('account.settings.signOut')} subtitle={email} onPress={() => setIsConfirming(true)} />
+      <MenuRow
+        icon="log-out"
+        title={t('account.settings.signOut')}
+        subtitle={email}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmDialog
         isOpen={isConfirming}
         title={t('account.settings.signOutTitle')}

@@ -52,7 +52,8 @@ export const account = {
   deletion: {
     action: 'Delete my account',
     title: 'Delete your account?',
-    message: 'Your profile, picks, rankings and badges are deleted for good. A league that you own passes to its oldest member, or closes if you are alone in it.',
+    message:
+      'Your profile, picks, rankings and badges are deleted for good. A league that you own passes to its oldest member, or closes if you are alone in it.',
     eraseMessages: 'Erase my messages too',
     eraseMessagesDetail: 'Otherwise they stay, without your name.',
     confirm: 'Delete for good',
@@ -60,7 +61,8 @@ export const account = {
   },
   suspended: {
     title: 'Your account is suspended',
-    message: 'A moderator found that it broke the terms of use, so you can’t play or chat. If that’s a mistake, contact support.',
+    message:
+      'A moderator found that it broke the terms of use, so you can’t play or chat. If that’s a mistake, contact support.',
   },
   notifications: {
     title: 'Notifications',
@@ -69,7 +71,10 @@ export const account = {
     openSettings: 'Open phone settings',
     dismiss: 'Hide this message',
     categories: {
-      deadlineReminder: { title: 'Pick reminders', detail: '{{REMINDER_LEAD_HOURS}} hours before a deadline without a pick, or if your rider pulls out' },
+      deadlineReminder: {
+        title: 'Pick reminders',
+        detail: '{{REMINDER_LEAD_HOURS}} hours before a deadline without a pick, or if your rider pulls out',
+      },
       results: { title: 'Results', detail: 'Your points and rank after each stage' },
       chat: { title: 'League chat', detail: 'New messages in your private leagues' },
     },

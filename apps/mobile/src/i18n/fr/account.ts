@@ -53,7 +53,8 @@ export const account = {
   deletion: {
     action: 'Supprimer mon compte',
     title: 'Supprimer ton compte ?',
-    message: 'Ton profil, tes pronos, tes classements et tes badges sont supprimés définitivement. Une ligue qui t’appartient passe à son plus ancien membre, ou ferme s’il n’y a que toi.',
+    message:
+      'Ton profil, tes pronos, tes classements et tes badges sont supprimés définitivement. Une ligue qui t’appartient passe à son plus ancien membre, ou ferme s’il n’y a que toi.',
     eraseMessages: 'Effacer aussi mes messages',
     eraseMessagesDetail: 'Sinon, ils restent sans ton nom.',
     confirm: 'Supprimer',
@@ -61,7 +62,8 @@ export const account = {
   },
   suspended: {
     title: 'Ton compte est suspendu',
-    message: 'La modération a constaté un manquement aux conditions d’utilisation : tu ne peux plus jouer ni discuter. Si c’est une erreur, contacte l’aide.',
+    message:
+      'La modération a constaté un manquement aux conditions d’utilisation : tu ne peux plus jouer ni discuter. Si c’est une erreur, contacte l’aide.',
   },
   notifications: {
     title: 'Notifications',
@@ -70,7 +72,10 @@ export const account = {
     openSettings: 'Ouvrir les réglages',
     dismiss: 'Masquer ce message',
     categories: {
-      deadlineReminder: { title: 'Rappels de prono', detail: '{{REMINDER_LEAD_HOURS}} heures avant une clôture sans prono, ou en cas d’abandon' },
+      deadlineReminder: {
+        title: 'Rappels de prono',
+        detail: '{{REMINDER_LEAD_HOURS}} heures avant une clôture sans prono, ou en cas d’abandon',
+      },
       results: { title: 'Résultats', detail: 'Tes points et ta place après l’étape' },
       chat: { title: 'Discussions', detail: 'Les messages de tes ligues privées' },
     },
@@ -83,7 +88,8 @@ export const account = {
     },
     races: {
       title: 'Courses suivies',
-      message: 'Désactive une course pour couper ses rappels et ses résultats. Elle compte toujours dans ta saison.',
+      message:
+        'Désactive une course pour couper ses rappels et ses résultats. Elle compte toujours dans ta saison.',
       all: 'Toutes les courses',
       muted_one: '{{count}} course en sourdine',
       muted_other: '{{count}} courses en sourdine',
