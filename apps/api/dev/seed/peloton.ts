@@ -1,12 +1,11 @@
-import { and, eq } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { z } from 'zod';
 import type { Database } from '../../src/db/client.ts';
-import { teams } from '../../src/db/schema/races.ts';
 import type { Context } from '../../src/dependencies.ts';
 import type { Category } from '../../src/rules/enums.ts';
 import { foldText } from '../../src/rules/text.ts';
 import { importStartList } from '../../src/services/operator/startLists.ts';
+import { updateTeam } from '../../src/services/operator/teams.ts';
 import { loadStartList } from '../../src/services/startLists.ts';
 import { readDataFile } from './dataFiles.ts';
 
@@ -37,11 +36,9 @@ export interface DemoRider {
 export async function importPeloton(context: Context, raceId: string, category: Category): Promise<void> {
   const rows = readDataFile(`${category}.csv`, riderRowSchema);
   await importStartList(context, raceId, Papa.unparse(rows, { columns: START_LIST_COLUMNS }));
-  for (const [code, color] of new Map(rows.map((row) => [row.team_code, row.team_color]))) {
-    await context.db
-      .update(teams)
-      .set({ color })
-      .where(and(eq(teams.category, category), eq(teams.code, code)));
+  for (const { id, code, color } of (await loadStartList(context.db, raceId)).teams) {
+    const teamColor = rows.find((row) => row.team_code === code)?.team_color;
+    if (teamColor !== color) await updateTeam(context, id, { color: teamColor });
   }
 }
 

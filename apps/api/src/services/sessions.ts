@@ -1,7 +1,8 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { generateSessionToken, hashSessionToken } from '../auth/secrets.ts';
 import { publishRevocation } from '../db/revocations.ts';
 import { profiles, sessions } from '../db/schema/accounts.ts';
+import { defineStatement } from '../db/statements.ts';
 import type { Context } from '../dependencies.ts';
 import type { Role } from '../rules/enums.ts';
 import { addMilliseconds, DAY_MS } from '../rules/time.ts';
@@ -38,9 +39,7 @@ export async function createSession({ db, now }: Context, userId: string): Promi
   return token;
 }
 
-/** Returns the account of a valid session, and extends a session that is in use. */
-export async function findAccountByToken({ db, now }: Context, token: string): Promise<Account | null> {
-  const [row] = await db
+const prepareSelectAccount = defineStatement('select_account', (db) =>  db
     .select({
       id: profiles.id,
       sessionId: sessions.id,
@@ -52,7 +51,12 @@ export async function findAccountByToken({ db, now }: Context, token: string): P
     })
     .from(sessions)
     .innerJoin(profiles, eq(profiles.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, hashSessionToken(token)), gt(sessions.expiresAt, now)));
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql.placeholder('now'))))
+);
+
+/** Returns the account of a valid session, and extends a session that is in use. */
+export async function findAccountByToken({ db, now }: Context, token: string): Promise<Account | null> {
+  const [row] = await prepareSelectAccount(db).execute({ tokenHash: hashSessionToken(token), now });
   if (!row) return null;
 
   const { expiresAt, suspendedAt, ...account } = row;

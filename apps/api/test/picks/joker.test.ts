@@ -66,6 +66,14 @@ it('keeps the joker when the pick changes', async () => {
   expect(response.body.jokerUsed).toBe(true);
 });
 
+it("does not report a rival's joker on a saved pick", async () => {
+  const { operator, stage, rider } = await createFixture();
+
+  const response = await operator.put(`/stages/${stage.id}/pick`).send({ riderId: rider.id });
+
+  expect(response.body.jokerUsed).toBe(false);
+});
+
 it.each([
   ['move', 'put'],
   ['remove', 'delete'],
