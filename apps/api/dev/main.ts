@@ -48,7 +48,9 @@ await runEntryPoint(async () => {
     await resetData(dependencies, hasDemo);
   }
 
-  let worker = startWorker(dependencies);
+  const workerPool = await connectPool(config, logger);
+  const workerDependencies = { ...dependencies, pool: workerPool, db: createDatabase(workerPool) };
+  let worker = startWorker(workerDependencies);
   let pendingReset: Promise<void> | undefined;
 
   /** The worker pauses, because the seed runs each job itself at the simulated time. */
@@ -57,7 +59,7 @@ await runEntryPoint(async () => {
     try {
       await resetData(dependencies, hasDemo);
     } finally {
-      worker = startWorker(dependencies);
+      worker = startWorker(workerDependencies);
       pendingReset = undefined;
     }
   }
@@ -75,7 +77,7 @@ await runEntryPoint(async () => {
   const server = await startServer(dependencies, app);
   stopOnSignal(logger, async () => {
     await Promise.all([server.stop(), worker.stop()]);
-    await pool.end();
+    await Promise.all([pool.end(), workerPool.end()]);
   });
   printInstructions(server.port, hasDemo);
 });

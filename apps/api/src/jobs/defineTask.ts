@@ -8,6 +8,12 @@ export interface Task {
   run(context: Context, payload: unknown): Promise<void>;
 }
 
+export interface TaskGroup {
+  /** How many of the group's jobs one worker runs at once. */
+  slotCount: number;
+  tasks: Task[];
+}
+
 /** Binds a job, which services enqueue, to the code that the worker runs for it. */
 export function defineTask<Payload>(
   job: Job<Payload>,

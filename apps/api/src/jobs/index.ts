@@ -1,25 +1,21 @@
 import { accountTasks } from './accountTasks.ts';
 import { badgeTasks } from './badgeTasks.ts';
 import { chatTasks } from './chatTasks.ts';
-import type { Task } from './defineTask.ts';
+import type { TaskGroup } from './defineTask.ts';
 import { leagueTasks } from './leagueTasks.ts';
 import { maintenanceTasks } from './maintenanceTasks.ts';
 import { notificationTasks } from './notificationTasks.ts';
-import { scoringTasks } from './scoringTasks.ts';
+import { rebuildTasks, scoringTasks } from './scoringTasks.ts';
 import { statisticsTasks } from './statisticsTasks.ts';
 
-/** Each group has its own worker slots, so a slow push adapter cannot delay scoring. */
-export const taskGroups: Task[][] = [
-  [
-    ...scoringTasks,
-    ...leagueTasks,
-    ...chatTasks,
-    ...statisticsTasks,
-    ...badgeTasks,
-    ...accountTasks,
-    ...maintenanceTasks,
-  ],
-  notificationTasks,
+/**
+ * Each group has its own worker slots, so neither a backlog of long jobs nor a slow push adapter keeps
+ * scoring from starting. A group takes one database connection, plus one per slot.
+ */
+export const taskGroups: TaskGroup[] = [
+  { slotCount: 2, tasks: [...scoringTasks, ...statisticsTasks, ...accountTasks, ...maintenanceTasks] },
+  { slotCount: 2, tasks: [...rebuildTasks, ...leagueTasks, ...badgeTasks, ...chatTasks] },
+  { slotCount: 3, tasks: notificationTasks },
 ];
 
-export const tasks = taskGroups.flat();
+export const tasks = taskGroups.flatMap((group) => group.tasks);

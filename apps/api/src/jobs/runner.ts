@@ -3,11 +3,10 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { addJobAdhoc, parseCronItems, run } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
 import { SECOND_MS } from '../rules/time.ts';
-import type { Task } from './defineTask.ts';
+import type { TaskGroup } from './defineTask.ts';
 import { taskGroups } from './index.ts';
 import { createRunnerOptions } from './runnerOptions.ts';
 
-const JOB_CONCURRENCY_PER_GROUP = 4;
 const RESTART_DELAY_MS = SECOND_MS;
 
 export interface RunningWorker {
@@ -18,7 +17,7 @@ export interface RunningWorker {
 /** Runs `tasks` until `stopRequest` resolves, or until the runner stops by itself. */
 async function runTasks(
   dependencies: Dependencies,
-  tasks: Task[],
+  { tasks, slotCount }: TaskGroup,
   stopRequest: Promise<unknown>,
 ): Promise<void> {
   const options = createRunnerOptions(dependencies, tasks);
@@ -28,7 +27,7 @@ async function runTasks(
   for (const item of cronItems) await addJobAdhoc(options, item.task, {}, item.options);
   const runner = await run({
     ...options,
-    concurrency: JOB_CONCURRENCY_PER_GROUP,
+    concurrency: slotCount,
     parsedCronItems: parseCronItems(cronItems),
   });
   const fatalError = new Promise<false>((resolve) =>
@@ -43,11 +42,15 @@ async function runTasks(
 }
 
 /** A runner stops by itself when it cannot store a job's outcome, as during a database outage. */
-async function superviseTasks(dependencies: Dependencies, tasks: Task[], signal: AbortSignal): Promise<void> {
+async function superviseTasks(
+  dependencies: Dependencies,
+  group: TaskGroup,
+  signal: AbortSignal,
+): Promise<void> {
   const stopRequest = once(signal, 'abort');
   while (!signal.aborted) {
     try {
-      await runTasks(dependencies, tasks, stopRequest);
+      await runTasks(dependencies, group, stopRequest);
     } catch (error) {
       dependencies.logger.error({ err: error }, 'Job runner failed');
     }
@@ -57,7 +60,7 @@ async function superviseTasks(dependencies: Dependencies, tasks: Task[], signal:
 
 export function startWorker(dependencies: Dependencies): RunningWorker {
   const controller = new AbortController();
-  const supervisors = taskGroups.map((tasks) => superviseTasks(dependencies, tasks, controller.signal));
+  const supervisors = taskGroups.map((group) => superviseTasks(dependencies, group, controller.signal));
   return {
     async stop() {
       controller.abort();

@@ -4,6 +4,9 @@ import { defineScheduledTask, defineTask, EVERY_MINUTE } from './defineTask.ts';
 
 export const scoringTasks = [
   defineTask(scoreRaceJob, (context, { raceId }) => scoreRace(context, raceId)),
-  defineTask(rebuildRaceJob, (context, { raceId }) => rebuildRace(context, raceId)),
   defineScheduledTask('enqueue_outdated_races', EVERY_MINUTE, ({ db }) => enqueueOutdatedRaces(db)),
+];
+
+export const rebuildTasks = [
+  defineTask(rebuildRaceJob, (context, { raceId }) => rebuildRace(context, raceId)),
 ];

@@ -66,23 +66,35 @@ export function calculateRaceStandings(
   return { current, previous };
 }
 
-/** Returns the player indexes from first to last: lowest total, most exact winners, earliest sign-up. */
-export function sortByRank({ points, exactWinnerCounts }: Totals): Int32Array {
-  return points
-    .map((_, index) => index)
-    .sort(
-      (a, b) =>
-        (points[a] ?? 0) - (points[b] ?? 0) ||
-        (exactWinnerCounts[b] ?? 0) - (exactWinnerCounts[a] ?? 0) ||
-        a - b,
-    );
+/** More than the number of stages in a season, so exact winners never outweigh one point. */
+const POINT_WEIGHT = 2 ** 12;
+
+/** Returns each player's unique rank, from 1: lowest total, most exact winners, earliest sign-up. */
+export function calculateRanks({ points, exactWinnerCounts }: Totals): Int32Array {
+  // A counting sort: a million players share a few thousand scores.
+  const scores = points.map((total, index) => total * POINT_WEIGHT - (exactWinnerCounts[index] ?? 0));
+  const countByScore = new Map<number, number>();
+  for (const score of scores) countByScore.set(score, (countByScore.get(score) ?? 0) + 1);
+
+  const nextRankByScore = new Map<number, number>();
+  let firstRank = 1;
+  for (const [score, playerCount] of [...countByScore].sort(([a], [b]) => a - b)) {
+    nextRankByScore.set(score, firstRank);
+    firstRank += playerCount;
+  }
+
+  return scores.map((score) => {
+    const rank = nextRankByScore.get(score) ?? 0;
+    nextRankByScore.set(score, rank + 1);
+    return rank;
+  });
 }
 
-/** Returns each player's rank, from 1. Ranks are unique. */
-export function calculateRanks(totals: Totals): Int32Array {
-  const ranks = new Int32Array(totals.points.length);
-  sortByRank(totals).forEach((playerIndex, rankIndex) => {
-    ranks[playerIndex] = rankIndex + 1;
+/** Returns the player indexes from first to last. */
+export function sortByRank(totals: Totals): Int32Array {
+  const playerIndexes = new Int32Array(totals.points.length);
+  calculateRanks(totals).forEach((rank, playerIndex) => {
+    playerIndexes[rank - 1] = playerIndex;
   });
-  return ranks;
+  return playerIndexes;
 }

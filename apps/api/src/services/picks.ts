@@ -50,7 +50,14 @@ const prepareUpsertPick = defineStatement('upsert_pick', (db) => {
       updatedAt: sql`${now}::timestamptz`.as('updated_at'),
     })
     .from(stages)
-    .where(and(eq(stages.id, sql.placeholder('stageId')), eq(stages.status, 'open'), gt(stages.deadline, now), exists(eligibleEntries)))
+    .where(
+      and(
+        eq(stages.id, sql.placeholder('stageId')),
+        eq(stages.status, 'open'),
+        gt(stages.deadline, now),
+        exists(eligibleEntries),
+      ),
+    )
     .for('share', { skipLocked: true });
   return db
     .insert(picks)
@@ -89,7 +96,12 @@ async function saveWithSeparateGuards(tx: Database, now: Date, pick: PickRow) {
   );
 }
 
-export async function savePick({ db, now }: Context, playerKey: number, stageId: string, input: PickInput): Promise<StagePick> {
+export async function savePick(
+  { db, now }: Context,
+  playerKey: number,
+  stageId: string,
+  input: PickInput,
+): Promise<StagePick> {
   const pick: PickRow = {
     playerKey,
     stageId,

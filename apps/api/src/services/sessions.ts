@@ -29,17 +29,16 @@ export interface Player extends Account {
 /** Returns the new session's token, of which only a hash is stored. */
 export async function createSession({ db, now }: Context, userId: string): Promise<string> {
   const token = generateSessionToken();
-  await db
-    .insert(sessions)
-    .values({
-      userId,
-      tokenHash: hashSessionToken(token),
-      expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS),
-    });
+  await db.insert(sessions).values({
+    userId,
+    tokenHash: hashSessionToken(token),
+    expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS),
+  });
   return token;
 }
 
-const prepareSelectAccount = defineStatement('select_account', (db) =>  db
+const prepareSelectAccount = defineStatement('select_account', (db) =>
+  db
     .select({
       id: profiles.id,
       sessionId: sessions.id,
@@ -51,7 +50,12 @@ const prepareSelectAccount = defineStatement('select_account', (db) =>  db
     })
     .from(sessions)
     .innerJoin(profiles, eq(profiles.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql.placeholder('now'))))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+      ),
+    ),
 );
 
 /** Returns the account of a valid session, and extends a session that is in use. */
