@@ -10,44 +10,53 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { LabelRow, PageTitle, StatusLabel } from '@/ui/Labels';
 import { ScrollContent } from '@/ui/Scrollables';
+import { LeaguePicks } from './LeaguePicks';
 import { PickSummary } from './PickSummary';
 
-/** Stage pick after the deadline: read-only. */
+function StageCard({ stage }: { stage: Stage }) {
+  const { t } = useTranslation();
+  const { describeTerrain } = useRaceText();
+  const pickState = getPickState(stage, useQueuedSaves());
+  return (
+    <Card>
+      <LabelRow
+        label={describeTerrain(stage)}
+        detail={
+          stage.jokerUsed && <StatusLabel icon="star" color="accentText" label={t('pick.joker.played')} />
+        }
+      />
+      <StageProfile type={stage.type} stageNumber={stage.number} height={72} />
+      {stage.status !== 'cancelled' && <PickSummary pickState={pickState} isOpen={false} />}
+      {stage.status === 'scored' && (
+        <Button
+          label={t('pick.seeResult')}
+          onPress={() => router.replace(`/races/${stage.raceId}/stages/${stage.id}/result`)}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** Stage pick after the deadline: read-only, with the picks of the player's leagues. */
 export function ClosedStage({ stage, onRefresh }: { stage: Stage; onRefresh: () => Promise<unknown> }) {
   const { t } = useTranslation();
-  const { getStageHeading, describeTerrain } = useRaceText();
-  const pickState = getPickState(stage, useQueuedSaves());
-  const isCancelled = stage.status === 'cancelled';
-  const isScored = stage.status === 'scored';
-
+  const { getStageHeading } = useRaceText();
   return (
     <Screen label={getStageHeading(stage)}>
-      <ScrollContent onRefresh={onRefresh}>
-        {isCancelled ? (
+      {stage.status === 'cancelled' ? (
+        <ScrollContent onRefresh={onRefresh}>
           <PageTitle title={t('pick.cancelledTitle')} subtitle={t('pick.cancelledMessage')} />
-        ) : (
+          <StageCard stage={stage} />
+        </ScrollContent>
+      ) : (
+        <LeaguePicks stage={stage}>
           <PageTitle
             title={t('pick.lockedTitle')}
-            subtitle={isScored ? undefined : t('pick.lockedMessage')}
+            subtitle={stage.status === 'scored' ? undefined : t('pick.lockedMessage')}
           />
-        )}
-        <Card>
-          <LabelRow
-            label={describeTerrain(stage)}
-            detail={
-              stage.jokerUsed && <StatusLabel icon="star" color="accentText" label={t('pick.joker.played')} />
-            }
-          />
-          <StageProfile type={stage.type} stageNumber={stage.number} height={72} />
-          {!isCancelled && <PickSummary pickState={pickState} isOpen={false} />}
-          {isScored && (
-            <Button
-              label={t('pick.seeResult')}
-              onPress={() => router.replace(`/races/${stage.raceId}/stages/${stage.id}/result`)}
-            />
-          )}
-        </Card>
-      </ScrollContent>
+          <StageCard stage={stage} />
+        </LeaguePicks>
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useSubmitSave } from '@/api/saves';
 import type { RaceDetail, Selection, Stage } from '@/api/schema.generated';
 import { Screen, ScreenFooter } from '@/features/common/Screen';
 import { useRaceText } from '@/features/races/useRaceText';
+import { TokenAction } from '@/features/tokens/TokenAction';
 import { getPickState } from '@/game/saves';
 import { formatStageTowns } from '@/game/stages';
 import { useQueuedSaves } from '@/stores/saveQueue';
@@ -69,6 +70,8 @@ export function OpenStage({ race, stage }: { race: RaceDetail; stage: Stage }) {
         {!draft && <IneligibleWarning pickState={pickState} />}
         <Row>
           <JokerAction race={race} stage={stage} />
+          <TokenAction kind="bonus" stage={stage} />
+          <TokenAction kind="malus" stage={stage} />
         </Row>
         {isSettled ? (
           <PickConfirmation race={race} stage={stage} />

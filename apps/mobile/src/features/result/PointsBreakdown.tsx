@@ -1,28 +1,93 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import type { Stage } from '@/api/schema.generated';
-import { getBasePointsKey } from '@/game/pickOutcome';
-import { RULES } from '@/game/rules';
-import { useFormat } from '@/i18n/useFormat';
+import { useLeagues } from '@/api/leagues';
+import { useLeagueStageResult } from '@/api/leagueScores';
+import type { LeagueProfile, Stage } from '@/api/schema.generated';
+import { listLeagueScoreLines, listOverallScoreLines } from '@/game/scoreLines';
+import { useSelectedLeague } from '@/stores/selectedLeague';
+import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { LabelRow } from '@/ui/Labels';
-import { Divider } from '@/ui/Layout';
-import { ValueLine } from '@/ui/ValueLine';
+import { Column } from '@/ui/Layout';
+import { MenuRow } from '@/ui/ListRow';
+import { Banner } from '@/ui/Messages';
+import { Text } from '@/ui/Text';
+import { LeagueSelect } from './LeagueSelect';
+import { ScoreTable, ScoreTableSkeleton } from './ScoreTable';
 
-export function PointsBreakdown({ stage }: { stage: Stage }) {
+function OverallBreakdown({ stage }: { stage: Stage }) {
   const { t } = useTranslation();
-  const { formatSignedNumber } = useFormat();
-  const basePoints = stage.pick?.basePoints ?? RULES.MAX_STAGE_POINTS;
   return (
     <Card>
       <LabelRow label={t('result.breakdown')} />
-      <ValueLine label={t(getBasePointsKey(stage.pick))} value={String(basePoints)} />
-      <ValueLine
-        label={t('pick.joker.name')}
-        value={stage.jokerUsed ? formatSignedNumber(-basePoints) : '–'}
-        color={stage.jokerUsed ? 'accentText' : 'textSecondary'}
-      />
-      <Divider />
-      <ValueLine isTotal label={t('result.total')} value={String(stage.playerPoints)} />
+      <ScoreTable lines={listOverallScoreLines(stage)} totalPoints={stage.playerPoints} />
     </Card>
+  );
+}
+
+interface LeagueBreakdownProps {
+  stage: Stage;
+  leagues: LeagueProfile[];
+  league: LeagueProfile;
+}
+
+function LeagueBreakdown({ stage, leagues, league }: LeagueBreakdownProps) {
+  const { t } = useTranslation();
+  const resultQuery = useLeagueStageResult(league.id, stage.id);
+  const breakdown = resultQuery.data?.ownBreakdown;
+  const score = breakdown?.score;
+
+  if (!score && !resultQuery.isPending) {
+    const retryButton = (
+      <IconButton icon="refresh-cw" label={t('common.retry')} onPress={() => void resultQuery.refetch()} />
+    );
+    return (
+      <Column gap="sm">
+        <OverallBreakdown stage={stage} />
+        <Column inset>
+          <Banner
+            icon="alert-circle"
+            color="textSecondary"
+            message={t('leagues.stage.loadFailed', { name: league.name })}
+            trailing={retryButton}
+          />
+        </Column>
+      </Column>
+    );
+  }
+  return (
+    <Column>
+      <Card>
+        <LeagueSelect leagues={leagues} selectedLeague={league} />
+        {score ? (
+          <ScoreTable lines={listLeagueScoreLines(breakdown, score)} totalPoints={score.points} />
+        ) : (
+          <ScoreTableSkeleton />
+        )}
+        {score && score.points !== stage.playerPoints && (
+          <Text variant="caption" color="textSecondary">
+            {t('leagues.stage.overallPoints', {
+              points: t('common.points', { count: stage.playerPoints ?? 0 }),
+            })}
+          </Text>
+        )}
+      </Card>
+      <MenuRow
+        icon="users"
+        title={t('leagues.stage.seePicks')}
+        onPress={() => router.push(`/races/${stage.raceId}/stages/${stage.id}/pick`)}
+      />
+    </Column>
+  );
+}
+
+/** The player's points in the selected league, or without a league their overall points. */
+export function PointsBreakdown({ stage }: { stage: Stage }) {
+  const leagues = useLeagues().data?.leagues ?? [];
+  const league = useSelectedLeague(leagues);
+  return league ? (
+    <LeagueBreakdown stage={stage} leagues={leagues} league={league} />
+  ) : (
+    <OverallBreakdown stage={stage} />
   );
 }

@@ -24,9 +24,10 @@ export const leagueScores = {
     noLeague: 'See what your friends picked',
     inLeague: 'In {{name}}',
     chooseTitle: 'Your points in…',
-    overallHint: 'Without bonus or malus',
+    overallPoints: 'The overall ranking counts {{points}}.',
+    loadFailed: 'Your points in {{name}} didn’t load.',
+    seePicks: 'Every member’s pick',
     distribution: 'Who the league picked',
-    showAll: 'Show all',
   },
   tokens: {
     remaining_one: '{{count}} of {{TOKENS_PER_KIND}} left',

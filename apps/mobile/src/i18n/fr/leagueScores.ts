@@ -24,9 +24,10 @@ export const leagueScores = {
     noLeague: 'Découvre les pronos de tes amis',
     inLeague: 'Dans {{name}}',
     chooseTitle: 'Tes points dans…',
-    overallHint: 'Sans bonus ni malus',
+    overallPoints: 'Le classement général compte {{points}}.',
+    loadFailed: 'Tes points dans {{name}} n’ont pas été chargés.',
+    seePicks: 'Le prono de chaque membre',
     distribution: 'Les choix de la ligue',
-    showAll: 'Tout afficher',
   },
   tokens: {
     remaining_one: 'Reste {{count}}/{{TOKENS_PER_KIND}}',
