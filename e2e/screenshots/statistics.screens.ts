@@ -12,7 +12,10 @@ async function findRival(player, raceId) {
   const league = leagues.find(({ type }) => type === 'private');
   const { entries } = await player.callApi('GET', `/leagues/${league.id}/ranking?raceId=${raceId}`);
   const { userId } = entries.find((entry) => entry.userId !== player.id);
-  return { headToHeadPath: `/leagues/${league.id}/head-to-head/${userId}`, honoursPath: `/leagues/${league.id}/honours` };
+  return {
+    headToHeadPath: `/leagues/${league.id}/head-to-head/${userId}`,
+    honoursPath: `/leagues/${league.id}/honours`,
+  };
 }
 
 test('profile, statistics and badges', async ({ demo, openApp, captureScreen, texts }) => {

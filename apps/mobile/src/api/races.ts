@@ -1,6 +1,7 @@
 import { api } from './client';
 import { queryClient } from './queryClient';
 import type { Home, RaceDetail } from './schema.generated';
+import { prefetchFormGuide } from './statistics';
 
 /** How often a screen that is left open looks for a new result. */
 export const RACE_REFETCH_INTERVAL_MS = 60_000;
@@ -39,6 +40,8 @@ export function cacheRace(race: RaceDetail): void {
     ...api.queryOptions('get', '/races/{id}/start-list', { params: { path: { id: race.id } } }),
     staleTime: START_LIST_PREFETCH_INTERVAL_MS,
   });
+  const openStage = race.stages.find(({ status }) => status === 'open');
+  if (openStage) prefetchFormGuide(openStage.id);
 }
 
 /** Fetches a race after a write, and updates Home's copy of it. */

@@ -29,7 +29,14 @@ describe('bar chart', () => {
 
 describe('gap chart', () => {
   it('draws a lead above the zero line', () => {
-    expect(calculateGapLine([-30, 10], 200, 100)).toEqual({ zeroY: 75, points: [{ x: 0, y: 75 }, { x: 100, y: 0 }, { x: 200, y: 100 }] });
+    expect(calculateGapLine([-30, 10], 200, 100)).toEqual({
+      zeroY: 75,
+      points: [
+        { x: 0, y: 75 },
+        { x: 100, y: 0 },
+        { x: 200, y: 100 },
+      ],
+    });
   });
 
   it('centres the zero line when the players are always level', () => {
@@ -54,7 +61,9 @@ it('marks each scored stage up to the shared one', () => {
 
 it('previews the latest unlocked badges and the two nearest to their target', () => {
   const badges = [
-    ...[5, 1, 4, 2, 3].map((day) => createBadge({ code: `day_${day}`, unlockedAt: `2030-07-0${day}T12:00:00Z` })),
+    ...[5, 1, 4, 2, 3].map((day) =>
+      createBadge({ code: `day_${day}`, unlockedAt: `2030-07-0${day}T12:00:00Z` }),
+    ),
     ...[0, 1, 2].map((progress) => createBadge({ code: `progress_${progress}`, progress })),
   ];
 

@@ -2,13 +2,25 @@ import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { StagePickScreen } from '@/features/pick/StagePickScreen';
+import { RaceDetailScreen } from '@/features/races/RaceDetailScreen';
 import { StageResultScreen } from '@/features/result/StageResultScreen';
 import { RiderScreen } from '@/features/riders/RiderScreen';
 import { RiderSearchScreen } from '@/features/riders/RiderSearchScreen';
-import { createPick, createRace, createRider, createScoredStage, createStartList } from '../support/factories';
+import {
+  createPick,
+  createRace,
+  createRider,
+  createScoredStage,
+  createStage,
+  createStartList,
+} from '../support/factories';
 import { listRequests, respondWithError, withholdResponse } from '../support/fakeApi';
 import { advanceTime, pressButton, pressControl, renderScreen, typeText } from '../support/render';
-import { createResultSummary, createRiderStatistics, createStageStatistics } from '../support/statisticsFactories';
+import {
+  createResultSummary,
+  createRiderStatistics,
+  createStageStatistics,
+} from '../support/statisticsFactories';
 
 describe('form guide', () => {
   const GUIDE_ROUTE = 'GET /stages/stage-1/form-guide';
@@ -23,7 +35,11 @@ describe('form guide', () => {
     return renderScreen(<StagePickScreen raceId="race-1" stageId="stage-1" />, {
       'GET /races/race-1': createRace(),
       'GET /races/race-1/start-list': createStartList(),
-      [GUIDE_ROUTE]: { stageType: 'mountain', placingsByRider: { 'rider-1': placings }, shortlist: [createResultSummary({ riderId: 'rider-3' })] },
+      [GUIDE_ROUTE]: {
+        stageType: 'mountain',
+        placingsByRider: { 'rider-1': placings },
+        shortlist: [createResultSummary({ riderId: 'rider-3' })],
+      },
       [PICK_ROUTE]: createPick(),
       ...responses,
     });
@@ -56,7 +72,10 @@ describe('form guide', () => {
 
     await pressControl('link', 'Statistics of Jan Novák');
 
-    expect(router.push).toHaveBeenCalledWith({ pathname: '/riders/[riderId]', params: { riderId: 'rider-2', raceId: 'race-1' } });
+    expect(router.push).toHaveBeenCalledWith({
+      pathname: '/riders/[riderId]',
+      params: { riderId: 'rider-2', raceId: 'race-1' },
+    });
   });
 
   it.each([
@@ -73,7 +92,11 @@ describe('form guide', () => {
 
   it('renders about one screen of rows for a search that matches 184 riders', async () => {
     const { teams, entries } = createStartList();
-    const peloton = Array.from({ length: 184 }, (_, index) => ({ ...entries[0], riderId: `rider-${index}`, bib: index + 1 }));
+    const peloton = Array.from({ length: 184 }, (_, index) => ({
+      ...entries[0],
+      riderId: `rider-${index}`,
+      bib: index + 1,
+    }));
     await renderStagePick({ 'GET /races/race-1/start-list': { teams, entries: peloton } });
 
     await typeText('Name, bib or team', 'm');
@@ -106,7 +129,10 @@ describe('stage statistics', () => {
   });
 
   it("keeps the player's own pick in a collapsed distribution", async () => {
-    const distribution = [7, 6, 5, 4, 3, 2, 1].map((pickCount) => ({ selection: createRider({ id: `rider-${pickCount}` }), pickCount }));
+    const distribution = [7, 6, 5, 4, 3, 2, 1].map((pickCount) => ({
+      selection: createRider({ id: `rider-${pickCount}` }),
+      pickCount,
+    }));
     await renderResult(createStageStatistics({ distribution }));
 
     expect(screen.getByLabelText('Léo Marchal, 1 pick, Your pick')).toBeOnTheScreen();
@@ -130,7 +156,9 @@ describe('stage statistics', () => {
   });
 
   it('says so when the share sheet fails', async () => {
-    await renderResult(undefined, { shareSheet: { shareText: () => Promise.reject(new Error('Unavailable')) } });
+    await renderResult(undefined, {
+      shareSheet: { shareText: () => Promise.reject(new Error('Unavailable')) },
+    });
 
     await pressButton('Share my result');
 
@@ -138,11 +166,47 @@ describe('stage statistics', () => {
   });
 });
 
+describe('race detail', () => {
+  function renderRaceAtStageSix() {
+    const stages = [
+      ...[1, 2, 3, 4, 5].map((number) => createScoredStage({ number })),
+      createStage({ number: 6 }),
+    ];
+    return renderScreen(<RaceDetailScreen raceId="race-1" />, {
+      'GET /races/race-1': createRace({ stages }),
+    });
+  }
+
+  it("opens the race's statistics", async () => {
+    await renderRaceAtStageSix();
+
+    await pressButton('Statistics');
+
+    expect(router.push).toHaveBeenCalledWith('/races/race-1/statistics');
+  });
+
+  it('starts two stages before the next one', async () => {
+    await renderRaceAtStageSix();
+
+    expect(screen.getAllByLabelText(/^Stage \d$/)[0]).toHaveTextContent('4');
+  });
+
+  it('shows the earlier stages on request', async () => {
+    await renderRaceAtStageSix();
+
+    await pressButton(/Show 3 earlier stages/);
+
+    expect(screen.getByLabelText('Stage 1')).toBeOnTheScreen();
+  });
+});
+
 describe('rider', () => {
   const RIDER_ROUTE = 'GET /riders/rider-1/statistics';
 
   function renderRider(statistics = createRiderStatistics()) {
-    return renderScreen(<RiderScreen riderId="rider-1" initialRaceId="race-1" />, { [RIDER_ROUTE]: statistics });
+    return renderScreen(<RiderScreen riderId="rider-1" initialRaceId="race-1" />, {
+      [RIDER_ROUTE]: statistics,
+    });
   }
 
   it('gives the sample size of the average position', async () => {
@@ -176,6 +240,9 @@ describe('rider', () => {
     await advanceTime(250);
     await pressButton(/Léo Marchal/);
 
-    expect(router.push).toHaveBeenCalledWith({ pathname: '/riders/[riderId]', params: { riderId: 'rider-1' } });
+    expect(router.push).toHaveBeenCalledWith({
+      pathname: '/riders/[riderId]',
+      params: { riderId: 'rider-1' },
+    });
   });
 });

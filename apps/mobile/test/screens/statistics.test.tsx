@@ -51,7 +51,7 @@ describe('profile', () => {
   it('leads an operator to the console', async () => {
     await renderWithRace(<ProfileScreen />, { 'GET /me': createProfile({ role: 'operator' }) });
 
-    await pressButton(/console/i);
+    await pressButton(/Operator console/);
 
     expect(router.push).toHaveBeenCalledWith('/operator');
   });
@@ -59,7 +59,7 @@ describe('profile', () => {
   it('hides the console from a player', async () => {
     await renderWithRace(<ProfileScreen />);
 
-    expect(screen.queryByRole('button', { name: /console/i })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Operator console/ })).toBeNull();
   });
 });
 
@@ -88,7 +88,10 @@ describe('race statistics', () => {
 
     await pressButton('Léo Marchal, 31 picks');
 
-    expect(router.push).toHaveBeenCalledWith({ pathname: '/riders/[riderId]', params: { riderId: 'rider-1', raceId: 'race-1' } });
+    expect(router.push).toHaveBeenCalledWith({
+      pathname: '/riders/[riderId]',
+      params: { riderId: 'rider-1', raceId: 'race-1' },
+    });
   });
 
   it('says why no rider is listed before the first deadline', async () => {
@@ -118,7 +121,9 @@ describe('head to head', () => {
 
   it('reads a higher total as being behind', async () => {
     const score = { source: 'own', selection: null, jokerUsed: false };
-    await renderHeadToHead([{ stage: createScoredStage(), own: { ...score, points: 9 }, rival: { ...score, points: 3 }, gap: 6 }]);
+    await renderHeadToHead([
+      { stage: createScoredStage(), own: { ...score, points: 9 }, rival: { ...score, points: 3 }, gap: 6 },
+    ]);
 
     expect(screen.getByText('points behind')).toBeOnTheScreen();
     expect(screen.getByLabelText('Stage 1: you 9, Maelle 3, gap +6')).toBeOnTheScreen();
@@ -134,19 +139,31 @@ describe('head to head', () => {
 describe('honours', () => {
   function renderHonours(honours) {
     return renderWithRace(<HonoursScreen leagueId="league-1" />, {
-      'GET /leagues/league-1/honours': { leagueName: 'Les Baroudeurs', stages: [], leaders: [], pastRaces: [], ...honours },
+      'GET /leagues/league-1/honours': {
+        leagueName: 'Les Baroudeurs',
+        stages: [],
+        leaders: [],
+        pastRaces: [],
+        ...honours,
+      },
     });
   }
 
   it('counts the winners of a stage that it does not name', async () => {
-    await renderHonours({ stages: [{ stage: createScoredStage(), basePoints: 1, winnerCount: 1201, winners: [RIVAL], isOwnWin: false }] });
+    await renderHonours({
+      stages: [
+        { stage: createScoredStage(), basePoints: 1, winnerCount: 1201, winners: [RIVAL], isOwnWin: false },
+      ],
+    });
 
     expect(screen.getByText('Maelle and 1,200 others')).toBeOnTheScreen();
   });
 
   it("shows past winners before the race's first result", async () => {
     const race = { id: 'race-0', name: 'Giro', year: 2030 };
-    await renderHonours({ pastRaces: [{ race, jerseyColor: 'pink', winner: { ...RIVAL, totalPoints: 158 } }] });
+    await renderHonours({
+      pastRaces: [{ race, jerseyColor: 'pink', winner: { ...RIVAL, totalPoints: 158 } }],
+    });
 
     expect(screen.getByText('Giro · 2030 · 158 points')).toBeOnTheScreen();
   });
@@ -156,7 +173,9 @@ describe('badges', () => {
   it('shows the progress of a locked badge', async () => {
     await renderWithRace(<BadgesScreen />);
 
-    expect(screen.getByLabelText('Hat-trick, locked, 2 of 3. Pick 3 stage winners in one race.')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Hat-trick, locked, 2 of 3. Pick 3 stage winners in one race.'),
+    ).toBeOnTheScreen();
   });
 
   it('shows the date of an unlocked badge', async () => {

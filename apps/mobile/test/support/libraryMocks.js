@@ -41,6 +41,7 @@ jest.mock('expo-router', () => ({
     ]),
   ),
   useIsFocused: () => true,
+  usePathname: jest.fn(() => '/'),
   useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
 }));
 jest.mock('expo-router/react-navigation', () => {

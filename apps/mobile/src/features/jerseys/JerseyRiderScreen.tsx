@@ -50,7 +50,13 @@ function JerseyRiderForm({
         title={t(`races.jerseys.names.${jersey}`)}
         trailing={<Jersey color={race.jerseyColors[jersey]} />}
       />
-      <StartListPicker stage={firstStage} kind="rider" selectedId={rider?.id} onSelect={setRider} />
+      <StartListPicker
+        stage={firstStage}
+        kind="rider"
+        selectedId={rider?.id}
+        onSelect={setRider}
+        hasShortlist={false}
+      />
       <ScreenFooter>
         <SaveButton selection={rider} isSaving={submitSave.isPending} onSave={saveRider} />
       </ScreenFooter>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRace } from '@/api/races';
 import type { RaceDetail } from '@/api/schema.generated';
@@ -8,12 +9,27 @@ import { JerseyCard } from '@/features/jerseys/JerseyCard';
 import { areJerseysOpen, findNextOpenStage, isStageOpen } from '@/game/stages';
 import { useDeadlineClock } from '@/stores/serverClock';
 import { IconButton } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
 import { PageTitle, SectionHeader } from '@/ui/Labels';
+import { ListRow, RowText } from '@/ui/ListRow';
 import { EmptyState } from '@/ui/Messages';
 import { List } from '@/ui/Scrollables';
 import { RaceStatusLabel } from './RaceStatusLabel';
 import { StageRow } from './StageRow';
 import { useRaceText } from './useRaceText';
+
+/** How many stages stay listed above the next one. */
+const RECENT_STAGE_COUNT = 2;
+
+function EarlierStagesRow({ count, onPress }: { count: number; onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow onPress={onPress}>
+      <RowText title={t('statistics.showEarlierStages', { count })} titleColor="textSecondary" />
+      <Icon name="chevron-down" color="textSecondary" />
+    </ListRow>
+  );
+}
 
 function RaceHeader({ race, time }: { race: RaceDetail; time: number }) {
   const { t } = useTranslation();
@@ -50,9 +66,13 @@ export function RaceDetailScreen({ raceId }: { raceId: string }) {
   const raceQuery = useRace(raceId);
   const race = raceQuery.data;
   const time = useDeadlineClock(race?.stages ?? []);
+  const [isExpanded, setIsExpanded] = useState(false);
   if (!race) return <FallbackScreen query={raceQuery} />;
 
   const nextStageId = findNextOpenStage(race.stages, time)?.id;
+  const earlierStageCount = race.stages.findIndex(({ id }) => id === nextStageId) - RECENT_STAGE_COUNT;
+  // Collapsing a single stage would save no room.
+  const isCollapsed = !isExpanded && earlierStageCount > 1;
   const statisticsButton = (
     <IconButton
       icon="bar-chart-2"
@@ -66,13 +86,20 @@ export function RaceDetailScreen({ raceId }: { raceId: string }) {
       action={statisticsButton}
     >
       <List
-        data={race.stages}
+        data={isCollapsed ? race.stages.slice(earlierStageCount) : race.stages}
         keyExtractor={({ id }) => id}
         onRefresh={raceQuery.refetch}
         renderItem={({ item: stage }) => (
           <StageRow stage={stage} isOpen={isStageOpen(stage, time)} isNext={stage.id === nextStageId} />
         )}
-        ListHeaderComponent={<RaceHeader race={race} time={time} />}
+        ListHeaderComponent={
+          <>
+            <RaceHeader race={race} time={time} />
+            {isCollapsed && (
+              <EarlierStagesRow count={earlierStageCount} onPress={() => setIsExpanded(true)} />
+            )}
+          </>
+        }
         ListEmptyComponent={
           <EmptyState title={t('races.noStagesTitle')} message={t('races.noStagesMessage')} />
         }

@@ -9,6 +9,7 @@ export const statistics = {
   pickCount_one: '{{count, number}} pick',
   pickCount_other: '{{count, number}} picks',
   showMore: 'Show {{count}} more',
+  showEarlierStages: 'Show {{count}} earlier stages',
   openRace: 'See the stages',
   noRaceTitle: 'Nothing to count yet',
   noRaceMessage: 'The figures start with the season’s first race.',

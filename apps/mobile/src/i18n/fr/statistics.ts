@@ -9,6 +9,7 @@ export const statistics = {
   pickCount_one: '{{count, number}} prono',
   pickCount_other: '{{count, number}} pronos',
   showMore: 'En voir {{count}} de plus',
+  showEarlierStages: 'Voir les {{count}} étapes précédentes',
   openRace: 'Voir les étapes',
   noRaceTitle: 'Rien à compter pour l’instant',
   noRaceMessage: 'Les chiffres arrivent avec la première course de la saison.',
