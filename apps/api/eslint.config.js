@@ -5,8 +5,8 @@ import typescriptEslint from 'typescript-eslint';
 const ENTRY_LAYERS = ['routes', 'chat', 'jobs', 'http'];
 
 /** Forbids the `files` to import from `dev/`, `test/`, `bench/` and the `directories` of `src/`. */
-function restrictImports(files, directories) {
-  const regex = `^(\\.\\./)+(${['dev', 'test', 'bench', ...directories].join('|')})/`;
+function restrictImports(files, directories, minDepth = 1) {
+  const regex = `^(\\.\\./){${minDepth},}(${['dev', 'test', 'bench', ...directories].join('|')})/`;
   const message = 'Imports run one way: routes, chat, jobs → services → rules, import, db.';
   return { files, rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] } };
 }
@@ -24,6 +24,8 @@ export default defineConfig(
   { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
   restrictImports(['src/**'], []),
   restrictImports(['src/{services,auth,mail,push}/**'], ENTRY_LAYERS),
+  // One level up from here, `chat/` is `services/chat/`.
+  restrictImports(['src/services/*/**'], ENTRY_LAYERS, 2),
   restrictImports(['src/db/**'], [...ENTRY_LAYERS, 'services']),
   restrictImports(['src/{rules,import,schemas,errors}/**'], [...ENTRY_LAYERS, 'services', 'db']),
 );

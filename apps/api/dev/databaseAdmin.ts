@@ -48,16 +48,18 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   );
 }
 
+export async function deleteAllJobs(pool: pg.Pool): Promise<void> {
+  await pool.query(`
+    select graphile_worker.force_unlock_workers(array(select locked_by from graphile_worker.jobs));
+    select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`);
+}
+
 /** Empties every table in one statement, at whose end foreign keys are checked. It is faster than TRUNCATE. */
 export async function deleteAllRows(pool: pg.Pool): Promise<void> {
   const { rows } = await pool.query<{ tablename: string }>(
     `select tablename from pg_tables where schemaname = 'public'`,
   );
-  await pool.query(
-    'select graphile_worker.force_unlock_workers(array(select locked_by from graphile_worker.jobs))',
-  );
   const deletions = rows.map(({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`);
-  await pool.query(
-    `with ${deletions.join(', ')} select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,
-  );
+  await pool.query(`with ${deletions.join(', ')} select`);
+  await deleteAllJobs(pool);
 }

@@ -8,6 +8,7 @@ import { parseInput } from '../src/http/defineRoute.ts';
 import { handleError } from '../src/http/errorHandler.ts';
 import { emailSchema, localeSchema } from '../src/schemas/accounts.ts';
 import { idParamsSchema } from '../src/schemas/common.ts';
+import { enqueueDueReminders } from '../src/services/notifications/reminders.ts';
 import { listRaces } from '../src/services/races.ts';
 import { signInVerifiedEmail } from '../src/services/signIn.ts';
 import { scoreNextStage } from './nextStage.ts';
@@ -75,6 +76,10 @@ export function createDevRouter(
       parseInput('params', idParamsSchema, request.params).id,
     );
     response.redirect(303, '/dev');
+  });
+  router.post('/reminders', async (_request, response) => {
+    await enqueueDueReminders(createContext(dependencies));
+    response.sendStatus(204);
   });
   router.post('/reset', async (_request, response) => {
     await resetDemo();

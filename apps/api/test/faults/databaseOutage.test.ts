@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createDatabase, createPool } from '../../src/db/client.ts';
+import { createChat, joinChat, postMessage } from '../support/chat.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { startDatabaseProxy } from '../support/databaseProxy.ts';
 import { runJobs } from '../support/jobs.ts';
@@ -25,6 +26,22 @@ it('answers 503 during an outage, then recovers without a restart', async () => 
 
   proxy.endOutage();
   await expect.poll(listStatuses).toEqual([200, 200, 200]);
+});
+
+it('delivers chat messages again after an outage', async () => {
+  const proxy = await startDatabaseProxy(context);
+  const api = await startEntryPoint(context, 'src/main.ts', { DATABASE_URL: proxy.databaseUrl });
+  const { anna, boris, league } = await createChat(context);
+  const socket = await joinChat(api, anna, league);
+
+  proxy.startOutage();
+  await socket.waitForEvents('disconnect');
+  proxy.endOutage();
+
+  await socket.waitForEvents('connect', 2);
+  await expect.poll(() => socket.emitWithAck('join', { leagueId: league.id })).toEqual({ ok: true });
+  await postMessage(context, boris, league, 'Back again');
+  expect(await socket.waitForEvents('message')).toMatchObject([{ text: 'Back again' }]);
 });
 
 it('finishes a scoring run that an outage interrupted, without a restart', async () => {

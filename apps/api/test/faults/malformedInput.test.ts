@@ -43,7 +43,7 @@ async function createFixture() {
     'riders riderId riderIds gc points kom youth': riders,
     'teams teamId': teams,
     'leagues leagueId': [league, partnerLeague],
-    'players userId managerId targetUserId': [anna, boris, chloe],
+    'players userId managerId targetUserId targetId': [anna, boris, chloe],
     tokenId: [bonus],
   };
   const examples = {
