@@ -66,11 +66,14 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  // The library can call the `onDismiss` of an earlier render, whose `isOpen` is stale.
+  const isOpenRef = useRef(false);
 
   useEffect(() => {
     const modal = modalRef.current;
     if (!isOpen || !modal) return;
     Keyboard.dismiss();
+    isOpenRef.current = true;
     modal.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       modal.dismiss();
@@ -78,6 +81,7 @@ export function Sheet({
     });
     return () => {
       subscription.remove();
+      isOpenRef.current = false;
       modal.close();
     };
   }, [isOpen]);
@@ -85,7 +89,7 @@ export function Sheet({
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={() => isOpen && onClose()}
+      onDismiss={() => isOpenRef.current && onClose()}
       // An accessible container would hide its children from VoiceOver.
       accessible={false}
       accessibilityRole="none"
