@@ -16,7 +16,7 @@ async function askForPermission(): Promise<void> {
 /** A browser dialog plays the system's dialog and settings. The pushes themselves are listed on the API's /dev page. */
 export const previewNotifications: Notifications = {
   getPermission: async () =>
-    PERMISSIONS.find((permission) => permission === localStorage.getItem(PERMISSION_KEY)) ?? 'granted',
+    PERMISSIONS.find((permission) => permission === localStorage.getItem(PERMISSION_KEY)) ?? 'requestable',
   requestPermission: askForPermission,
   openSystemSettings: askForPermission,
   setChannel: async () => {},

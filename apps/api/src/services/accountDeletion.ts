@@ -3,12 +3,12 @@ import type { Database } from '../db/client.ts';
 import { enqueueJob } from '../db/jobQueue.ts';
 import { publishRevocation } from '../db/revocations.ts';
 import { identities, profiles, signInCodes } from '../db/schema/accounts.ts';
+import { races } from '../db/schema/races.ts';
 import type { Context } from '../dependencies.ts';
 import { revokeAppleTokenJob } from './appleTokens.ts';
 import { eraseMessages } from './chat/erasure.ts';
 import { deleteImage } from './images.ts';
 import { removePlayerFromLeagues } from './leagues/accountRemoval.ts';
-import { listScoredRaces } from './leagues/periodOutcomes.ts';
 import { requestRebuild } from './scoring/scoringRequests.ts';
 import { consumeSignInCode } from './signInCodes.ts';
 
@@ -37,7 +37,7 @@ export async function deleteAccount(
     if (playerKey !== null) {
       await removePlayerFromLeagues(tx, now, { id: userId, playerKey });
       if (shouldEraseMessages) await eraseMessages(tx, playerKey);
-      const raceIds = (await listScoredRaces(tx)).map(({ id }) => id);
+      const raceIds = (await tx.select({ id: races.id }).from(races)).map(({ id }) => id);
       await requestRebuild(tx, raceIds);
     }
     await unlinkIdentities(tx, userId);

@@ -1,9 +1,7 @@
 import * as ExpoNotifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import type { PushDevice } from '@/api/schema.generated';
-
-export const NOTIFICATION_CATEGORIES = ['deadlineReminder', 'results', 'chat'] as const;
-export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
+import type { NotificationCategory } from '@/game/notifications';
 
 /** Once it is `denied`, only the system settings can grant it. */
 export type NotificationPermission = 'granted' | 'requestable' | 'denied';

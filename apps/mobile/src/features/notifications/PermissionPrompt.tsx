@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { subscribeToSavedPicks } from '@/api/notifications';
-import { NOTIFICATION_CATEGORIES, type NotificationCategory } from '@/device/notifications';
+import { NOTIFICATION_CATEGORIES, type NotificationCategory } from '@/game/notifications';
 import { usePreferencesStore } from '@/stores/preferences';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { keepDeviceRegistered } from '@/api/notifications';
 import { queryClient } from '@/api/queryClient';
 import { useAdapters } from '@/device/adapters';
-import { NOTIFICATION_CATEGORIES } from '@/device/notifications';
+import { NOTIFICATION_CATEGORIES } from '@/game/notifications';
 import { isAppPath, isRouteOnScreen } from '@/game/links';
 import { useNotificationPermission } from './permission';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/api/connection';
 import { useNotificationPreferences, useUpdateNotificationPreferences } from '@/api/notifications';
-import { NOTIFICATION_CATEGORIES } from '@/device/notifications';
 import { useErrorMessage } from '@/features/common/useErrorMessage';
 import { PermissionNotice } from '@/features/notifications/PermissionBanner';
+import { NOTIFICATION_CATEGORIES } from '@/game/notifications';
 import { SectionHeader } from '@/ui/Labels';
 import { Column } from '@/ui/Layout';
 import { MenuRow } from '@/ui/ListRow';

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { chooseLanguage, LANGUAGES } from '@/features/account/language';
@@ -51,6 +52,11 @@ export function SettingsScreen() {
         <PublicPageRow page="privacy" />
 
         <SectionHeader label={t('account.settings.account')} />
+        <MenuRow
+          icon="slash"
+          title={t('chat.blocked.title')}
+          onPress={() => router.push('/blocked-players')}
+        />
         <SignOutRow />
         <DeleteAccountRow />
 
