@@ -127,7 +127,7 @@ test('league loading and offline', async ({ api, demo: { player }, openApp, capt
   await captureScreen(page, 'league-error');
 });
 
-test('tokens', async ({ api, locale, demo: { player, race }, openApp, captureScreen, texts }) => {
+test('tokens', async ({ demo: { player, race }, openApp, captureScreen, texts }) => {
   const pickPath = `/races/${race.id}/stages/${race.stages.find(({ status }) => status === 'open').id}/pick`;
   const page = await openApp(player, pickPath);
   const sheet = page.getByRole('dialog');
@@ -144,10 +144,26 @@ test('tokens', async ({ api, locale, demo: { player, race }, openApp, captureScr
   await sheet.getByRole('button').last().click();
   await page.getByRole('button', { name: texts.leagues.tokens.malus.confirm }).waitFor();
   await captureScreen(page, 'tokens-malus-confirm');
+});
 
-  const newcomerPage = await openApp(await api.createPlayer(`Solo_${locale.slice(0, 2)}`), pickPath);
-  await pressButton(newcomerPage, 'Bonus');
-  await captureScreen(newcomerPage, 'tokens-no-league');
+test('tokens of a newcomer', async ({ api, locale, demo: { race }, openApp, captureScreen }) => {
+  const language = locale.slice(0, 2);
+  const newcomer = await api.createPlayer(`Solo_${language}`);
+  const stageId = race.stages.find(({ status }) => status === 'open').id;
+  const page = await openApp(newcomer, `/races/${race.id}/stages/${stageId}/pick`);
+  await pressButton(page, 'Bonus');
+  await captureScreen(page, 'tokens-no-league');
+
+  const rival = await api.createPlayer(`Rival_${language}`);
+  const { path } = await createLeague(newcomer, [rival]);
+  await newcomer.callApi('PUT', `/races/${race.id}/joker`, { stageId });
+  await newcomer.callApi('POST', `${path}/tokens`, { kind: 'bonus', stageId });
+  await newcomer.callApi('POST', `${path}/tokens`, { kind: 'malus', stageId, targetUserId: rival.id });
+  await page.reload();
+  await page.getByRole('button', { name: /^Bonus.*1/ }).waitFor();
+  await captureScreen(page, 'tokens-played');
+  await pressRow(page, /^Bonus/);
+  await captureScreen(page, 'tokens-bonus-on-joker');
 });
 
 test('league picks and points', async ({ demo: { player, race }, openApp, captureScreen, texts }) => {

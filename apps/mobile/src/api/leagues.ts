@@ -10,6 +10,7 @@ function refreshLeagueLists(): Promise<void> {
 /** Refetches every response that lists a league's members. */
 export function refreshMemberLists(): Promise<void> {
   return invalidatePaths(
+    '/leagues/{id}/honours',
     '/leagues/{id}/members',
     '/leagues/{id}/members/{userId}/stages',
     '/leagues/{id}/ranking',

@@ -73,3 +73,10 @@ export function listOverallScoreLines({ pick, jokerUsed }: Stage): ScoreLine[] {
 export function isLineUsed({ points }: ScoreLine): boolean {
   return points !== null;
 }
+
+/** Returns no line when the only term is a finishing position or a missing pick, which a row's title states. */
+export function omitLoneBaseLine(lines: ScoreLine[]): ScoreLine[] {
+  const isStatedByTitle = ({ labelKey }: ScoreLine) =>
+    labelKey === 'result.position' || labelKey === 'pick.missed';
+  return lines.filter(isLineUsed).every(isStatedByTitle) ? [] : lines;
+}

@@ -18,13 +18,13 @@ export function summarizeTokens(allowances: TokenAllowance[], kind: TokenKind) {
   };
 }
 
-/** Keeps the `rivals` ranked nearest to `ownRank`, and the one with `selectedUserId`, in their order. */
+/** Keeps the leader, the `rivals` ranked nearest to `ownRank`, and the one with `selectedUserId`. */
 export function listClosestRivals(
   rivals: RankingEntry[],
   ownRank: number | null,
   selectedUserId?: string,
 ): RankingEntry[] {
-  const getDistance = ({ rank }: RankingEntry) => Math.abs((rank ?? 0) - (ownRank ?? 0));
+  const getDistance = ({ rank }: RankingEntry) => (rank === 1 ? 0 : Math.abs((rank ?? 0) - (ownRank ?? 0)));
   const closestRivals = [...rivals]
     .sort((a, b) => getDistance(a) - getDistance(b))
     .slice(0, CLOSEST_RIVAL_COUNT);

@@ -201,6 +201,12 @@ describe('stage result', () => {
     );
   });
 
+  it('counts the picks of the league', async () => {
+    await renderBreakdown(createResult());
+
+    expect(screen.getByLabelText('Léo Marchal, 4 picks, Your pick')).toBeOnTheScreen();
+  });
+
   it('falls back to the overall points when the league’s fail to load', async () => {
     await renderBreakdown(failConnection);
 
@@ -228,7 +234,7 @@ describe('member', () => {
     await renderMember({ bonusUsed: true, score: createScore({ ownPoints: 5 }) });
 
     expect(screen.getByRole('button', { name: /Marchal/ })).toHaveTextContent(
-      /Marchal finished 10th5Finishing position10Bonus−5$/,
+      /Marchal finished 10th5Pau – LuchonFinishing position10Bonus−5$/,
     );
   });
 

@@ -5,6 +5,7 @@ import type { Home } from '@/api/schema.generated';
 import { QueryFallback } from '@/features/common/QueryFallback';
 import { Screen } from '@/features/common/Screen';
 import { HowToPlayButton } from '@/features/howToPlay/HowToPlayButton';
+import { PermissionBanner } from '@/features/notifications/PermissionBanner';
 import { sortByNextDeadline } from '@/game/stages';
 import { useFormat } from '@/i18n/useFormat';
 import { useDeadlineClock, useServerClock } from '@/stores/serverClock';
@@ -60,6 +61,7 @@ export function HomeScreen() {
   return (
     <Screen isRoot label={<Wordmark size="small" />} action={<TodayLabel />}>
       <ScrollContent onRefresh={homeQuery.refetch}>
+        <PermissionBanner />
         {homeQuery.data ? (
           <HomeContent home={homeQuery.data} />
         ) : (

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { League } from '@/api/schema.generated';
 import { useLeagueText } from '@/features/leagues/useLeagueText';
+import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { HonoursRow } from '@/features/statistics/LeagueLinks';
 import { spacing } from '@/theme';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
@@ -10,23 +12,38 @@ import { ListRow, MenuRow, RowText } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { ExitDialog } from './ExitDialog';
 
+type LeagueAction = 'report' | 'leave';
+
 /** The league's description, and the actions that every member has. */
 export function LeagueMenu({ league }: { league: League }) {
   const { t } = useTranslation();
   const { describeLeague } = useLeagueText();
-  const [overlay, setOverlay] = useState<'menu' | 'leave'>();
-  const closeOverlay = () => setOverlay(undefined);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [action, setAction] = useState<LeagueAction>();
+  const { id, name, role } = league;
+  const closeMenu = () => setIsMenuOpen(false);
+  const endAction = () => setAction(undefined);
+
+  function startAction(chosenAction: LeagueAction) {
+    closeMenu();
+    setAction(chosenAction);
+  }
+
   return (
     <View style={styles.button}>
-      <IconButton icon="more-horizontal" label={t('leagues.menu')} onPress={() => setOverlay('menu')} />
+      <IconButton icon="more-horizontal" label={t('leagues.menu')} onPress={() => setIsMenuOpen(true)} />
       <Sheet
-        isOpen={overlay === 'menu'}
-        onClose={closeOverlay}
+        isOpen={isMenuOpen}
+        onClose={closeMenu}
         label={describeLeague(league)}
-        title={league.name}
+        title={name}
         message={league.description ?? undefined}
       >
-        {league.role === 'owner' ? (
+        <HonoursRow leagueId={id} onOpen={closeMenu} />
+        {role === 'member' && (
+          <MenuRow icon="flag" title={t('chat.actions.reportLeague')} onPress={() => startAction('report')} />
+        )}
+        {role === 'owner' ? (
           <ListRow>
             <Icon name="log-out" color="textSecondary" />
             <RowText
@@ -40,11 +57,12 @@ export function LeagueMenu({ league }: { league: League }) {
             icon="log-out"
             title={t('leagues.leave.action')}
             titleColor="danger"
-            onPress={() => setOverlay('leave')}
+            onPress={() => startAction('leave')}
           />
         )}
       </Sheet>
-      <ExitDialog kind="leave" league={league} isOpen={overlay === 'leave'} onClose={closeOverlay} />
+      <ReportSheet target={{ kind: 'league', id, name }} isOpen={action === 'report'} onClose={endAction} />
+      <ExitDialog kind="leave" league={league} isOpen={action === 'leave'} onClose={endAction} />
     </View>
   );
 }

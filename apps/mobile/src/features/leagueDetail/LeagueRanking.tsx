@@ -11,7 +11,9 @@ import { useRaceText } from '@/features/races/useRaceText';
 import { NoRanking } from '@/features/ranking/NoRanking';
 import { type PeriodChoice, PeriodPicker, usePeriodChoice } from '@/features/ranking/PeriodPicker';
 import { RankingList } from '@/features/ranking/RankingList';
-import { spacing } from '@/theme';
+import { openHonours } from '@/features/statistics/navigation';
+import { spacing, useIsNarrowScreen } from '@/theme';
+import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Column } from '@/ui/Layout';
 import { Banner } from '@/ui/Messages';
@@ -40,10 +42,19 @@ function NextSteps({ league }: { league: League }) {
 }
 
 function PeriodRanking({ league, choice }: { league: League; choice: PeriodChoice }) {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const rankingQuery = useLeagueRanking(league.id, choice.period);
+  const honoursButton = (
+    <IconButton
+      icon="award"
+      label={t('statistics.honours.title')}
+      onPress={() => openHonours({ leagueId: league.id, raceId: choice.race.id })}
+    />
+  );
   return (
     <>
-      <PeriodPicker choice={choice} />
+      <PeriodPicker choice={choice} trailing={!isNarrow && honoursButton} />
       <RankingList
         key={choice.period.raceId ?? choice.period.season}
         query={rankingQuery}

@@ -23,7 +23,7 @@ import { LeagueSettings } from './LeagueSettings';
 /** After one of these the cached league must not be shown. */
 const ACCESS_ERROR_CODES: ApiErrorCode[] = ['not_found', 'not_member', 'banned'];
 /** The longest name that fits one line of a 320-point screen at the title size. */
-const MAX_LARGE_NAME_LENGTH = 16;
+const MAX_LARGE_NAME_LENGTH = 15;
 
 function LeagueTitle({ league }: { league: League }) {
   const isLarge = league.logoUrl === null && league.name.length <= MAX_LARGE_NAME_LENGTH;
@@ -84,8 +84,8 @@ export function LeagueScreen({ leagueId, tab }: { leagueId: string; tab?: string
 
   function selectTab(value: LeagueTab) {
     router.setParams({ tab: value });
-    // A tab reloads its list when it opens, and the header's member count must agree with it.
-    void leagueQuery.refetch();
+    // These tabs reload their list on opening, and the header's member count must agree with it.
+    if (value === 'ranking' || value === 'members') void leagueQuery.refetch();
   }
 
   if (!leagueQuery.data || ACCESS_ERROR_CODES.includes(getErrorCode(leagueQuery.error)))

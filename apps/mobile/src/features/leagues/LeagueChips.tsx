@@ -1,20 +1,22 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import type { LeagueProfile } from '@/api/schema.generated';
 import { selectLeague } from '@/stores/selectedLeague';
 import { spacing } from '@/theme';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { Column } from '@/ui/Layout';
 
-export function LeagueChips({
-  leagues,
-  selectedId,
-}: {
-  leagues: { id: string; name: string }[];
-  selectedId: string;
-}) {
+/** The league that is selected on mount comes first, so that its chip is in view. */
+export function LeagueChips({ leagues, selectedId }: { leagues: LeagueProfile[]; selectedId: string }) {
+  const [firstId] = useState(selectedId);
+  const sortedLeagues = [
+    ...leagues.filter(({ id }) => id === firstId),
+    ...leagues.filter(({ id }) => id !== firstId),
+  ];
   return (
     <Column style={styles.chips}>
       <ChipRow>
-        {leagues.map(({ id, name }) => (
+        {sortedLeagues.map(({ id, name }) => (
           <Chip key={id} label={name} isSelected={id === selectedId} onPress={() => selectLeague(id)} />
         ))}
       </ChipRow>
@@ -22,4 +24,4 @@ export function LeagueChips({
   );
 }
 
-const styles = StyleSheet.create({ chips: { paddingTop: spacing.xs, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ chips: { paddingTop: spacing.xs, paddingBottom: spacing.md } });

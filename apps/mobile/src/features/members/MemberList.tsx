@@ -1,42 +1,68 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { League, LeagueMember } from '@/api/schema.generated';
 import { InviteCard } from '@/features/invites/InviteCard';
 import { openMember } from '@/features/leagues/navigation';
 import { spacing } from '@/theme';
 import { ListRow } from '@/ui/ListRow';
-import { MemberMenu } from './MemberMenu';
+import { MemberMenu, MemberMenuButton } from './MemberMenu';
 import { MemberSearch } from './MemberSearch';
 import { MemberSummary } from './MemberSummary';
 import { useOwnUserId } from './useOwnUserId';
 
-// The menu lies over the row, not in it: a screen reader cannot reach a control inside another.
-function MemberRow({ league, member }: { league: League; member: LeagueMember }) {
+interface MemberRowProps {
+  leagueId: string;
+  member: LeagueMember;
+  onOpenMenu: (member: LeagueMember) => void;
+}
+
+// The menu button is the row's sibling, because a screen reader cannot reach a control inside another.
+function MemberRow({ leagueId, member, onOpenMenu }: MemberRowProps) {
   const isOwn = useOwnUserId() === member.userId;
   return (
     <View style={styles.row}>
-      <ListRow isHighlighted={isOwn} onPress={() => openMember(league.id, member.userId)}>
+      <ListRow isHighlighted={isOwn} onPress={() => openMember(leagueId, member.userId)}>
         <MemberSummary member={member} />
-        <View style={styles.menuSpace} />
+        <View style={styles.menuSpacer} />
       </ListRow>
-      <View style={styles.menu}>
-        {!isOwn && <MemberMenu key={member.userId} league={league} member={member} />}
+      <View style={styles.menuButton}>
+        {!isOwn && <MemberMenuButton member={member} onPress={() => onOpenMenu(member)} />}
       </View>
     </View>
   );
 }
 
 export function MemberList({ league }: { league: League }) {
+  const [selectedMember, setSelectedMember] = useState<LeagueMember>();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  function openMenu(member: LeagueMember) {
+    setSelectedMember(member);
+    setIsMenuOpen(true);
+  }
+
   return (
-    <MemberSearch
-      leagueId={league.id}
-      header={league.type === 'private' ? <InviteCard league={league} /> : undefined}
-      renderMember={(member) => <MemberRow league={league} member={member} />}
-    />
+    <>
+      <MemberSearch
+        leagueId={league.id}
+        header={league.type === 'private' ? <InviteCard league={league} /> : undefined}
+        renderMember={(member) => <MemberRow leagueId={league.id} member={member} onOpenMenu={openMenu} />}
+      />
+      {selectedMember && (
+        <MemberMenu
+          key={selectedMember.userId}
+          league={league}
+          member={selectedMember}
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center' },
-  menuSpace: { width: spacing.page },
-  menu: { position: 'absolute', right: spacing.sm },
+  menuSpacer: { width: spacing.page },
+  menuButton: { position: 'absolute', right: spacing.sm },
 });

@@ -7,12 +7,13 @@ import { goBack } from '@/features/common/navigation';
 import { FallbackScreen } from '@/features/common/QueryFallback';
 import { RemoteAvatar } from '@/features/common/RemoteAvatar';
 import { Screen } from '@/features/common/Screen';
+import { HowToPlayButton } from '@/features/howToPlay/HowToPlayButton';
 import { useLeagueText } from '@/features/leagues/useLeagueText';
 import { RaceSheet } from '@/features/races/RaceSheet';
 import { Movement } from '@/features/ranking/Movement';
 import { NoRanking } from '@/features/ranking/NoRanking';
 import { type PeriodChoice, usePeriodChoice } from '@/features/ranking/PeriodPicker';
-import { HowToPlayButton } from '@/features/howToPlay/HowToPlayButton';
+import { HeadToHeadRow } from '@/features/statistics/LeagueLinks';
 import { useFormat } from '@/i18n/useFormat';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { Figure, FigureRow } from '@/ui/Figures';
@@ -23,9 +24,12 @@ import { ScrollContent } from '@/ui/Scrollables';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { MemberJerseys } from './MemberJerseys';
-import { MemberMenu } from './MemberMenu';
+import { MemberMenu, MemberMenuButton } from './MemberMenu';
 import { MemberStageRow } from './MemberStageRow';
 import { useOwnUserId } from './useOwnUserId';
+
+/** The longest pseudo that fits beside the avatar on a 320-point screen at the title size. */
+const MAX_LARGE_PSEUDO_LENGTH = 12;
 
 function MemberTitle({ member }: { member: LeagueMember }) {
   const { describeMember } = useLeagueText();
@@ -33,7 +37,12 @@ function MemberTitle({ member }: { member: LeagueMember }) {
     <Row inset gap="md">
       <RemoteAvatar name={member.pseudo} imagePath={member.avatarUrl} size={56} />
       <Column fill>
-        <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          role="heading"
+          variant={member.pseudo.length > MAX_LARGE_PSEUDO_LENGTH ? 'heading' : 'title'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {member.pseudo}
         </Text>
         <Text variant="caption" color="textSecondary">
@@ -55,7 +64,8 @@ function RaceScores({
 }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const { entry, stages } = memberRace;
+  const { member, entry, stages } = memberRace;
+  const isOwn = useOwnUserId() === member.userId;
   const lateSource = stages
     .map(({ score }) => score?.source)
     .find((source) => source === 'median' || source === 'rejoined');
@@ -84,6 +94,7 @@ function RaceScores({
           </Column>
         )}
       </Column>
+      {!isOwn && <HeadToHeadRow leagueId={leagueId} userId={member.userId} raceId={race.id} />}
       <SectionHeader label={t('races.stages')} detail={t('races.points')} />
       {[...stages].reverse().map((memberStage) => (
         <MemberStageRow
@@ -109,6 +120,7 @@ function MemberDetail({
   choice: { race, selectRace },
 }: MemberProps & { choice: PeriodChoice }) {
   const [isChoosingRace, setIsChoosingRace] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const league = useLeague(leagueId).data;
   const isOwn = useOwnUserId() === userId;
   const memberQuery = useMemberRace(leagueId, userId, race.id);
@@ -119,7 +131,8 @@ function MemberDetail({
     <Screen
       label={league?.name}
       action={
-        league && !isOwn && <MemberMenu league={league} member={memberRace.member} onRemoved={goBack} />
+        league &&
+        !isOwn && <MemberMenuButton member={memberRace.member} onPress={() => setIsMenuOpen(true)} />
       }
     >
       <ScrollContent onRefresh={memberQuery.refetch}>
@@ -141,6 +154,15 @@ function MemberDetail({
         selectedId={race.id}
         onSelect={selectRace}
       />
+      {league && (
+        <MemberMenu
+          league={league}
+          member={memberRace.member}
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+          onRemoved={goBack}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import type { MemberStage, Race } from '@/api/schema.generated';
 import { openStage } from '@/features/common/navigation';
 import { useRaceText } from '@/features/races/useRaceText';
 import { getHeadlineKey } from '@/game/pickOutcome';
-import { listLeagueScoreLines, listTokenLines } from '@/game/scoreLines';
+import { listLeagueScoreLines, listTokenLines, omitLoneBaseLine } from '@/game/scoreLines';
 import { useFormat } from '@/i18n/useFormat';
 import { selectLeague } from '@/stores/selectedLeague';
 import { StageProfile } from '@/ui/artwork/StageProfile';
@@ -17,7 +17,7 @@ import { ScoreCaptions } from './ScoreCaptions';
 function StageExplanation({ memberStage }: { memberStage: MemberStage }) {
   const { t } = useTranslation();
   const { score, stage, jokerUsed } = memberStage;
-  if (score) return <ScoreCaptions lines={listLeagueScoreLines(memberStage, score)} />;
+  if (score) return <ScoreCaptions lines={omitLoneBaseLine(listLeagueScoreLines(memberStage, score))} />;
   if (stage.status === 'cancelled') return null;
   return (
     <>
@@ -39,7 +39,7 @@ interface MemberStageRowProps {
 export function MemberStageRow({ leagueId, race, memberStage }: MemberStageRowProps) {
   const { t } = useTranslation();
   const { formatOrdinal } = useFormat();
-  const { getStageName } = useRaceText();
+  const { getStageName, getStageTitle } = useRaceText();
   const { stage, selection, position, score } = memberStage;
 
   function getTitle(): string {
@@ -76,6 +76,9 @@ export function MemberStageRow({ leagueId, race, memberStage }: MemberStageRowPr
             </Text>
           )}
         </Row>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {getStageTitle(stage)}
+        </Text>
         <StageExplanation memberStage={memberStage} />
       </Column>
     </ListRow>

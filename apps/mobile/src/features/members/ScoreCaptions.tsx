@@ -9,13 +9,12 @@ export function ScoreCaptions({ lines }: { lines: ScoreLine[] }) {
   const describeLine = useScoreLineText();
   return lines.filter(isLineUsed).map((line, index) => {
     const { label, value, color } = describeLine(line);
-    const captionColor = line.kind === 'base' ? 'textSecondary' : color;
     return (
       <Row key={index} align="flex-start">
-        <Text variant="caption" color={captionColor} style={styles.label}>
+        <Text variant="caption" color={color} style={styles.label}>
           {label}
         </Text>
-        <Text variant="smallNumber" color={captionColor}>
+        <Text variant="smallNumber" color={color}>
           {value}
         </Text>
       </Row>

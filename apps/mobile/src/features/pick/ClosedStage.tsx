@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Stage } from '@/api/schema.generated';
 import { Screen } from '@/features/common/Screen';
 import { useRaceText } from '@/features/races/useRaceText';
+import { StageStatistics } from '@/features/statistics/StageStatistics';
 import { getPickState } from '@/game/saves';
 import { useQueuedSaves } from '@/stores/saveQueue';
 import { StageProfile } from '@/ui/artwork/StageProfile';
@@ -49,7 +50,10 @@ export function ClosedStage({ stage, onRefresh }: { stage: Stage; onRefresh: () 
           <StageCard stage={stage} />
         </ScrollContent>
       ) : (
-        <LeaguePicks stage={stage}>
+        <LeaguePicks
+          stage={stage}
+          footer={stage.status === 'locked' ? <StageStatistics stage={stage} /> : undefined}
+        >
           <PageTitle
             title={t('pick.lockedTitle')}
             subtitle={stage.status === 'scored' ? undefined : t('pick.lockedMessage')}

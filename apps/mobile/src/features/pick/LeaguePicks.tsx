@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -33,14 +33,17 @@ interface LeaguePicksProps {
   stage: Stage;
   /** The part of the screen that scrolls above the picks. */
   children: ReactNode;
+  footer?: ReactElement;
 }
 
-function MemberPicks({ stage, league, children }: LeaguePicksProps & { league: LeagueSummary }) {
+function MemberPicks({ stage, league, children, footer }: LeaguePicksProps & { league: LeagueSummary }) {
   const { t } = useTranslation();
   const search = useSearch();
   const hasSearch = isLargeLeague(league);
   const picksQuery = useLeaguePicks(league.id, stage.id, hasSearch ? search.term : '');
   const pages = picksQuery.data?.pages ?? [];
+  // Until the last page, the footer is PagedList's own.
+  const footerProps = picksQuery.hasNextPage ? {} : { ListFooterComponent: footer };
   return (
     <PagedList
       query={picksQuery}
@@ -64,6 +67,7 @@ function MemberPicks({ stage, league, children }: LeaguePicksProps & { league: L
           )}
         </>
       }
+      {...footerProps}
       ListEmptyComponent={
         pages[0]?.isRevealed ? (
           <NoSearchMatch onClear={search.clearText} />
@@ -76,7 +80,7 @@ function MemberPicks({ stage, league, children }: LeaguePicksProps & { league: L
 }
 
 /** The picks, jokers and tokens of a closed stage in each of the player's leagues. It fills its screen. */
-export function LeaguePicks({ stage, children }: LeaguePicksProps) {
+export function LeaguePicks({ stage, children, footer }: LeaguePicksProps) {
   const { t } = useTranslation();
   const leaguesQuery = useLeagues();
   const leagues = leaguesQuery.data?.leagues ?? [];
@@ -90,7 +94,7 @@ export function LeaguePicks({ stage, children }: LeaguePicksProps) {
 
   if (league) {
     return (
-      <MemberPicks stage={stage} league={league}>
+      <MemberPicks stage={stage} league={league} footer={footer}>
         {header}
         <LeagueChips leagues={leagues} selectedId={league.id} />
       </MemberPicks>
@@ -109,6 +113,7 @@ export function LeaguePicks({ stage, children }: LeaguePicksProps) {
       ) : (
         <QueryFallback query={leaguesQuery} />
       )}
+      {footer}
     </ScrollContent>
   );
 }

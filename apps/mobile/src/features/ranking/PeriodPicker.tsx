@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRaces } from '@/api/races';
@@ -35,8 +35,11 @@ export function usePeriodChoice(initialRaceId?: string): PeriodChoice | undefine
 
 export function PeriodPicker({
   choice: { race, period, selectRace, selectSeason },
+  trailing,
 }: {
   choice: PeriodChoice;
+  /** An IconButton at the end of the row. */
+  trailing?: ReactNode;
 }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -52,6 +55,7 @@ export function PeriodPicker({
       <Row>
         <Chip label={t('ranking.season', { year: race.year })} isSelected={isSeason} onPress={selectSeason} />
       </Row>
+      {trailing && <Row style={styles.trailing}>{trailing}</Row>}
       <RaceSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
@@ -62,4 +66,7 @@ export function PeriodPicker({
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.md },
+  trailing: { marginLeft: 'auto', marginRight: -spacing.md },
+});

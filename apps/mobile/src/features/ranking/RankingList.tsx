@@ -50,7 +50,7 @@ export function RankingList({ query, jerseyColor, onPressEntry, header }: Rankin
   const entries = [
     ...new Map(pages.flatMap((page) => page.entries).map((entry) => [entry.userId, entry])).values(),
   ];
-  const leader = scoredStageCount > 0 ? entries[0] : undefined;
+  const leader = scoredStageCount > 0 && entries.length > 1 ? entries[0] : undefined;
   const rowProps = { leaderPoints: (leader ?? ownEntry).totalPoints, onPress: onPressEntry };
 
   return (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useLeagues } from '@/api/leagues';
 import { useLeagueStageResult } from '@/api/leagueScores';
@@ -9,9 +8,9 @@ import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { LabelRow } from '@/ui/Labels';
 import { Column } from '@/ui/Layout';
-import { MenuRow } from '@/ui/ListRow';
 import { Banner } from '@/ui/Messages';
 import { Text } from '@/ui/Text';
+import { LeagueDistribution } from './LeagueDistribution';
 import { LeagueSelect } from './LeagueSelect';
 import { ScoreTable, ScoreTableSkeleton } from './ScoreTable';
 
@@ -72,11 +71,9 @@ function LeagueBreakdown({ stage, leagues, league }: LeagueBreakdownProps) {
           </Text>
         )}
       </Card>
-      <MenuRow
-        icon="users"
-        title={t('leagues.stage.seePicks')}
-        onPress={() => router.push(`/races/${stage.raceId}/stages/${stage.id}/pick`)}
-      />
+      {resultQuery.data && (
+        <LeagueDistribution stage={stage} distribution={resultQuery.data.pickDistribution} />
+      )}
     </Column>
   );
 }
