@@ -56,6 +56,14 @@ describe('rider statistics', () => {
     expect(await getStatistics(await createResults([null, 'otl']))).toMatchObject({ nonFinishCount: 1 });
   });
 
+  it('counts an abandon that only an operator recorded', async () => {
+    const fixture = await createResults([7, null]);
+
+    await markAbandon(context, fixture.race, fixture.rider, 2);
+
+    expect(await getStatistics(fixture)).toMatchObject({ nonFinishCount: 1 });
+  });
+
   it('splits the results by stage type', async () => {
     const fixture = await createResults([1, 40, 4], { stageTypes: ['mountain', 'flat', 'mountain'] });
 

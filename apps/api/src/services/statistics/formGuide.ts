@@ -55,7 +55,7 @@ export function getFormGuide({ db }: Context, stageId: string): Promise<FormGuid
     const scoredRaces = await listScoredRaces(tx, between(races.year, year - 1, year));
     const riderIds = entries.map(({ riderId }) => riderId);
     const raceIds = scoredRaces.map(({ id }) => id);
-    const guide = await guideCache.getOrLoad(JSON.stringify([stage.type, riderIds, scoredRaces]), () =>
+    const guide = await guideCache.getOrLoad(JSON.stringify([stage.type, entries, scoredRaces]), () =>
       buildFullGuide(tx, stage.type, riderIds, raceIds),
     );
     const eligibleIds = new Set(

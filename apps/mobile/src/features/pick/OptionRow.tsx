@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { RiderPlacing, Selection } from '@/api/schema.generated';
 import { BibLink } from '@/features/riders/BibLink';
 import { RecentForm } from '@/features/riders/RecentForm';
@@ -7,8 +7,12 @@ import { useRiderText } from '@/features/riders/useRiderText';
 import { isEligible } from '@/game/stages';
 import type { RiderOption, TeamOption } from '@/game/startList';
 import { StatusLabel } from '@/ui/Labels';
+import { Column, Row } from '@/ui/Layout';
 import { ListRow, RadioRow, RowText } from '@/ui/ListRow';
 import { SelectionBib } from './SelectionBib';
+
+/** On a narrower screen, or with larger text, the form goes under the name. */
+const MIN_INLINE_FORM_WIDTH = 350;
 
 interface OptionRowProps {
   option: RiderOption | TeamOption;
@@ -29,7 +33,10 @@ export function OptionRow({
 }: OptionRowProps) {
   const { t } = useTranslation();
   const { describeAffiliation, describeRecord } = useRiderText();
+  const { width, fontScale } = useWindowDimensions();
   const { selection } = option;
+  const recentForm = recentPlacings && <RecentForm placings={recentPlacings} />;
+  const isFormInline = width / fontScale >= MIN_INLINE_FORM_WIDTH;
 
   function describeOption(): string {
     if (option.kind === 'team') {
@@ -45,8 +52,13 @@ export function OptionRow({
       {isEligible(selection, stageNumber) ? (
         <RadioRow isSelected={isSelected} onPress={() => onSelect(selection)}>
           <SelectionBib selection={selection} />
-          <RowText title={selection.name} subtitle={describeOption()} />
-          {recentPlacings && <RecentForm placings={recentPlacings} />}
+          <Column fill>
+            <Row>
+              <RowText title={selection.name} subtitle={describeOption()} />
+            </Row>
+            {!isFormInline && recentForm}
+          </Column>
+          {isFormInline && recentForm}
         </RadioRow>
       ) : (
         <ListRow>

@@ -37,6 +37,6 @@ export function RecentForm({ placings }: { placings: RiderPlacing[] }) {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { gap: 2 },
-  position: { minWidth: 25, borderWidth: 1, borderColor: colors.border, borderRadius: radius.control },
-  win: { backgroundColor: colors.accent, borderColor: colors.accent },
+  position: { minWidth: 24, borderRadius: radius.control },
+  win: { backgroundColor: colors.accent },
 }));

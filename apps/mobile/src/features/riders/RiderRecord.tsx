@@ -56,12 +56,18 @@ interface RiderRecordProps {
 export function RiderRecord({ statistics, onShowAllRaces }: RiderRecordProps) {
   const { t } = useTranslation();
   const { formatValue } = useStatisticFormat();
-  const { races, stageTypes, results } = statistics;
+  const { races, stageTypes, results, winCount, pickCount, nonFinishCount } = statistics;
   const counts = (
     <FigureRow>
-      <Figure value={formatValue(statistics.winCount)} label={t('statistics.rider.wins')} />
-      <Figure value={formatValue(statistics.pickCount)} label={t('statistics.rider.timesPicked')} />
-      <Figure value={formatValue(statistics.nonFinishCount)} label={t('statistics.rider.nonFinishes')} />
+      <Figure value={formatValue(winCount)} label={t('statistics.rider.wins', { count: winCount })} />
+      <Figure
+        value={formatValue(pickCount)}
+        label={t('statistics.rider.timesPicked', { count: pickCount })}
+      />
+      <Figure
+        value={formatValue(nonFinishCount)}
+        label={t('statistics.rider.nonFinishes', { count: nonFinishCount })}
+      />
     </FigureRow>
   );
 

@@ -30,6 +30,18 @@ function scalePoints(points: number): number {
   return BASELINE_Y - Math.max(MIN_BAR_HEIGHT, (points / RULES.MAX_STAGE_POINTS) * MAX_BAR_HEIGHT);
 }
 
+/** Its background interrupts the average's line. */
+function ValueLabel({ x, y, points }: { x: number; y: number; points: number }) {
+  return (
+    <>
+      <Rect x={x - 5} y={y - 10} width={10} height={12} fill={useColors().surface} />
+      <ChartLabel x={x} y={y} color="textPrimary">
+        {points}
+      </ChartLabel>
+    </>
+  );
+}
+
 function StageBar({ stage, index, layout }: { stage: ComparedStage; index: number; layout: BarLayout }) {
   const mark = getStageMark(stage);
   const color = useColors()[BAR_COLORS[mark]];
@@ -50,11 +62,7 @@ function StageBar({ stage, index, layout }: { stage: ComparedStage; index: numbe
       />
       {mark === 'joker' && <JokerSymbol x={x} y={top - 8} />}
       {mark === 'missed' && <MissedSymbol x={x} y={top - 8} />}
-      {!hasSymbol && hasValueLabel(layout, points) && (
-        <ChartLabel x={x} y={top - 4} color="textPrimary">
-          {points}
-        </ChartLabel>
-      )}
+      {!hasSymbol && hasValueLabel(layout, points) && <ValueLabel x={x} y={top - 4} points={points} />}
       {hasStageLabel(layout, stage.number, index) && (
         <ChartLabel x={x} y={CHART_HEIGHT - 4}>
           {stage.number}
