@@ -3,7 +3,6 @@ import type { PickInput } from '../../src/schemas/picks.ts';
 import { saveJerseyPicks } from '../../src/services/jerseyPicks.ts';
 import { setJoker } from '../../src/services/jokers.ts';
 import { savePick } from '../../src/services/picks.ts';
-import type { Player } from '../../src/services/sessions.ts';
 import { getItem, type Random } from '../random.ts';
 import type { DemoEvent, DemoRace, DemoSeason, DemoStage } from './season.ts';
 import { drawJerseyRiders } from './simulation.ts';
