@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures.ts';
 import { pressButton } from './support/pages.ts';
 import { createRace } from './support/races.ts';
+import { createSuspendedPlayer } from './support/suspensions.ts';
 
 test('deleting the account returns to Welcome and ends the session', async ({ api, openApp }) => {
   const player = await api.createPlayer('Anna');
@@ -32,10 +33,7 @@ test('a link opened while signed out survives a restart, sign-in and pseudo setu
 });
 
 test('a suspended account sees why, and can sign out', async ({ api, openApp }) => {
-  const player = await api.createPlayer('Anna');
-  const operator = await api.signInOperator();
-  await operator.callApi('PUT', `/operator/suspensions/${player.id}`);
-  const page = await openApp(player);
+  const page = await openApp(await createSuspendedPlayer(api, 'Anna'));
 
   await expect(page.getByRole('heading', { name: 'Your account is suspended' })).toBeVisible();
   await pressButton(page, /Sign out/);

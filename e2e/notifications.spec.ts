@@ -4,11 +4,8 @@ import { pressButton } from './support/pages.ts';
 import { createRace, pickRider } from './support/races.ts';
 
 const REMINDER_LEAD_MS = 2 * 3_600_000;
-/** The worker looks for due reminders once a minute. */
-const REMINDER_TIMEOUT_MS = 75_000;
 
 test('two hours before the deadline, only the player without a pick is reminded', async ({ api }) => {
-  test.slow();
   const { stage, riders, operator } = await createRace(api, { firstDeadlineInMs: 2 * REMINDER_LEAD_MS });
   const [anna, boris] = [await api.createPlayer('Anna'), await api.createPlayer('Boris')];
   for (const player of [anna, boris])
@@ -18,9 +15,10 @@ test('two hours before the deadline, only the player without a pick is reminded'
   await operator.callApi('PATCH', `/operator/stages/${stage.id}`, {
     deadline: new Date(Date.now() + REMINDER_LEAD_MS),
   });
+  await api.callApi('POST', '/dev/reminders');
 
   await expect
-    .poll(() => api.callApi('GET', `/dev/pushes?userId=${anna.id}`), { timeout: REMINDER_TIMEOUT_MS })
+    .poll(() => api.callApi('GET', `/dev/pushes?userId=${anna.id}`))
     .toMatchObject([{ route: stage.pickPath }]);
   expect(await api.callApi('GET', `/dev/pushes?userId=${boris.id}`)).toEqual([]);
 });

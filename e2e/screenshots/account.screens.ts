@@ -1,5 +1,6 @@
 import { restartWithPermission } from '../support/notifications.ts';
 import { disconnectFromApi, pressButton, reconnectToApi } from '../support/pages.ts';
+import { createSuspendedPlayer } from '../support/suspensions.ts';
 import { test } from './fixtures.ts';
 
 test('sign-in', async ({ api, openApp, captureScreen, texts, colorScheme }) => {
@@ -71,10 +72,7 @@ test('notification permission', async ({
 });
 
 test('suspended account', async ({ api, openApp, captureScreen, texts, colorScheme }) => {
-  const player = await api.createPlayer(`Suspended_${colorScheme}`);
-  const operator = await api.signInOperator();
-  await operator.callApi('PUT', `/operator/suspensions/${player.id}`);
-  const page = await openApp(player);
+  const page = await openApp(await createSuspendedPlayer(api, `Suspended_${colorScheme}`));
   await page.getByRole('heading', { name: texts.account.suspended.title }).waitFor();
   await captureScreen(page, 'account-suspended');
 });

@@ -8,6 +8,8 @@ import { TestLogins } from './TestLogins';
 
 // BottomSheetTextInput calls this on blur, and react-native-web lacks it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+// A multiline TextInput grows with its text on a phone; a textarea has a fixed number of rows.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
 
 function Preview() {
   return (

@@ -4,6 +4,7 @@ import { runJobs } from '../support/jobs.ts';
 import { registerDevice, runReminders, signInPlayerWithDevice } from '../support/notifications.ts';
 import { signInAccount, signInPlayer, signInPlayers } from '../support/players.ts';
 import { createOpenStage } from '../support/races.ts';
+import { signInSuspendedPlayer } from '../support/suspensions.ts';
 
 const context = setUpTestContext();
 
@@ -139,9 +140,7 @@ describe('delivery', () => {
   });
 
   it('skips a suspended account', async () => {
-    const player = await signInPlayerWithDevice(context);
-
-    await context.pool.query('update profiles set suspended_at = now() where id = $1', [player.id]);
+    await signInSuspendedPlayer(context);
 
     expect(await listRemindedUserIds()).toEqual([]);
   });
