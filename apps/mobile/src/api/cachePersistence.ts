@@ -19,6 +19,8 @@ const PERSISTED_PATHS: (keyof paths)[] = [
   '/leagues',
   '/leagues/{id}',
   '/stages/{id}/tokens',
+  '/me/badges',
+  '/races/{id}/statistics',
 ];
 
 const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'dossard.queryCache' });
