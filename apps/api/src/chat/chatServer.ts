@@ -55,6 +55,8 @@ export async function startChatServer(
 
   return {
     async stop() {
+      // A phone out of coverage never answers a closing handshake, which would delay shutdown by 30 s.
+      io.sockets.sockets.forEach(({ request }) => request.socket.destroy());
       io.engine.close();
       await listener.stop();
     },

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
+import { createDocument, type ZodOpenApiComponentsObject, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
 import { errorResponseSchema } from '../schemas/common.ts';
 import { getSuccessStatus, type Route, type RouteDefinition } from './defineRoute.ts';
 
@@ -28,8 +28,8 @@ function describeOperation(definition: RouteDefinition): ZodOpenApiOperationObje
   };
 }
 
-/** Builds the contract. `schemas` are the components that no route refers to, such as socket payloads. */
-export function createOpenApiDocument(routes: Route[], schemas: Record<string, z.ZodType>): object {
+/** Builds the contract. `components` are those that no route refers to, such as socket payloads. */
+export function createOpenApiDocument(routes: Route[], components: ZodOpenApiComponentsObject): object {
   const paths: ZodOpenApiPathsObject = {};
   for (const { definition } of routes) {
     const path = definition.path.replace(/:(\w+)/g, '{$1}');
@@ -39,6 +39,6 @@ export function createOpenApiDocument(routes: Route[], schemas: Record<string, z
     openapi: '3.1.0',
     info: { title: 'Dossard API', version: '1.0.0' },
     paths,
-    components: { schemas, securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    components: { ...components, securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
   });
 }

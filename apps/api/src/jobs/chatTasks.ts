@@ -5,9 +5,12 @@ import { deliverBatch } from '../services/notifications/delivery.ts';
 import { postRecapsJob } from '../services/scoring/followUpJobs.ts';
 import { defineTask, type Task } from './defineTask.ts';
 
-export const chatTasks: Task[] = [
+export const recapTasks: Task[] = [
   defineTask(postRecapsJob, (context, { raceId }) => planRecaps(context, raceId)),
   defineTask(postRecapBatchJob, postRecapBatch),
+];
+
+export const chatNotificationTasks: Task[] = [
   defineTask(notifyMessagesJob, notifyOfMessages),
   defineTask(messageNotification.job, (context, batch) => deliverBatch(context, messageNotification, batch)),
 ];

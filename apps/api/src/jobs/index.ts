@@ -1,6 +1,6 @@
 import { accountTasks } from './accountTasks.ts';
 import { badgeTasks } from './badgeTasks.ts';
-import { chatTasks } from './chatTasks.ts';
+import { chatNotificationTasks, recapTasks } from './chatTasks.ts';
 import type { TaskGroup } from './defineTask.ts';
 import { leagueTasks } from './leagueTasks.ts';
 import { maintenanceTasks } from './maintenanceTasks.ts';
@@ -14,8 +14,8 @@ import { statisticsTasks } from './statisticsTasks.ts';
  */
 export const taskGroups: TaskGroup[] = [
   { slotCount: 2, tasks: [...scoringTasks, ...statisticsTasks, ...accountTasks, ...maintenanceTasks] },
-  { slotCount: 2, tasks: [...rebuildTasks, ...leagueTasks, ...badgeTasks, ...chatTasks] },
-  { slotCount: 3, tasks: notificationTasks },
+  { slotCount: 2, tasks: [...rebuildTasks, ...leagueTasks, ...badgeTasks, ...recapTasks] },
+  { slotCount: 3, tasks: [...notificationTasks, ...chatNotificationTasks] },
 ];
 
 export const tasks = taskGroups.flatMap((group) => group.tasks);

@@ -79,12 +79,11 @@ export const deletePayloadSchema = z.object({ messageId: idSchema });
 const chatErrorSchema = errorResponseSchema.shape.error.meta({ id: 'ChatError' });
 export type ChatError = z.infer<typeof chatErrorSchema>;
 
-const acknowledgementSchema = z
+export const acknowledgementSchema = z
   .union([
     z.object({ ok: z.literal(true), message: chatMessageSchema.optional() }),
     z.object({ ok: z.literal(false), error: chatErrorSchema }),
-  ])
-  .meta({ unusedIO: 'output' });
+  ]).meta({ id: 'ChatAcknowledgement' });
 export type Acknowledgement = z.infer<typeof acknowledgementSchema>;
 
 export const deletedEventSchema = z.object({
@@ -119,7 +118,6 @@ export const socketSchemas = {
   ChatMessagePayload: messagePayloadSchema,
   ChatReactPayload: reactPayloadSchema,
   ChatDeletePayload: deletePayloadSchema,
-  ChatAcknowledgement: acknowledgementSchema,
   ChatReactionEvent: reactionEventSchema,
   ChatDeletedEvent: deletedEventSchema,
   ChatChangedEvent: changedEventSchema,
