@@ -18,7 +18,12 @@ async function createLongChat(api) {
   for (let authorIndex = 0; authorIndex < 14; authorIndex += 1) {
     const author = await api.createPlayer(`Rider_${authorIndex}`);
     await author.callApi('POST', '/leagues/join', { code: fixture.league.code });
-    await postMessages(api, author, fixture.league, [1, 2, 3, 4, 5].map((number) => `Message ${authorIndex * 5 + number}`));
+    await postMessages(
+      api,
+      author,
+      fixture.league,
+      [1, 2, 3, 4, 5].map((number) => `Message ${authorIndex * 5 + number}`),
+    );
   }
   return fixture;
 }
@@ -32,7 +37,10 @@ async function scrollUp(page, distance) {
   await page.mouse.wheel(0, -distance);
 }
 
-test('two members see a link and a reaction at once, and the link opens the browser', async ({ api, openApp }) => {
+test('two members see a link and a reaction at once, and the link opens the browser', async ({
+  api,
+  openApp,
+}) => {
   const { anna, boris, league } = await createChat(api);
   const annaPage = await openApp(anna, getChatPath(league));
   const borisPage = await openApp(boris, getChatPath(league));
@@ -47,7 +55,9 @@ test('two members see a link and a reaction at once, and the link opens the brow
   await longPressMessage(borisPage, 'Watch this');
   await pressButton(borisPage, 'React with 🔥');
   await expect(annaPage.getByRole('button', { name: '🔥 1' })).toBeVisible(WITHIN_TWO_SECONDS);
-  await expect(borisPage.getByRole('button', { name: '🔥 1, including you' })).toBeVisible(WITHIN_TWO_SECONDS);
+  await expect(borisPage.getByRole('button', { name: '🔥 1, including you' })).toBeVisible(
+    WITHIN_TWO_SECONDS,
+  );
 
   const browserPage = borisPage.context().waitForEvent('page');
   await borisPage.getByRole('link', { name: url }).click();

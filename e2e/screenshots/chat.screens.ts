@@ -1,4 +1,10 @@
-import { emitEvents, getChatPath, interceptSockets, longPressMessage, postMessages } from '../support/chat.ts';
+import {
+  emitEvents,
+  getChatPath,
+  interceptSockets,
+  longPressMessage,
+  postMessages,
+} from '../support/chat.ts';
 import { createLeague } from '../support/leagues.ts';
 import { openTab, pressButton } from '../support/pages.ts';
 import { test } from './fixtures.ts';
@@ -8,7 +14,11 @@ async function createOwnChat(api, prefix, locale) {
   const suffix = locale.slice(0, 2);
   const owner = await api.createPlayer(`${prefix}_${suffix}`);
   const member = await api.createPlayer(`${`${prefix}_du_Mont_Ventoux`.slice(0, 17)}_${suffix}`);
-  return { owner, member, league: await createLeague(owner, [member], 'Amicale des grimpeurs du dimanche matin') };
+  return {
+    owner,
+    member,
+    league: await createLeague(owner, [member], 'Amicale des grimpeurs du dimanche matin'),
+  };
 }
 
 test('conversation', async ({ demo: { player }, openApp, captureScreen, texts }) => {
@@ -32,8 +42,16 @@ test('long content and failures', async ({ api, locale, openApp, captureScreen, 
   const { owner, member, league } = await createOwnChat(api, 'Grimpeur', locale);
   const page = await openApp(owner, getChatPath(league));
   await captureScreen(page, 'chat-empty');
-  const [, { id: messageId }] = await postMessages(api, member, league, ['🚴'.repeat(500), `https://example.org/${'col'.repeat(20)}`]);
-  await emitEvents(api, owner, 'react', ['👍', '😂', '😮', '😢', '🔥', '🚴'].map((emoji) => ({ messageId, emoji })));
+  const [, { id: messageId }] = await postMessages(api, member, league, [
+    '🚴'.repeat(500),
+    `https://example.org/${'col'.repeat(20)}`,
+  ]);
+  await emitEvents(
+    api,
+    owner,
+    'react',
+    ['👍', '😂', '😮', '😢', '🔥', '🚴'].map((emoji) => ({ messageId, emoji })),
+  );
   await page.getByRole('textbox').fill('Allez '.repeat(85));
   await captureScreen(page, 'chat-long');
   await page.getByRole('textbox').fill('And one more thing');

@@ -15,7 +15,12 @@ export async function emitEvents(api, player, name, payloads) {
 }
 
 export function postMessages(api, player, league, texts) {
-  return emitEvents(api, player, 'message', texts.map((text) => ({ leagueId: league.id, text })));
+  return emitEvents(
+    api,
+    player,
+    'message',
+    texts.map((text) => ({ leagueId: league.id, text })),
+  );
 }
 
 /** Presses a message's corner, clear of its links, until its menu opens. */

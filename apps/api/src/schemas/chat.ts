@@ -83,7 +83,8 @@ export const acknowledgementSchema = z
   .union([
     z.object({ ok: z.literal(true), message: chatMessageSchema.optional() }),
     z.object({ ok: z.literal(false), error: chatErrorSchema }),
-  ]).meta({ id: 'ChatAcknowledgement' });
+  ])
+  .meta({ id: 'ChatAcknowledgement' });
 export type Acknowledgement = z.infer<typeof acknowledgementSchema>;
 
 export const deletedEventSchema = z.object({

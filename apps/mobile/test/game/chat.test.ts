@@ -12,11 +12,17 @@ function createHistory(messages, olderCursor = null) {
 }
 
 function createReactionEvent(revision, count) {
-  return { name: 'reaction', isOwn: false, payload: { messageId: 'message-1', revision, count, emoji: '🔥', isAdded: true } };
+  return {
+    name: 'reaction',
+    isOwn: false,
+    payload: { messageId: 'message-1', revision, count, emoji: '🔥', isAdded: true },
+  };
 }
 
 function listRows(messageFields) {
-  const messages = messageFields.map((fields, index) => createMessage({ sequenceNumber: index + 1, ...fields }));
+  const messages = messageFields.map((fields, index) =>
+    createMessage({ sequenceNumber: index + 1, ...fields }),
+  );
   return listChatRows({ messages, hasOlderMessages: true, outgoingMessages: [], ownUserId: 'user-1' });
 }
 
@@ -42,7 +48,9 @@ describe('history', () => {
   it('keeps the player’s own reaction when another member adds the same', () => {
     const history = createHistory([createMessage({ reactions: [{ emoji: '🔥', count: 1, isOwn: true }] })]);
 
-    expect(applyLiveEvent(history, createReactionEvent(2, 2)).messages[0].reactions).toEqual([{ emoji: '🔥', count: 2, isOwn: true }]);
+    expect(applyLiveEvent(history, createReactionEvent(2, 2)).messages[0].reactions).toEqual([
+      { emoji: '🔥', count: 2, isOwn: true },
+    ]);
   });
 
   it('leaves out a changed message that is older than the loaded pages', () => {
@@ -56,7 +64,10 @@ describe('history', () => {
   it('applies a deletion that arrives while the first page is in flight', async () => {
     setResponses({
       'GET /leagues/league-1/messages'() {
-        storeLiveEvent({ name: 'deleted', payload: { leagueId: 'league-1', messageId: 'message-1', revision: 2 } });
+        storeLiveEvent({
+          name: 'deleted',
+          payload: { leagueId: 'league-1', messageId: 'message-1', revision: 2 },
+        });
         return { entries: [createMessage()], nextCursor: null, revision: 1 };
       },
     });
@@ -70,7 +81,11 @@ describe('history', () => {
     queryClient.setQueryData(['chat', 'league-1'], createHistory([createMessage({ text: 'Old' })]));
     setResponses({
       'GET /leagues/league-1/message-changes': { entries: [], nextCursor: '110', revision: 500 },
-      'GET /leagues/league-1/messages': { entries: [createMessage({ sequenceNumber: 500, text: 'New' })], nextCursor: '500', revision: 500 },
+      'GET /leagues/league-1/messages': {
+        entries: [createMessage({ sequenceNumber: 500, text: 'New' })],
+        nextCursor: '500',
+        revision: 500,
+      },
     });
 
     await catchUpHistory('league-1');

@@ -11,6 +11,7 @@ import { advanceTime, pressButton, pressControl, typeText } from '../support/ren
 import { openMessageMenu, setUpChat, waitForText, waitUntil } from '../support/renderChat';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 const chat = setUpChat();
 
@@ -34,7 +35,9 @@ describe('reading', () => {
   });
 
   it('offers Retry when the history fails to load', async () => {
-    await chat.renderChat({ responses: { 'GET /leagues/league-1/messages': respondWithError(500, 'internal_error') } });
+    await chat.renderChat({
+      responses: { 'GET /leagues/league-1/messages': respondWithError(500, 'internal_error') },
+    });
 
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
@@ -46,7 +49,9 @@ describe('reading', () => {
     await waitForText('Echelons!');
     await advanceTime(500);
 
-    expect(listRequests('PUT /leagues/league-1/read-marker')).toMatchObject([{ body: { sequenceNumber: 1 } }]);
+    expect(listRequests('PUT /leagues/league-1/read-marker')).toMatchObject([
+      { body: { sequenceNumber: 1 } },
+    ]);
   });
 
   it('counts an incoming message on the Chat tab while another tab is open', async () => {
@@ -220,7 +225,9 @@ describe('message menu', () => {
     await pressControl('radio', 'Spam or scam');
     await pressButton('Send report');
 
-    expect(listRequests('POST /reports')).toMatchObject([{ body: { kind: 'message', targetId: 'message-1', reason: 'spam' } }]);
+    expect(listRequests('POST /reports')).toMatchObject([
+      { body: { kind: 'message', targetId: 'message-1', reason: 'spam' } },
+    ]);
   });
 
   it('hides the author’s messages after a block', async () => {
@@ -242,7 +249,11 @@ describe('message menu', () => {
   });
 
   it('lets a manager ban the author', async () => {
-    await openMenu({ type: 'partner', role: 'manager', responses: { 'PUT /leagues/league-1/bans/user-2': undefined } });
+    await openMenu({
+      type: 'partner',
+      role: 'manager',
+      responses: { 'PUT /leagues/league-1/bans/user-2': undefined },
+    });
 
     await pressButton('Ban Maelle');
     await pressButton(i18n.t('leagues.ban.confirm'));

@@ -12,12 +12,23 @@ const RESOLUTION_ROUTE = 'POST /operator/reports/message-1/resolution';
 
 function renderQueue(reportFields = {}, responses = {}) {
   const report = {
-    targetId: 'message-1', kind: 'message', reportCount: 2, reasons: ['spam'], firstReportedAt: START_TIME,
-    messageText: 'Buy my tips', player: OTHER_AUTHOR, league: createLeague(), canSuspend: true, ...reportFields,
+    targetId: 'message-1',
+    kind: 'message',
+    reportCount: 2,
+    reasons: ['spam'],
+    firstReportedAt: START_TIME,
+    messageText: 'Buy my tips',
+    player: OTHER_AUTHOR,
+    league: createLeague(),
+    canSuspend: true,
+    ...reportFields,
   };
   return renderScreen(<ReportQueueScreen />, {
     'GET /operator/reports': { entries: [report], nextCursor: null },
-    'GET /operator/suspensions': { entries: [{ ...OTHER_AUTHOR, suspendedAt: START_TIME }], nextCursor: null },
+    'GET /operator/suspensions': {
+      entries: [{ ...OTHER_AUTHOR, suspendedAt: START_TIME }],
+      nextCursor: null,
+    },
     [RESOLUTION_ROUTE]: undefined,
     ...responses,
   });
@@ -71,8 +82,13 @@ describe('report queue', () => {
 
 describe('blocked players', () => {
   it('shows the empty state after the last player is unblocked', async () => {
-    await renderScreen(<BlockedPlayersScreen />, { 'GET /me/blocks': { entries: [OTHER_AUTHOR], nextCursor: null } });
-    setResponses({ 'DELETE /me/blocks/user-2': undefined, 'GET /me/blocks': { entries: [], nextCursor: null } });
+    await renderScreen(<BlockedPlayersScreen />, {
+      'GET /me/blocks': { entries: [OTHER_AUTHOR], nextCursor: null },
+    });
+    setResponses({
+      'DELETE /me/blocks/user-2': undefined,
+      'GET /me/blocks': { entries: [], nextCursor: null },
+    });
 
     await pressButton('Unblock Maelle');
 

@@ -24,7 +24,11 @@ export async function startChatStandIn() {
   }
 
   function changeMessage(messageId, changes) {
-    Object.assign(messages.find(({ id }) => id === messageId), changes, { revision: (revision += 1) });
+    Object.assign(
+      messages.find(({ id }) => id === messageId),
+      changes,
+      { revision: (revision += 1) },
+    );
     return { leagueId: 'league-1', messageId, revision };
   }
 
@@ -49,7 +53,9 @@ export async function startChatStandIn() {
       const code = nextErrorCode;
       nextErrorCode = undefined;
       receivedEvents.push(name);
-      const result = code ? { ok: false, error: { code, message: code } } : { ok: true, message: handlers[name](payload) };
+      const result = code
+        ? { ok: false, error: { code, message: code } }
+        : { ok: true, message: handlers[name](payload) };
       acknowledge?.(result);
     });
   });
@@ -62,7 +68,11 @@ export async function startChatStandIn() {
   }
 
   function listChanges({ query: { cursor } }) {
-    return { entries: messages.filter((message) => message.revision > Number(cursor)), nextCursor: null, revision };
+    return {
+      entries: messages.filter((message) => message.revision > Number(cursor)),
+      nextCursor: null,
+      revision,
+    };
   }
 
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');

@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { afterEach, beforeEach, jest } from '@jest/globals';
+import { afterEach, beforeEach } from '@jest/globals';
 import { cleanup, fireEvent, screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { setApiUrl } from '@/api/address';
 import { useChatConnection } from '@/features/chat/useChatConnection';
 import { LeagueScreen } from '@/features/leagueDetail/LeagueScreen';
@@ -30,7 +28,9 @@ export async function waitForText(text) {
 
 /** Opens a message's menu as a screen reader does. */
 export async function openMessageMenu(text) {
-  fireEvent(screen.getByLabelText(new RegExp(text)), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  fireEvent(screen.getByLabelText(new RegExp(text)), 'accessibilityAction', {
+    nativeEvent: { actionName: 'activate' },
+  });
   await advanceTime();
 }
 
@@ -58,7 +58,6 @@ export function setUpChat() {
   }
 
   beforeEach(async () => {
-    jest.spyOn(requireNativeModule('ExpoCrypto'), 'randomUUID').mockImplementation(randomUUID);
     Object.assign(chat, await startChatStandIn());
     setApiUrl(chat.url);
   });
