@@ -17,7 +17,7 @@ export function planPublication(
 ): PublicationPlan {
   const isProvisional = isMarkedProvisional || !preview.isComplete;
   const changes = preview.changes ?? [];
-  if (publishedResult?.isProvisional === isProvisional && changes.length === 0)
+  if (publishedResult?.isProvisional === isProvisional && preview.changes?.length === 0)
     return { action: 'unchanged', isProvisional, changes };
   if (preview.changes !== null && !publishedResult?.isProvisional)
     return { action: 'correct', isProvisional, changes };

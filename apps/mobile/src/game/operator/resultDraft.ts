@@ -58,6 +58,7 @@ export function parseDraft(draft: ResultDraft): ParsedDraft {
   const items = splitList(text);
   const [firstItem] = items;
   if (firstItem === undefined) return { status: 'empty' };
+  if (draft.mode === 'tap') return { status: 'valid', input: { riderIds: items, lineFixes } };
   if (items.length > RULES.MAX_ROW_COUNT) return { status: 'tooLong' };
 
   const isIdList = UUID_PATTERN.test(firstItem);

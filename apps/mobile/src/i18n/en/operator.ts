@@ -37,7 +37,7 @@ export const operator = {
     choiceError: 'Make a choice.',
     clear: 'Clear: {{label}}',
     range: 'Enter a whole number from {{minimum}} to {{maximum}}.',
-    hasErrors: 'Check the fields in red.',
+    hasErrors: 'Some fields need correcting.',
     noMatch: 'Nothing matches',
     moreMatches: 'Type a name to find more.',
   },

@@ -48,7 +48,7 @@ export const operatorImports = {
     resetDeadlines: 'Reset existing deadlines',
     resetDeadlinesHint: 'Otherwise a stage keeps its deadline unless its date changes.',
     previewTitle: 'Check the stages',
-    closes: 'Closes {{date}}',
+    closes: 'Closes {{date}}, {{time}}',
     done: 'Stages imported',
   },
   startListImport: {

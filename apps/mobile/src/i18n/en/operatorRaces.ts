@@ -51,8 +51,8 @@ export const operatorRaces = {
     deadlineDate: 'Closing date',
     deadlineTime: 'Closing time',
     timeZone: 'In your phone’s time zone: {{timeZone}}',
-    closesAt: 'Picks close {{date}} · {{timeZone}}',
-    closedAt: 'Picks closed {{date}} · {{timeZone}}',
+    closesAt: 'Closes {{date}} · {{timeZone}}',
+    closedAt: 'Closed {{date}} · {{timeZone}}',
     pastDeadline_one: 'A deadline has passed: that stage is created closed, and nobody can pick it.',
     pastDeadline_other:
       '{{count}} deadlines have passed: those stages are created closed, and nobody can pick them.',

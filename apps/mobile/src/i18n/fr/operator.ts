@@ -37,7 +37,7 @@ export const operator = {
     choiceError: 'Fais un choix.',
     clear: 'Effacer : {{label}}',
     range: 'Saisis un nombre entier de {{minimum}} à {{maximum}}.',
-    hasErrors: 'Vérifie les champs en rouge.',
+    hasErrors: 'Des champs sont à corriger.',
     noMatch: 'Aucun résultat',
     moreMatches: 'Saisis un nom pour en trouver d’autres.',
   },

@@ -49,7 +49,7 @@ export const operatorImports = {
     resetDeadlines: 'Refaire les clôtures existantes',
     resetDeadlinesHint: 'Sinon, une étape garde sa clôture tant que sa date ne change pas.',
     previewTitle: 'Vérifie les étapes',
-    closes: 'Clôture {{date}}',
+    closes: 'Clôture {{date}}, {{time}}',
     done: 'Étapes importées',
   },
   startListImport: {

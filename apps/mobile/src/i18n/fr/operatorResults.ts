@@ -8,7 +8,7 @@ export const operatorResults = {
     pasteField: 'Résultat',
     pasteHint:
       'Un tableau d’un site de résultats ou d’un tableur : les places, avec dossards, noms ou les deux.',
-    pasteExample: '1  11  HOLM Søren\n2   1  MARCHAL Léo\nAB  2  NOVÁK Jan',
+    pasteExample: '1;11;HOLM Søren\n2;1;MARCHAL Léo\nAB;2;NOVÁK Jan',
     startFromPublished: 'Reprendre le résultat',
     listField: 'Dossards dans l’ordre d’arrivée',
     listHint:
@@ -21,7 +21,7 @@ export const operatorResults = {
     draftKept: 'Brouillon gardé',
     placedCount_one: '{{count}} place',
     placedCount_other: '{{count}} places',
-    fixesAtRisk: 'Modifier cette saisie efface les corrections faites dans l’aperçu.',
+    fixResetWarning: 'Modifier cette saisie efface les corrections faites dans l’aperçu.',
     previewTitle: 'Vérifie le résultat',
     rows: 'Résultat',
     changes: 'Ce qui change',

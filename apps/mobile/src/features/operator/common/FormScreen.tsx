@@ -17,6 +17,7 @@ interface FormScreenProps {
   form: { guard: DiscardGuard; hasErrors: boolean; validateFields: () => boolean };
   mutation?: { isPending: boolean; error: unknown };
   submitLabel?: string;
+  isSubmitDisabled?: boolean;
   /** Called when every field is valid. */
   onSubmit: () => void;
   /** The fields. */
@@ -32,6 +33,7 @@ export function FormScreen({
   form,
   mutation,
   submitLabel,
+  isSubmitDisabled,
   onSubmit,
   children,
   rows,
@@ -50,6 +52,7 @@ export function FormScreen({
         {form.hasErrors && <ErrorText message={t('operator.form.hasErrors')} />}
         <SubmitButton
           label={submitLabel ?? t('common.save')}
+          disabled={isSubmitDisabled}
           error={mutation?.error}
           isLoading={mutation?.isPending}
           onPress={() => form.validateFields() && onSubmit()}

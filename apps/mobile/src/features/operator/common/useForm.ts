@@ -17,11 +17,13 @@ export function useForm<Values extends object>(
   const values: Values = { ...initialValues, ...edits };
   const validity = checkFields(values);
   const isValid = Object.values(validity).every(Boolean);
-  const guard = useDiscardGuard(JSON.stringify(values) !== JSON.stringify(initialValues));
+  const isDirty = JSON.stringify(values) !== JSON.stringify(initialValues);
+  const guard = useDiscardGuard(isDirty);
 
   return {
     values,
     edits,
+    isDirty,
     guard,
     hasErrors: hasSubmitted && !isValid,
     editValues: (changes: Partial<Values>) => setEdits((previous) => ({ ...previous, ...changes })),

@@ -21,7 +21,7 @@ const SECTIONS = [
   { key: 'teams', icon: 'shield', href: '/operator/teams' },
   { key: 'riders', icon: 'user', href: '/operator/riders' },
   { key: 'leagues', icon: 'users', href: '/operator/leagues' },
-  { key: 'reports', icon: 'alert-octagon', href: './operator/reports' },
+  { key: 'reports', icon: 'alert-octagon', href: '/operator/reports' },
   { key: 'history', icon: 'clock', href: '/operator/history' },
 ] as const;
 
@@ -62,7 +62,7 @@ function TaskRows({ summary }: { summary: OperatorSummary }) {
         <MenuRow
           icon="alert-octagon"
           title={t('operator.toDo.reports', { count: summary.openReportCount })}
-          onPress={() => router.push('./operator/reports')}
+          onPress={() => router.push('/operator/reports')}
         />
       )}
       {summary.racesWithoutStages.map((race) => (

@@ -3,10 +3,10 @@ import type { Category, StartListRow } from '@/api/schema.generated';
 import { Icon } from '@/ui/Icon';
 import { RadioRow, RowText } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
-import type { SheetItem } from '../common/useSheetItem';
+import type { ModalItem } from '../common/useModalItem';
 
 interface IdentitySheetProps {
-  sheet: SheetItem<StartListRow>;
+  sheet: ModalItem<StartListRow>;
   category: Category;
   /** `riderId` is null for a new rider. */
   onChoose: (choice: { lineNumber: number; riderId: string | null }) => void;
@@ -33,14 +33,14 @@ export function IdentitySheet({ sheet, category, onChoose }: IdentitySheetProps)
   ];
 
   function chooseRider(chosenId: string | null) {
-    sheet.closeSheet();
+    sheet.closeModal();
     onChoose({ lineNumber, riderId: chosenId });
   }
 
   return (
     <Sheet
       isOpen={sheet.isOpen}
-      onClose={sheet.closeSheet}
+      onClose={sheet.closeModal}
       label={t('operator.preview.line', { lineNumber })}
       title={t('operator.startListImport.whoIs', { name: pastedName ?? name })}
       message={t('operator.startListImport.identityMessage')}

@@ -6,55 +6,68 @@ import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
-import type { SheetItem } from '../common/useSheetItem';
+import type { ModalItem } from '../common/useModalItem';
 
-function LineForm({ initialLine, onSubmit }: { initialLine: string; onSubmit: (line: string) => void }) {
+/** It holds its own value: one from outside the sheet's portal arrives a render late, and moves the caret. */
+function LineField({ initialLine, onEdit }: { initialLine: string; onEdit: (line: string) => void }) {
   const { t } = useTranslation();
   const [line, setLine] = useState(initialLine);
+
+  function changeLine(text: string) {
+    setLine(text);
+    onEdit(text);
+  }
+
   return (
-    <Column inset gap="md">
-      <TextField
-        multiline
-        label={t('operator.preview.lineText')}
-        value={line}
-        onChangeText={setLine}
-        autoCapitalize="none"
-        autoCorrect={false}
-        submitBehavior="blurAndSubmit"
-      />
-      <Button label={t('operator.preview.apply')} onPress={() => onSubmit(line)} />
-      <Button variant="danger" label={t('operator.preview.drop')} onPress={() => onSubmit('')} />
-    </Column>
+    <TextField
+      multiline
+      label={t('operator.preview.lineText')}
+      value={line}
+      onChangeText={changeLine}
+      autoCapitalize="none"
+      autoCorrect={false}
+      submitBehavior="blurAndSubmit"
+    />
   );
 }
 
 interface LineEditSheetProps {
-  sheet: SheetItem<ValidationError>;
+  sheet: ModalItem<ValidationError>;
   text: string;
   onChangeText: (text: string) => void;
 }
 
-/** Edits or drops one invalid line of an import's text. */
+/** Edits or drops one invalid line of an import's text. An edit outlives a dismissal of the sheet. */
 export function LineEditSheet({ sheet, text, onChangeText }: LineEditSheetProps) {
   const { t } = useTranslation();
+  const [editByLineNumber, setEditByLineNumber] = useState<Record<number, string>>({});
   if (!sheet.item) return null;
   const { lineNumber, code } = sheet.item;
+  const line = editByLineNumber[lineNumber] ?? getLine(text, lineNumber);
 
-  function applyLine(line: string) {
-    sheet.closeSheet();
-    onChangeText(replaceLine(text, lineNumber, line));
+  function applyLine(newLine: string) {
+    sheet.closeModal();
+    onChangeText(replaceLine(text, lineNumber, newLine));
   }
 
   return (
     <Sheet
       isOpen={sheet.isOpen}
-      onClose={sheet.closeSheet}
+      onClose={sheet.closeModal}
       label={t('operator.preview.line', { lineNumber })}
       labelColor="danger"
       title={t('operator.preview.fixTitle')}
       message={t(`operator.validation.${code}`)}
     >
-      <LineForm key={sheet.contentKey} initialLine={getLine(text, lineNumber)} onSubmit={applyLine} />
+      <Column inset gap="md">
+        <LineField
+          key={sheet.contentKey}
+          initialLine={line}
+          onEdit={(edit) => setEditByLineNumber((edits) => ({ ...edits, [lineNumber]: edit }))}
+        />
+        <Button label={t('operator.preview.apply')} onPress={() => applyLine(line)} />
+        <Button variant="danger" label={t('operator.preview.drop')} onPress={() => applyLine('')} />
+      </Column>
     </Sheet>
   );
 }

@@ -12,7 +12,7 @@ import { Text } from '@/ui/Text';
 import { Note, Warning } from '../common/Notes';
 import { IgnoredRow, type PreviewContent, PreviewScreen } from '../common/PreviewScreen';
 import type { Form } from '../common/useForm';
-import { useSheetItem } from '../common/useSheetItem';
+import { useModalItem } from '../common/useModalItem';
 import { ActionLabel, useActionSummary } from './ActionLabel';
 import { LineEditSheet } from './LineEditSheet';
 
@@ -23,7 +23,10 @@ function ImportedStageRow({ row }: { row: StageListRow }) {
     <ListRow>
       <StageSummary stage={row}>
         <Text variant="captionStrong">
-          {t('operator.stageImport.closes', { date: formatDate(row.deadline, 'dateTime') })}
+          {t('operator.stageImport.closes', {
+            date: formatDate(row.deadline, 'dayMonthYear'),
+            time: formatDate(row.deadline, 'time'),
+          })}
         </Text>
         <ActionLabel action={row.action} />
       </StageSummary>
@@ -41,7 +44,7 @@ export function StageImportPreview({ race, form, onEdit }: StageImportPreviewPro
   const { t } = useTranslation();
   const previewQuery = useStageListPreview(race.id, form.values);
   const importStages = useImportStages(race.id);
-  const lineSheet = useSheetItem<ValidationError>();
+  const lineSheet = useModalItem<ValidationError>();
   const time = useDeadlineClock(previewQuery.data?.rows ?? []);
 
   function renderContent({ rows, validationErrors, ignoredLines }: StageListPreview): PreviewContent {
@@ -88,7 +91,7 @@ export function StageImportPreview({ race, form, onEdit }: StageImportPreviewPro
       subtitle={useActionSummary(previewQuery.data?.rows)}
       query={previewQuery}
       onEdit={onEdit}
-      onFixError={lineSheet.openSheet}
+      onFixError={lineSheet.openModal}
       renderContent={renderContent}
     >
       <LineEditSheet

@@ -18,7 +18,7 @@ import { Warning } from '../common/Notes';
 import { IgnoredRow, type PreviewContent, PreviewScreen } from '../common/PreviewScreen';
 import { RecordRow } from '../common/SectionScreen';
 import type { Form } from '../common/useForm';
-import { useSheetItem } from '../common/useSheetItem';
+import { useModalItem } from '../common/useModalItem';
 import { ActionLabel, useActionSummary } from './ActionLabel';
 import { IdentitySheet } from './IdentitySheet';
 import { LineEditSheet } from './LineEditSheet';
@@ -40,7 +40,7 @@ function ImportedRiderRow({ row, category }: { row: StartListRow; category: Cate
   );
 }
 
-function DoubtfulRiderRow({ row, onPress }: { row: StartListRow; onPress: () => void }) {
+function UncertainMatchRow({ row, onPress }: { row: StartListRow; onPress: () => void }) {
   const { t } = useTranslation();
   const candidateNames = row.candidates.map(({ name }) => name).join(', ');
   return (
@@ -78,14 +78,14 @@ export function StartListImportPreview({ race, form, onEdit }: StartListImportPr
   const { csv, riderChoices = [] } = form.values;
   const previewQuery = useStartListPreview(race.id, form.values);
   const importStartList = useImportStartList(race.id);
-  const lineSheet = useSheetItem<ValidationError>();
-  const identitySheet = useSheetItem<StartListRow>();
+  const lineSheet = useModalItem<ValidationError>();
+  const identitySheet = useModalItem<StartListRow>();
 
   function listOtherChoices(lineNumber: number | undefined) {
     return riderChoices.filter((choice) => choice.lineNumber !== lineNumber);
   }
 
-  function isDoubtful({ lineNumber, pastedName, candidates }: StartListRow): boolean {
+  function isUncertainMatch({ lineNumber, pastedName, candidates }: StartListRow): boolean {
     return (
       pastedName !== null ||
       candidates.length > 0 ||
@@ -95,8 +95,8 @@ export function StartListImportPreview({ race, form, onEdit }: StartListImportPr
 
   function fixError(error: ValidationError) {
     const row = previewQuery.data?.rows.find(({ lineNumber }) => lineNumber === error.lineNumber);
-    if (row && error.code === 'ambiguous_rider') identitySheet.openSheet(row);
-    else lineSheet.openSheet(error);
+    if (row && error.code === 'ambiguous_rider') identitySheet.openModal(row);
+    else lineSheet.openModal(error);
   }
 
   function renderContent({
@@ -134,12 +134,12 @@ export function StartListImportPreview({ race, form, onEdit }: StartListImportPr
         {
           label: t('operator.startListImport.toCheck'),
           rows: rows
-            .filter(isDoubtful)
+            .filter(isUncertainMatch)
             .map((row) => (
-              <DoubtfulRiderRow
-                key={`doubt:${row.lineNumber}`}
+              <UncertainMatchRow
+                key={`match:${row.lineNumber}`}
                 row={row}
-                onPress={() => identitySheet.openSheet(row)}
+                onPress={() => identitySheet.openModal(row)}
               />
             )),
         },

@@ -24,12 +24,12 @@ import { ScrollContent } from '@/ui/Scrollables';
 import { ActionDialog, ConfirmRow } from '../common/ConfirmRow';
 import { goBackWithNotice } from '../common/navigation';
 import { Warning } from '../common/Notes';
-import { useSheetItem } from '../common/useSheetItem';
+import { useModalItem } from '../common/useModalItem';
 import { ManagerField } from './ManagerField';
 
 function Managers({ league }: { league: OperatorLeague }) {
   const { t } = useTranslation();
-  const dialog = useSheetItem<PublicPlayer>();
+  const dialog = useModalItem<PublicPlayer>();
   return (
     <>
       <SectionHeader label={t('operator.league.managers')} />
@@ -42,7 +42,7 @@ function Managers({ league }: { league: OperatorLeague }) {
             icon="user-minus"
             color="danger"
             label={t('operator.league.removeManager', { name: manager.pseudo })}
-            onPress={() => dialog.openSheet(manager)}
+            onPress={() => dialog.openModal(manager)}
           />
         </ListRow>
       ))}
@@ -51,7 +51,7 @@ function Managers({ league }: { league: OperatorLeague }) {
           leagueId={league.id}
           manager={dialog.item}
           isOpen={dialog.isOpen}
-          onClose={dialog.closeSheet}
+          onClose={dialog.closeModal}
         />
       )}
     </>

@@ -27,6 +27,7 @@ function JerseyWinnersForm({ race, startList, onPublished }: LoadedRace & { onPu
       form={form}
       mutation={saveWinners}
       submitLabel={t('operator.jerseyWinners.publish')}
+      isSubmitDisabled={!form.isDirty}
       onSubmit={() => saveWinners.mutate(form.values, { onSuccess: onPublished })}
     >
       {isRacing && (

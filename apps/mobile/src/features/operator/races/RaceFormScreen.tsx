@@ -43,7 +43,7 @@ export function RaceFormScreen({ race }: { race?: Race }) {
     year: isYear(year),
   }));
   const { values, editValues, getError } = form;
-  const removesJerseyForGood =
+  const isIrreversible =
     race?.status !== 'upcoming' && race?.jerseys.some((jersey) => !values.jerseys.includes(jersey));
 
   function changeJersey(jersey: JerseyKey, choice: JerseyChoice) {
@@ -75,7 +75,7 @@ export function RaceFormScreen({ race }: { race?: Race }) {
       title={t(race ? 'operator.race.edit' : 'operator.race.new')}
       form={form}
       mutation={saveRace}
-      onSubmit={removesJerseyForGood ? () => setIsConfirming(true) : submitRace}
+      onSubmit={isIrreversible ? () => setIsConfirming(true) : submitRace}
       rows={
         <ConfirmDialog
           isDestructive

@@ -13,7 +13,7 @@ import { Text } from '@/ui/Text';
 import { SourceText } from '../common/PreviewScreen';
 import { RecordRow } from '../common/SectionScreen';
 import { StartListSearch } from '../common/StartListSearch';
-import type { SheetItem } from '../common/useSheetItem';
+import type { ModalItem } from '../common/useModalItem';
 import { PlacingForm } from './PlacingForm';
 
 /** With these codes, the only candidate is the rider or team that the line already names. */
@@ -49,7 +49,7 @@ function UnmarkAbandon({
 }
 
 interface LineFixSheetProps {
-  sheet: SheetItem<ResultLine>;
+  sheet: ModalItem<ResultLine>;
   race: Race;
   lines: ResultLine[];
   isTeamRanking: boolean;
@@ -73,7 +73,7 @@ function FixOptions({
   const abandonedRider = code === 'rider_abandoned' ? candidates[0] : undefined;
 
   function applyFix(fix: Omit<LineFix, 'lineNumber'>, otherFixes: LineFix[] = []) {
-    sheet.closeSheet();
+    sheet.closeModal();
     onFix([{ lineNumber, ...fix }, ...otherFixes]);
   }
 
@@ -82,7 +82,7 @@ function FixOptions({
   }
 
   function handleUnmarked() {
-    sheet.closeSheet();
+    sheet.closeModal();
     onStartListChanged();
   }
 
@@ -142,7 +142,7 @@ export function LineFixSheet(props: LineFixSheetProps) {
   return (
     <Sheet
       isOpen={sheet.isOpen}
-      onClose={sheet.closeSheet}
+      onClose={sheet.closeModal}
       label={t('operator.preview.line', { lineNumber: line.lineNumber })}
       labelColor={line.code && 'danger'}
       title={line.name ?? t('operator.preview.fixTitle')}

@@ -137,7 +137,7 @@ export function ResultEntry(props: ResultEntryProps) {
       <ScreenFooter>
         {lineFixes.length > 0 && (
           <Text variant="caption" color="accentText">
-            {t('operator.result.fixesAtRisk')}
+            {t('operator.result.fixResetWarning')}
           </Text>
         )}
         {draft.mode === 'tap' && text === '' && (

@@ -18,7 +18,7 @@ import { Chip } from '@/ui/Chip';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Note, Warning } from '../common/Notes';
 import { IgnoredRow, type PreviewContent, PreviewScreen } from '../common/PreviewScreen';
-import { useSheetItem } from '../common/useSheetItem';
+import { useModalItem } from '../common/useModalItem';
 import { LineFixSheet } from './LineFixSheet';
 import { PublishButton } from './PublishButton';
 import { ChangeRow, ResultRow } from './ResultRows';
@@ -94,7 +94,7 @@ export function ResultReview({
   const { formatDate } = useFormat();
   const { getStageHeading } = useRaceText();
   const previewQuery = useResultPreview(stage.id, input);
-  const fixSheet = useSheetItem<ResultLine>();
+  const fixSheet = useModalItem<ResultLine>();
   const { text, lineFixes } = draft[draft.mode];
   const lines = previewQuery.data ? listResultLines(previewQuery.data) : [];
 
@@ -109,7 +109,7 @@ export function ResultReview({
   function openLine({ lineNumber }: SourceLine) {
     const line = lines.find((candidate) => candidate.lineNumber === lineNumber);
     // A placeholder shows the positions from before the latest fix.
-    if (line && !previewQuery.isPlaceholderData) fixSheet.openSheet(line);
+    if (line && !previewQuery.isPlaceholderData) fixSheet.openModal(line);
   }
 
   function renderIgnoredLine(line: SourceLine) {

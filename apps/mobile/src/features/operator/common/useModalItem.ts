@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-/** The state of a sheet about one item of a list. The item stays set while the sheet slides away. */
-export function useSheetItem<Item>() {
+/** The state of a sheet or a dialog about one item of a list. The item stays set while it closes. */
+export function useModalItem<Item>() {
   const [{ item, isOpen, openCount }, setState] = useState<{
     item?: Item;
     isOpen: boolean;
@@ -13,13 +13,13 @@ export function useSheetItem<Item>() {
     isOpen,
     /** Differs for each opening, so that the content starts afresh. */
     contentKey: openCount,
-    openSheet: (openedItem: Item) =>
+    openModal: (openedItem: Item) =>
       setState((state) => ({ item: openedItem, isOpen: true, openCount: state.openCount + 1 })),
-    closeSheet() {
+    closeModal() {
       Keyboard.dismiss();
       setState((state) => ({ ...state, isOpen: false }));
     },
   };
 }
 
-export type SheetItem<Item> = ReturnType<typeof useSheetItem<Item>>;
+export type ModalItem<Item> = ReturnType<typeof useModalItem<Item>>;
