@@ -72,12 +72,17 @@ test('sheets and dialogs', async ({
 }) => {
   const page = await openApp(await api.signInOperator(), `/operator/stages/${race.stages.at(-1).id}`);
   await pressButton(page, texts.stage.moveDeadline);
+  await page.getByLabel(texts.stage.deadlineTime, { exact: true }).fill('13:05');
   await captureSheet(page, captureScreen, 'operator-deadline-sheet');
   await page.goto(`/operator/stages/${race.stages[0].id}`);
   await pressButton(page, texts.actions.deleteStage.label);
   await pressButton(page, texts.actions.deleteStage.confirm);
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'operator-deletion-refused');
+  await page.goto(`/operator/stages/${race.stages[0].id}/result`);
+  await pressButton(page, texts.result.startFromPublished);
+  await page.getByRole('button', { name: texts.result.actions.unchanged }).waitFor();
+  await captureScreen(page, 'operator-correction-unchanged');
   await page.goto('/operator/races/new');
   await page.getByLabel(texts.race.year).fill('27');
   await pressButton(page, common.save);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { StageImportScreen } from '@/features/operator/imports/StageImportScreen';
 import { StartListImportScreen } from '@/features/operator/imports/StartListImportScreen';
@@ -84,6 +84,7 @@ describe('start list', () => {
 
 describe('start list import', () => {
   const PREVIEW_ROUTE = 'POST /operator/races/race-1/start-list/preview';
+  const INVALID_BIB = { lineNumber: 2, text: 'x,Jan Novák,Alpes', code: 'invalid_bib' };
   const ROW = {
     lineNumber: 1,
     text: '',
@@ -125,7 +126,7 @@ describe('start list import', () => {
 
   it('previews again with a line edited in place', async () => {
     await renderPreview({
-      validationErrors: [{ lineNumber: 2, text: 'x,Jan Novák,Alpes', code: 'invalid_bib' }],
+      validationErrors: [INVALID_BIB],
     });
 
     await pressButton(/Unreadable bib/);
@@ -133,6 +134,17 @@ describe('start list import', () => {
     await pressButton('Apply');
 
     expect(listRequests(PREVIEW_ROUTE).at(-1).body.csv).toBe('5,Paul Girard Roy,Alpes\n6,Jan Novák,Alpes');
+  });
+
+  it('keeps the edit of a line when its sheet is dismissed', async () => {
+    await renderPreview({ validationErrors: [INVALID_BIB] });
+    await pressButton(/Unreadable bib/);
+    await typeText('Text of the line', '6,Jan');
+
+    fireEvent(screen.getByLabelText('Fix this line'), 'accessibilityEscape');
+    await pressButton(/Unreadable bib/);
+
+    expect(screen.getByLabelText('Text of the line')).toHaveDisplayValue('6,Jan');
   });
 
   it('is blocked when it would remove a rider after the start', async () => {

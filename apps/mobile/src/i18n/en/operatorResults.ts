@@ -92,7 +92,6 @@ export const operatorResults = {
     stepStates: {
       done: 'Done',
       running: 'Running',
-      failed: 'Failed',
       waiting: 'Next',
     },
     seeRanking: 'See the ranking',

@@ -53,7 +53,7 @@ export const operatorImports = {
     done: 'Étapes importées',
   },
   startListImport: {
-    title: 'Importer la liste de départ',
+    title: 'Importer les partants',
     message: 'Colle la liste entière. Les noms connus sont retrouvés, les autres créés.',
     field: 'Liste de départ',
     hint: 'Une ligne par dossard : numéro, nom et équipe. Le code d’équipe et la nationalité sont facultatifs.',

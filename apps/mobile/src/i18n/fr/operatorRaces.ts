@@ -57,7 +57,7 @@ export const operatorRaces = {
     pastDeadline_other:
       '{{count}} clôtures sont déjà passées : ces étapes seront créées closes, sans prono possible.',
     moveDeadline: 'Déplacer la clôture',
-    moveDeadlineMessage: 'Les joueurs peuvent pronostiquer jusque-là.',
+    moveDeadlineMessage: 'Les pronos restent ouverts jusqu’à cette heure.',
     deadlineMoved: 'Clôture déplacée',
     enterResult: 'Saisir le résultat',
     completeResult: 'Compléter le résultat',
@@ -74,7 +74,7 @@ export const operatorRaces = {
     },
   },
   jerseyWinners: {
-    title: 'Maillots finaux',
+    title: 'Maillots à l’arrivée',
     message: 'Les points des maillots comptent une fois toutes les étapes et tous les maillots réglés.',
     progress: 'Attribués : {{enteredCount}} sur {{jerseyCount}}',
     stillRacing: 'La course n’est pas finie. Saisis le palmarès final, pas les leaders du jour.',

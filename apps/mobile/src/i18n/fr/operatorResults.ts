@@ -53,7 +53,7 @@ export const operatorResults = {
     markedOut: '{{name}} figure hors course depuis l’étape {{number}}.',
     unmark: 'Lever l’abandon',
     statusCodes: {
-      finished: 'À l’arrivée',
+      finished: 'Arrivée',
       dnf: 'AB',
       dns: 'NP',
       otl: 'HD',
@@ -97,7 +97,6 @@ export const operatorResults = {
     stepStates: {
       done: 'Fait',
       running: 'En cours',
-      failed: 'Échec',
       waiting: 'À suivre',
     },
     seeRanking: 'Voir le classement',

@@ -23,7 +23,6 @@ import { ScoringFailure } from './ScoringStatus';
 
 const STEP_ICONS = {
   done: { name: 'check-circle', color: 'success' },
-  failed: { name: 'alert-circle', color: 'danger' },
   waiting: { name: 'circle', color: 'textSecondary' },
 } as const;
 
@@ -52,7 +51,7 @@ export function PublicationScreen({ race, label }: { race: Race; label: string }
   const { t } = useTranslation();
   const { raceQuery, isLive } = useScoringProgress(race.id);
   const pollError = useErrorMessage(raceQuery.error);
-  const failedAt = raceQuery.data?.scoringFailedAt;
+  const failedAt = isLive ? null : raceQuery.data?.scoringFailedAt;
   const pendingState = failedAt ? 'failed' : 'running';
   const state = isLive ? 'done' : pendingState;
   const title = t(`operator.scoring.titles.${state}`);
@@ -73,12 +72,15 @@ export function PublicationScreen({ race, label }: { race: Race; label: string }
           />
         </Reveal>
         <Column gap="md">
-          <Card>
-            <Step label={t('operator.scoring.steps.saved')} state="done" />
-            <Step label={t('operator.scoring.steps.scored')} state={state} />
-            <Step label={t('operator.scoring.steps.ranked')} state={isLive ? 'done' : 'waiting'} />
-          </Card>
-          {failedAt && <ScoringFailure race={race} failedAt={failedAt} />}
+          {failedAt ? (
+            <ScoringFailure race={race} failedAt={failedAt} />
+          ) : (
+            <Card>
+              <Step label={t('operator.scoring.steps.saved')} state="done" />
+              <Step label={t('operator.scoring.steps.scored')} state={isLive ? 'done' : 'running'} />
+              <Step label={t('operator.scoring.steps.ranked')} state={isLive ? 'done' : 'waiting'} />
+            </Card>
+          )}
           {pollError && (
             <Note
               icon="alert-circle"
@@ -96,12 +98,13 @@ export function PublicationScreen({ race, label }: { race: Race; label: string }
         </Column>
       </ScrollContent>
       <ScreenFooter>
-        <Button
-          variant="secondary"
-          label={t('operator.scoring.seeRanking')}
-          disabled={!isLive}
-          onPress={() => router.dismissTo(`/ranking?raceId=${race.id}`)}
-        />
+        {isLive && (
+          <Button
+            variant="secondary"
+            label={t('operator.scoring.seeRanking')}
+            onPress={() => router.dismissTo(`/ranking?raceId=${race.id}`)}
+          />
+        )}
         <Button label={t('common.done')} onPress={goBack} />
       </ScreenFooter>
     </Screen>

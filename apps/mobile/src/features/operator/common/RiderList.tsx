@@ -28,7 +28,9 @@ export function RiderList({ raceId, renderRider, search, onSearch }: RiderListPr
       {teams ? (
         <List
           key={search}
-          data={searchStartList(teams, 'rider', search)}
+          data={searchStartList(teams, 'rider', search).filter(
+            (item) => item.kind === 'header' || item.kind === 'rider',
+          )}
           keyExtractor={(item) => (item.kind === 'header' ? item.team.id : item.selection.id)}
           getItemType={(item) => item.kind}
           renderItem={({ item }) =>

@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOperatorRace, useSaveRace } from '@/api/operator/races';
-import type { JerseyKey, Race } from '@/api/schema.generated';
+import type { Category, JerseyKey, Race } from '@/api/schema.generated';
 import { goBack } from '@/features/common/navigation';
 import { FallbackScreen } from '@/features/common/QueryFallback';
 import { isFilled, isYear } from '@/game/operator/fields';
 import { RULES } from '@/game/rules';
 import { useServerClock } from '@/stores/serverClock';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
-import { Column, Row } from '@/ui/Layout';
 import { TextField } from '@/ui/TextField';
 import { ChipField, useCategoryOptions } from '../common/ChipField';
 import { FormScreen } from '../common/FormScreen';
@@ -20,9 +19,8 @@ type RaceFields = Pick<Race, 'name' | 'category' | 'year' | 'jerseys' | 'jerseyC
 
 const JERSEYS: JerseyKey[] = ['gc', 'points', 'kom', 'youth'];
 
-const NEW_RACE: Omit<RaceFields, 'year'> = {
+const NEW_RACE: Omit<RaceFields, 'year' | 'category'> = {
   name: '',
-  category: 'men',
   jerseys: JERSEYS,
   jerseyColors: { gc: 'yellow', points: 'green', kom: 'red_dots', youth: 'white' },
 };
@@ -32,16 +30,25 @@ function getRaceValues({ name, category, year, jerseys, jerseyColors }: RaceFiel
 }
 
 /** Creates a race when `race` is undefined. */
-export function RaceFormScreen({ race }: { race?: Race }) {
+export function RaceFormScreen({
+  race,
+  initialCategory = 'men',
+}: {
+  race?: Race;
+  initialCategory?: Category;
+}) {
   const { t } = useTranslation();
   const categoryOptions = useCategoryOptions();
   const currentYear = useServerClock((time) => new Date(time).getFullYear());
   const saveRace = useSaveRace(race?.id);
   const [isConfirming, setIsConfirming] = useState(false);
-  const form = useForm(getRaceValues(race ?? { ...NEW_RACE, year: currentYear }), ({ name, year }) => ({
-    name: isFilled(name),
-    year: isYear(year),
-  }));
+  const form = useForm(
+    getRaceValues(race ?? { ...NEW_RACE, category: initialCategory, year: currentYear }),
+    ({ name, year }) => ({
+      name: isFilled(name),
+      year: isYear(year),
+    }),
+  );
   const { values, editValues, getError } = form;
   const isIrreversible =
     race?.status !== 'upcoming' && race?.jerseys.some((jersey) => !values.jerseys.includes(jersey));
@@ -96,26 +103,22 @@ export function RaceFormScreen({ race }: { race?: Race }) {
         maxLength={RULES.MAX_NAME_LENGTH}
         autoCorrect={false}
       />
-      <Row gap="md" align="flex-start">
-        <ChipField
-          label={t('operator.form.category')}
-          options={categoryOptions}
-          selectedValue={values.category}
-          onSelect={(category) => editValues({ category })}
-        />
-        <Column fill>
-          <TextField
-            label={t('operator.race.year')}
-            error={getError(
-              'year',
-              t('operator.form.range', { minimum: RULES.MIN_YEAR, maximum: RULES.MAX_YEAR }),
-            )}
-            value={values.year}
-            onChangeText={(year) => editValues({ year })}
-            keyboardType="number-pad"
-          />
-        </Column>
-      </Row>
+      <ChipField
+        label={t('operator.form.category')}
+        options={categoryOptions}
+        selectedValue={values.category}
+        onSelect={(category) => editValues({ category })}
+      />
+      <TextField
+        label={t('operator.race.year')}
+        error={getError(
+          'year',
+          t('operator.form.range', { minimum: RULES.MIN_YEAR, maximum: RULES.MAX_YEAR }),
+        )}
+        value={values.year}
+        onChangeText={(year) => editValues({ year })}
+        keyboardType="number-pad"
+      />
       {JERSEYS.map((jersey) => (
         <JerseyField
           key={jersey}
