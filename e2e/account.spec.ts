@@ -20,8 +20,8 @@ test('a link opened while signed out survives a restart, sign-in and pseudo setu
 }) => {
   const { stage } = await createRace(api);
   const page = await openApp(null, stage.pickPath);
-  await page.waitForURL('/welcome');
-  await page.reload();
+  await page.getByRole('textbox', { name: 'E-mail' }).waitFor();
+  await page.goto('/');
 
   await pressButton(page, 'Continue with Apple');
   await page.getByRole('textbox', { name: 'Pseudo' }).fill('Nina');

@@ -11,7 +11,7 @@ const TRANSPARENT = '#00000000';
 // Android crops an adaptive icon to a circle of 61% of its size, hence the margins.
 const IMAGES = [
   { outputPath: 'mobile/assets/icon.png', sourceName: 'bib', size: 1024, isOpaque: true },
-  { outputPath: 'mobile/assets/adaptive-icon.png', sourceName: 'bib', size: 1024, margin: 176 },
+  { outputPath: 'mobile/assets/adaptive-icon.png', sourceName: 'bib', size: 1024, margin: 192 },
   { outputPath: 'mobile/assets/monochrome-icon.png', sourceName: 'silhouette', size: 1024, margin: 248 },
   { outputPath: 'mobile/assets/notification-icon.png', sourceName: 'silhouette', size: 96 },
   { outputPath: 'mobile/assets/splash.png', sourceName: 'bib', size: 1024 },

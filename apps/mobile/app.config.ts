@@ -90,7 +90,7 @@ export default function createConfig(): ExpoConfig {
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',
-        { image: './assets/splash.png', imageWidth: 200, backgroundColor: ACCENT_COLOR },
+        { image: './assets/splash.png', imageWidth: 192, backgroundColor: ACCENT_COLOR },
       ],
       ...listGooglePlugins(),
     ],

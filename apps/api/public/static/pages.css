@@ -77,7 +77,7 @@ header {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  padding-bottom: 0;
+  padding-bottom: 12px;
 }
 main {
   flex: 1;

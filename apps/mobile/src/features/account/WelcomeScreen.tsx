@@ -8,7 +8,7 @@ import { useErrorMessage } from '@/features/common/useErrorMessage';
 import { isPlausibleEmail } from '@/game/accountForms';
 import { useFormat } from '@/i18n/useFormat';
 import { usePendingLinkStore } from '@/stores/pendingLink';
-import { createThemedStyles, spacing } from '@/theme';
+import { createThemedStyles, spacing, useIsNarrowScreen } from '@/theme';
 import { StageProfile } from '@/ui/artwork/StageProfile';
 import { Wordmark } from '@/ui/artwork/Wordmark';
 import { Button } from '@/ui/Button';
@@ -86,6 +86,7 @@ function EmailForm() {
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
   const hasInvite = usePendingLinkStore(({ path }) => path?.startsWith('/invite/'));
   return (
@@ -93,7 +94,7 @@ export function WelcomeScreen() {
       <ScrollContent>
         <Column inset gap="sm" align="center" style={styles.heading}>
           <Wordmark size="large" />
-          <Text variant="heading" align="center">
+          <Text variant={isNarrowScreen ? 'subheading' : 'heading'} align="center">
             {t('account.welcome.tagline')}
           </Text>
         </Column>

@@ -11,7 +11,7 @@ import { spacing } from '@/theme';
 import { Wordmark } from '@/ui/artwork/Wordmark';
 import { PageTitle, SectionHeader } from '@/ui/Labels';
 import { Column } from '@/ui/Layout';
-import { RadioRow, RowText } from '@/ui/ListRow';
+import { MenuRow, RadioRow, RowText } from '@/ui/ListRow';
 import { ScrollContent } from '@/ui/Scrollables';
 import { Text } from '@/ui/Text';
 import { DeleteAccountRow } from './DeleteAccountRow';

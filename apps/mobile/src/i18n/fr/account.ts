@@ -63,7 +63,7 @@ export const account = {
   suspended: {
     title: 'Ton compte est suspendu',
     message:
-      'La modération a constaté un manquement aux conditions d’utilisation : tu ne peux plus jouer ni discuter. Si c’est une erreur, contacte l’aide.',
+      'La modération a constaté un manquement aux conditions d’utilisation : tu ne peux plus jouer ni discuter. Si c’est une erreur, écris-nous.',
   },
   notifications: {
     title: 'Notifications',
