@@ -23,7 +23,7 @@ interface LeagueFormProps {
   onSaved: (league: League) => void;
 }
 
-// A sheet's content renders one commit after its parent, so a field controlled from outside it loses keystrokes.
+// A sheet's content renders one commit after its parent, so a field controlled from outside can lose keystrokes.
 function LeagueForm({ league, initialFields, onChange, onSaved }: LeagueFormProps) {
   const { t } = useTranslation();
   const [fields, setFields] = useState(initialFields);

@@ -60,6 +60,11 @@ export function TokenAction({ kind, stage }: { kind: TokenKind; stage: Stage }) 
   const Form = kind === 'bonus' ? BonusForm : MalusForm;
   const closeSheet = () => setIsSheetOpen(false);
 
+  function showLeagues() {
+ closeSheet();
+ openLeaguesTab();
+ }
+
   return (
     <>
       <TokenChip kind={kind} allowances={allowances} onPress={() => setIsSheetOpen(true)} />
@@ -83,7 +88,7 @@ export function TokenAction({ kind, stage }: { kind: TokenKind; stage: Stage }) 
         )}
         {hasNoLeague && (
           <Column inset>
-            <Button label={t('leagues.actions.find')} onPress={openLeaguesTab} />
+            <Button label={t('leagues.actions.find')} onPress={showLeagues} />
           </Column>
         )}
         {allowance && (

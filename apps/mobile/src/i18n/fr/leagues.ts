@@ -24,7 +24,7 @@ export const leagues = {
     joinHint: 'Celui d’une invitation reçue',
     browse: 'Ligues partenaires',
     browseHint: 'Marques et médias, ouvertes à tous',
-    find: 'Créer ou rejoindre une ligue',
+    find: 'Trouver une ligue',
   },
   standing: {
     rank: '{{rank}} sur {{total, number}}',
