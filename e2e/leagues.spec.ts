@@ -2,6 +2,7 @@ import { expect, test } from './support/fixtures.ts';
 import { createLeague } from './support/leagues.ts';
 import { getVisibleText, openTab, pressButton } from './support/pages.ts';
 import { createRace, pickRider, scoreStage } from './support/races.ts';
+import { signUpByEmail } from './support/signUp.ts';
 
 test('a new account sees the prompt to create or join a league, and no ranking', async ({ api, openApp }) => {
   await createRace(api);
@@ -69,13 +70,7 @@ test('an invite link survives sign-in and pseudo setup, and leads to a first pic
   const league = await createLeague(await api.createPlayer('Anna'));
   const page = await openApp(null, league.invitePath);
 
-  await page.getByRole('textbox', { name: 'E-mail' }).fill('nina@example.org');
-  await pressButton(page, 'Send me a code');
-  await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
-  const [email] = await api.callApi('GET', '/dev/emails?to=nina@example.org');
-  await page.getByRole('textbox', { name: 'Code' }).fill(/\d{6}/.exec(email.text)[0]);
-  await page.getByRole('textbox', { name: 'Pseudo' }).fill('Nina');
-  await pressButton(page, 'Join the race');
+  await signUpByEmail(page, api, 'Nina');
   await pressButton(page, 'Join the league');
   await pressButton(page, 'Make my pick');
   await page.getByRole('radio', { name: 'Jan Novák' }).click();

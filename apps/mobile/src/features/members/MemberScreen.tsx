@@ -93,8 +93,8 @@ function RaceScores({
             <Banner message={t(`leagues.score.sources.${lateSource}`)} />
           </Column>
         )}
+        {!isOwn && <HeadToHeadRow leagueId={leagueId} userId={member.userId} raceId={race.id} />}
       </Column>
-      {!isOwn && <HeadToHeadRow leagueId={leagueId} userId={member.userId} raceId={race.id} />}
       <SectionHeader label={t('races.stages')} detail={t('races.points')} />
       {[...stages].reverse().map((memberStage) => (
         <MemberStageRow

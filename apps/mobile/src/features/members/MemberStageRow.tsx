@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MemberStage, Race } from '@/api/schema.generated';
 import { openStage } from '@/features/common/navigation';
+import { StageThumbnail } from '@/features/races/StageThumbnail';
 import { useRaceText } from '@/features/races/useRaceText';
 import { getHeadlineKey } from '@/game/pickOutcome';
 import { listLeagueScoreLines, listTokenLines, omitLoneBaseLine } from '@/game/scoreLines';
 import { useFormat } from '@/i18n/useFormat';
 import { selectLeague } from '@/stores/selectedLeague';
-import { StageProfile } from '@/ui/artwork/StageProfile';
 import { StatusLabel } from '@/ui/Labels';
 import { Column, Row } from '@/ui/Layout';
 import { ListRow } from '@/ui/ListRow';
@@ -39,7 +39,7 @@ interface MemberStageRowProps {
 export function MemberStageRow({ leagueId, race, memberStage }: MemberStageRowProps) {
   const { t } = useTranslation();
   const { formatOrdinal } = useFormat();
-  const { getStageName, getStageTitle } = useRaceText();
+  const { getStageTitle } = useRaceText();
   const { stage, selection, position, score } = memberStage;
 
   function getTitle(): string {
@@ -59,11 +59,8 @@ export function MemberStageRow({ leagueId, race, memberStage }: MemberStageRowPr
 
   return (
     <ListRow onPress={openLeagueStage}>
-      <Column align="center" style={styles.thumbnail}>
-        <Text variant="smallFigure" aria-label={getStageName(stage.number)}>
-          {stage.number}
-        </Text>
-        <StageProfile isThumbnail type={stage.type} stageNumber={stage.number} height={18} />
+      <Column style={styles.thumbnail}>
+        <StageThumbnail stage={stage} />
       </Column>
       <Column fill>
         <Row align="flex-start">
@@ -85,4 +82,4 @@ export function MemberStageRow({ leagueId, race, memberStage }: MemberStageRowPr
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { width: 36, alignSelf: 'flex-start' }, title: { flex: 1 } });
+const styles = StyleSheet.create({ thumbnail: { alignSelf: 'flex-start' }, title: { flex: 1 } });

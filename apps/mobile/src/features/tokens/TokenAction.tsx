@@ -61,9 +61,9 @@ export function TokenAction({ kind, stage }: { kind: TokenKind; stage: Stage }) 
   const closeSheet = () => setIsSheetOpen(false);
 
   function showLeagues() {
- closeSheet();
- openLeaguesTab();
- }
+    closeSheet();
+    openLeaguesTab();
+  }
 
   return (
     <>
