@@ -1,16 +1,11 @@
 import { expect, test } from './support/fixtures.ts';
 import { openTab, pressButton } from './support/pages.ts';
+import { signUpByEmail } from './support/signUp.ts';
 
 test('a new player reaches Home with an e-mail code and a pseudo', async ({ api, openApp }) => {
   const page = await openApp(null);
 
-  await page.getByRole('textbox', { name: 'E-mail' }).fill('nina@example.org');
-  await pressButton(page, 'Send me a code');
-  await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
-  const [email] = await api.callApi('GET', '/dev/emails?to=nina@example.org');
-  await page.getByRole('textbox', { name: 'Code' }).fill(/\d{6}/.exec(email.text)[0]);
-  await page.getByRole('textbox', { name: 'Pseudo' }).fill('Nina');
-  await pressButton(page, 'Join the race');
+  await signUpByEmail(page, api, 'Nina');
 
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });

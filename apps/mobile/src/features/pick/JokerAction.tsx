@@ -1,25 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '@/api/connection';
 import { useSetJoker } from '@/api/joker';
 import type { RaceDetail, Stage } from '@/api/schema.generated';
-import { useErrorMessage } from '@/features/common/useErrorMessage';
+import { SubmitButton } from '@/features/common/SubmitButton';
 import { getJokerState } from '@/game/joker';
 import { useDeadlineClock } from '@/stores/serverClock';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { Column } from '@/ui/Layout';
-import { ErrorText } from '@/ui/Messages';
 import { Sheet } from '@/ui/Sheet';
 
 /** The joker button of Stage pick, and its sheet. */
 export function JokerAction({ race, stage }: { race: RaceDetail; stage: Stage }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isOnline = useIsOnline();
   const setJoker = useSetJoker(race.id);
-  const error = useErrorMessage(setJoker.error);
   const { status, stageNumber } = getJokerState(race.stages, stage, useDeadlineClock(race.stages));
 
   function closeSheet() {
@@ -57,16 +53,13 @@ export function JokerAction({ race, stage }: { race: RaceDetail; stage: Stage })
           {status === 'spent' ? (
             <Button variant="secondary" label={t('common.close')} onPress={closeSheet} />
           ) : (
-            <>
-              <ErrorText message={isOnline ? error : t('common.needsConnection')} />
-              <Button
-                variant={stage.jokerUsed ? 'secondary' : 'primary'}
-                label={t(`pick.joker.actions.${status}`)}
-                disabled={!isOnline}
-                isLoading={setJoker.isPending}
-                onPress={toggleJoker}
-              />
-            </>
+            <SubmitButton
+              variant={stage.jokerUsed ? 'secondary' : 'primary'}
+              label={t(`pick.joker.actions.${status}`)}
+              error={setJoker.error}
+              isLoading={setJoker.isPending}
+              onPress={toggleJoker}
+            />
           )}
         </Column>
       </Sheet>

@@ -5,11 +5,11 @@ import { getPickState } from '@/game/saves';
 import { useFormat } from '@/i18n/useFormat';
 import { useQueuedSaves } from '@/stores/saveQueue';
 import { createThemedStyles, spacing } from '@/theme';
-import { StageProfile } from '@/ui/artwork/StageProfile';
 import { StatusLabel } from '@/ui/Labels';
 import { Column, Row } from '@/ui/Layout';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
+import { StageThumbnail } from './StageThumbnail';
 import { useRaceText } from './useRaceText';
 
 interface StageRowProps {
@@ -80,17 +80,11 @@ function StageOutcome({ stage, isOpen, isNext }: StageRowProps) {
 export function StageRow({ stage, isOpen, isNext }: StageRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { getStageName, getStageTitle, describeTerrain } = useRaceText();
-  const styles = useStyles();
+  const { getStageTitle, describeTerrain } = useRaceText();
   const details = `${formatDate(stage.date, 'weekdayDay')} · ${describeTerrain(stage)}`;
   return (
     <ListRow isHighlighted={isNext} onPress={() => openStage(stage)}>
-      <Column align="center" style={styles.thumbnail}>
-        <Text variant="smallFigure" aria-label={getStageName(stage.number)}>
-          {stage.number}
-        </Text>
-        <StageProfile isThumbnail type={stage.type} stageNumber={stage.number} height={22} />
-      </Column>
+      <StageThumbnail stage={stage} />
       <Column fill>
         <Text variant="subheading">{getStageTitle(stage)}</Text>
         <Text variant="caption" color="textSecondary">
@@ -107,6 +101,5 @@ export function StageRow({ stage, isOpen, isNext }: StageRowProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  thumbnail: { width: 40 },
   exactWinner: { paddingHorizontal: spacing.sm, paddingVertical: 2, backgroundColor: colors.accent },
 }));
