@@ -34,6 +34,8 @@ test('stage statistics and form guide', async ({ demo: { player, race }, openApp
   const page = await openApp(player, `/races/${race.id}/stages/${openStage.id}/pick`);
   await page.getByText(texts.statistics.form.lastThree).first().waitFor();
   await captureScreen(page, 'statistics-form-guide');
+  await page.goto(`/races/${race.id}`);
+  await captureScreen(page, 'statistics-race-detail');
   await extendViewport(page, 1500);
   await page.goto(`/races/${race.id}/stages/${scoredStage.id}/result`);
   await captureScreen(page, 'statistics-stage');

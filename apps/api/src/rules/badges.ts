@@ -45,9 +45,12 @@ export interface RaceRecord {
 
 interface RaceBadge {
   code: BadgeCode;
-  /** The badge is earned once the progress reaches this value. */
   target: number;
   measureProgress(record: RaceRecord): number;
+}
+
+export function isBadgeEarned(badge: RaceBadge, record: RaceRecord): boolean {
+  return badge.measureProgress(record) >= badge.target;
 }
 
 function hasFinalPick({ pickKind, isProvisional }: StageRecord): boolean {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { listRaceBadges } from '../../src/rules/badges.ts';
+import { isBadgeEarned, listRaceBadges } from '../../src/rules/badges.ts';
 
 function createStage(basePoints, overrides = {}) {
   return { type: 'hilly', pickKind: 'rider', basePoints, isProvisional: false, ...overrides };
@@ -12,7 +12,7 @@ function createStages(positions, overrides = {}) {
 function listEarnedCodes({ stageCount = 21, ...fields }) {
   const record = { stages: [], jokerStage: undefined, correctJerseyCount: 0, ...fields };
   return listRaceBadges(stageCount)
-    .filter((badge) => badge.measureProgress(record) >= badge.target)
+    .filter((badge) => isBadgeEarned(badge, record))
     .map(({ code }) => code);
 }
 

@@ -5,7 +5,7 @@ import { profiles } from '../../db/schema/accounts.ts';
 import { races } from '../../db/schema/races.ts';
 import { playerBadges } from '../../db/schema/statistics.ts';
 import type { Context } from '../../dependencies.ts';
-import { type BadgeCode, listRaceBadges } from '../../rules/badges.ts';
+import { type BadgeCode, isBadgeEarned, listRaceBadges } from '../../rules/badges.ts';
 import { listScoredRaces, loadOutcomes } from '../leagues/periodOutcomes.ts';
 import { findRaceRow } from '../races.ts';
 import { createRoster, loadOverallRoster } from '../rankings/roster.ts';
@@ -18,13 +18,15 @@ type KeysByBadge = Map<BadgeCode, number[]>;
 
 /** Returns, for every race badge, those of `playerKeys` who earn it. */
 function listEarners(records: RaceRecords, playerKeys: number[]): KeysByBadge {
-  const players = playerKeys.map((playerKey) => ({ playerKey, record: records.getRecord(playerKey) }));
-  return new Map(
-    listRaceBadges(records.stageCount).map((badge) => {
-      const earners = players.filter(({ record }) => badge.measureProgress(record) >= badge.target);
-      return [badge.code, earners.map(({ playerKey }) => playerKey)];
-    }),
-  );
+  const badges = listRaceBadges(records.stageCount);
+  const earners: KeysByBadge = new Map(badges.map(({ code }) => [code, []]));
+  for (const playerKey of playerKeys) {
+    const record = records.getRecord(playerKey);
+    for (const badge of badges) {
+      if (isBadgeEarned(badge, record)) earners.get(badge.code)?.push(playerKey);
+    }
+  }
+  return earners;
 }
 
 /** `playerKeys` must be consecutive players, in ascending order. */

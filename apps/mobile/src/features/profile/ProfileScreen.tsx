@@ -10,6 +10,7 @@ import { Screen } from '@/features/common/Screen';
 import { EmptyPointsCard, PointsCard } from '@/features/statistics/PointsCard';
 import { SectionFallback } from '@/features/statistics/SectionFallback';
 import { useFormat } from '@/i18n/useFormat';
+import type { TextVariant } from '@/theme';
 import { IconButton } from '@/ui/Button';
 import { SectionHeader } from '@/ui/Labels';
 import { Column, Row } from '@/ui/Layout';
@@ -19,8 +20,14 @@ import { Text } from '@/ui/Text';
 import { BadgePreview } from './BadgePreview';
 
 const CHART_CARD_HEIGHT = 264;
-/** The longest pseudo that fits a 320-point screen at the title size. */
+/** The longest pseudos that fit a 320-point screen in each text variant. */
 const MAX_TITLE_LENGTH = 12;
+const MAX_HEADING_LENGTH = 17;
+
+function getPseudoVariant({ length }: string): TextVariant {
+  if (length <= MAX_TITLE_LENGTH) return 'title';
+  return length <= MAX_HEADING_LENGTH ? 'heading' : 'subheading';
+}
 
 function RaceStanding({ race }: { race: Race }) {
   const { t } = useTranslation();
@@ -53,12 +60,7 @@ function Identity({ race }: { race: Race | undefined }) {
     <Row inset gap="md">
       <RemoteAvatar name={pseudo} imagePath={avatarUrl} size={56} />
       <Column fill>
-        <Text
-          role="heading"
-          variant={pseudo.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <Text role="heading" variant={getPseudoVariant(pseudo)} numberOfLines={1} adjustsFontSizeToFit>
           {pseudo}
         </Text>
         {race && <RaceStanding race={race} />}

@@ -9,7 +9,7 @@ import { SelectionBib } from '@/features/pick/SelectionBib';
 import { spacing } from '@/theme';
 import { Chip } from '@/ui/Chip';
 import { PageTitle, StatusLabel } from '@/ui/Labels';
-import { Row } from '@/ui/Layout';
+import { Column, Row } from '@/ui/Layout';
 import { RadioRow, RowText } from '@/ui/ListRow';
 import { ScrollContent } from '@/ui/Scrollables';
 import { Sheet } from '@/ui/Sheet';
@@ -29,7 +29,6 @@ interface RaceFilterProps {
 function RaceFilter({ races, selectedRace, onSelect }: RaceFilterProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const abandonedAtStage = selectedRace?.abandonedAtStage ?? null;
 
   function selectRace(raceId: string | undefined) {
     onSelect(raceId);
@@ -37,15 +36,12 @@ function RaceFilter({ races, selectedRace, onSelect }: RaceFilterProps) {
   }
 
   return (
-    <Row inset wrap justify="space-between" style={styles.filter}>
+    <>
       <Chip
         label={selectedRace?.name ?? t('statistics.rider.allRaces')}
         trailingIcon="chevron-down"
         onPress={() => setIsSheetOpen(true)}
       />
-      {abandonedAtStage !== null && (
-        <StatusLabel color="danger" label={t('pick.out', { number: abandonedAtStage })} />
-      )}
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('ranking.chooseRace')}>
         <RadioRow isSelected={!selectedRace} onPress={() => selectRace(undefined)}>
           <RowText title={t('statistics.rider.allRaces')} />
@@ -56,7 +52,7 @@ function RaceFilter({ races, selectedRace, onSelect }: RaceFilterProps) {
           </RadioRow>
         ))}
       </Sheet>
-    </Row>
+    </>
   );
 }
 
@@ -70,6 +66,7 @@ export function RiderScreen({ riderId, initialRaceId }: { riderId: string; initi
 
   const { rider, races } = statistics;
   const race = races.find(({ id }) => id === raceId);
+  const abandonedAtStage = race?.abandonedAtStage ?? null;
   const startEntry = race ?? { bib: null, team: rider.team };
   return (
     <Screen label={t(rider.category === 'women' ? 'pick.rider_women' : 'pick.rider')}>
@@ -77,9 +74,16 @@ export function RiderScreen({ riderId, initialRaceId }: { riderId: string; initi
         <PageTitle
           title={rider.name}
           subtitle={describeAffiliation(startEntry.team.name, rider.nationality)}
-          trailing={<SelectionBib selection={startEntry} />}
         />
-        <RaceFilter races={races} selectedRace={race} onSelect={setRaceId} />
+        <Column inset gap="sm" style={styles.filter}>
+          <Row justify="space-between">
+            <RaceFilter races={races} selectedRace={race} onSelect={setRaceId} />
+            <SelectionBib selection={startEntry} />
+          </Row>
+          {abandonedAtStage !== null && (
+            <StatusLabel color="danger" label={t('pick.out', { number: abandonedAtStage })} />
+          )}
+        </Column>
         {statisticsQuery.isPlaceholderData ? (
           <Skeleton cardHeight={152} />
         ) : (

@@ -44,7 +44,7 @@ export function RiderSearchScreen() {
     );
   return (
     <Screen label={t('statistics.title')}>
-      <PageTitle title={t('statistics.search.title')} />
+      <PageTitle title={t('statistics.search.heading')} />
       <Column fill gap="xs">
         <Column inset>
           <SearchField placeholder={t('statistics.search.placeholder')} {...fieldProps} />

@@ -101,15 +101,18 @@ function PastRaces({ pastRaces }: { pastRaces: RaceHonour[] }) {
   const ownId = useOwnUserId();
   return (
     <>
-      <SectionHeader label={t('statistics.honours.pastRaces')} />
+      <SectionHeader
+        label={t('statistics.honours.pastRaces')}
+        detail={pastRaces.length > 0 && t('races.points')}
+      />
       {pastRaces.length === 0 && <Footnote text={t('statistics.honours.noPastRace')} />}
       {pastRaces.map(({ race, jerseyColor, winner }) => (
         <ListRow key={race.id} isHighlighted={winner.userId === ownId}>
           <Jersey color={jerseyColor} />
-          <RowText
-            title={winner.pseudo}
-            subtitle={[race.name, race.year, t('common.points', { count: winner.totalPoints })].join(' · ')}
-          />
+          <RowText title={winner.pseudo} subtitle={`${race.name} · ${race.year}`} />
+          <Text variant="number" aria-label={t('common.points', { count: winner.totalPoints })}>
+            {winner.totalPoints}
+          </Text>
         </ListRow>
       ))}
     </>

@@ -58,6 +58,7 @@ export const statistics = {
   },
   search: {
     title: 'Find a rider',
+    heading: 'The peloton',
     hint: 'Wins, form and favourite terrain',
     placeholder: 'Rider’s name',
     noMatchMessage: 'Try the first letters of a surname.',

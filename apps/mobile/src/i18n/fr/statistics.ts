@@ -59,6 +59,7 @@ export const statistics = {
   },
   search: {
     title: 'Chercher un coureur',
+    heading: 'Le peloton',
     hint: 'Victoires, forme et terrain favori',
     placeholder: 'Nom ou prénom',
     noMatchMessage: 'Essaie les premières lettres d’un nom.',
