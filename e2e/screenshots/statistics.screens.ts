@@ -1,4 +1,4 @@
-import { disconnectFromApi, pressButton } from '../support/pages.ts';
+import { disconnectFromApi, openTab, pressButton } from '../support/pages.ts';
 import { createRace, pickRider, scoreStage } from '../support/races.ts';
 import { test } from './fixtures.ts';
 
@@ -38,6 +38,8 @@ test('stage statistics and form guide', async ({ demo: { player, race }, openApp
   await captureScreen(page, 'statistics-race-detail');
   await extendViewport(page, 1500);
   await page.goto(`/races/${race.id}/stages/${scoredStage.id}/result`);
+  await captureScreen(page, 'statistics-stage-top-20');
+  await openTab(page, texts.statistics.title);
   await captureScreen(page, 'statistics-stage');
 });
 

@@ -16,11 +16,8 @@ export interface TeamOption {
   riders: RiderOption[];
 }
 
-export type StartListItem =
-  | RiderOption
-  | TeamOption
-  | { kind: 'header'; team: Team }
-  | { kind: 'shortlistHeader'; stageType: FormGuide['stageType'] };
+export type StartListItem = RiderOption | TeamOption | { kind: 'header'; team: Team };
+export type PickerItem = StartListItem | { kind: 'shortlistHeader'; stageType: FormGuide['stageType'] };
 
 function createRiderOption(
   { riderId, name, surname, bib, abandonedAtStage, nationality }: StartEntry,
@@ -73,10 +70,7 @@ export function searchStartList(
 }
 
 /** Returns the rows that go above the teams: none until a rider has a good result on the stage type. */
-export function listShortlistItems(
-  teams: TeamOption[],
-  { stageType, shortlist }: FormGuide,
-): StartListItem[] {
+export function listShortlistItems(teams: TeamOption[], { stageType, shortlist }: FormGuide): PickerItem[] {
   const riders = teams.flatMap((team) => team.riders);
   const options = shortlist.flatMap((contender) => {
     const rider = riders.find(({ selection }) => selection.id === contender.riderId);
@@ -85,7 +79,7 @@ export function listShortlistItems(
   return options.length === 0 ? [] : [{ kind: 'shortlistHeader', stageType }, ...options];
 }
 
-export function getItemKey(item: StartListItem): string {
+export function getItemKey(item: PickerItem): string {
   if (item.kind === 'shortlistHeader') return item.kind;
   if (item.kind === 'header') return `header:${item.team.id}`;
   return item.kind === 'rider' && item.contender ? `shortlist:${item.selection.id}` : item.selection.id;

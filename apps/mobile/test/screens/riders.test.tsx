@@ -125,6 +125,8 @@ describe('stage statistics', () => {
   it('does not round a few exact winners to 0%', async () => {
     await renderResult(createStageStatistics({ exactWinnerShare: 0.001 }));
 
+    await pressControl('tab', 'Statistics');
+
     expect(screen.getByText('<1%')).toBeOnTheScreen();
   });
 
@@ -134,6 +136,8 @@ describe('stage statistics', () => {
       pickCount,
     }));
     await renderResult(createStageStatistics({ distribution }));
+
+    await pressControl('tab', 'Statistics');
 
     expect(screen.getByLabelText('Léo Marchal, 1 pick, Your pick')).toBeOnTheScreen();
     expect(screen.getByRole('link', { name: 'Show 1 more' })).toBeOnTheScreen();

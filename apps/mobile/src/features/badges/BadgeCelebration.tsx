@@ -1,11 +1,11 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNewBadges, useReportCelebration } from '@/api/badges';
 import type { BadgeCode } from '@/api/schema.generated';
-import { spacing } from '@/theme';
+import { createThemedStyles, spacing } from '@/theme';
 import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { playSuccessHaptic } from '@/ui/haptics';
@@ -22,6 +22,7 @@ const CELEBRATION_DURATION_MS = 8000;
 
 function CelebrationCard({ codes }: { codes: BadgeCode[] }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { mutate: reportCelebration } = useReportCelebration();
   const [isDismissed, setIsDismissed] = useState(false);
@@ -50,14 +51,14 @@ function CelebrationCard({ codes }: { codes: BadgeCode[] }) {
           <Touchable onPress={openBadges} style={styles.link}>
             <BadgeMedal isUnlocked code={firstCode} size={60} />
             <Column fill>
-              <Text variant="label" color="accentText">
+              <Text variant="label" color="textOnAccent">
                 {heading}
               </Text>
-              <Text variant="heading" numberOfLines={2}>
+              <Text variant="heading" color="textOnAccent" numberOfLines={2}>
                 {titles}
               </Text>
               {codes.length === 1 && (
-                <Text variant="caption" color="textSecondary">
+                <Text variant="caption" color="textOnAccent">
                   {t(`statistics.badges.rules.${firstCode}`)}
                 </Text>
               )}
@@ -65,7 +66,7 @@ function CelebrationCard({ codes }: { codes: BadgeCode[] }) {
           </Touchable>
           <IconButton
             icon="x"
-            color="textSecondary"
+            color="textOnAccent"
             label={t('common.close')}
             onPress={() => setIsDismissed(true)}
           />
@@ -85,9 +86,17 @@ export function BadgeCelebration() {
   return CELEBRATION_PATHS.includes(usePathname()) ? <NewBadges /> : null;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-  card: { flexDirection: 'row', alignItems: 'flex-start', gap: 0, marginHorizontal: spacing.sm, padding: 0 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 0,
+    marginHorizontal: spacing.sm,
+    padding: 0,
+    backgroundColor: colors.accent,
+    borderColor: colors.textOnAccent,
+  },
   link: {
     flex: 1,
     flexDirection: 'row',
@@ -96,4 +105,4 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingRight: 0,
   },
-});
+}));

@@ -11,8 +11,8 @@ import {
   getItemKey,
   groupByTeam,
   listShortlistItems,
+  type PickerItem,
   searchStartList,
-  type StartListItem,
 } from '@/game/startList';
 import { spacing } from '@/theme';
 import { Button } from '@/ui/Button';
@@ -44,7 +44,7 @@ export function StartListPicker({
 }: StartListPickerProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const listRef = useRef<FlashListRef<StartListItem>>(null);
+  const listRef = useRef<FlashListRef<PickerItem>>(null);
   const startListQuery = useStartList(stage.raceId);
   const teams = startListQuery.data && groupByTeam(startListQuery.data);
   // Optional: the list neither waits for the form guide nor reports its failure.
@@ -64,7 +64,7 @@ export function StartListPicker({
     onSelect(selection);
   }
 
-  function renderItem({ item }: { item: StartListItem }) {
+  function renderItem({ item }: { item: PickerItem }) {
     if (item.kind === 'header') return <SectionHeader label={item.team.name} detail={formLabel} />;
     if (item.kind === 'shortlistHeader')
       return <SectionHeader label={t(`statistics.form.shortlists.${item.stageType}`)} detail={formLabel} />;

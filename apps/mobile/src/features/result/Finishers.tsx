@@ -5,7 +5,6 @@ import type { Stage } from '@/api/schema.generated';
 import { QueryFallback } from '@/features/common/QueryFallback';
 import { SelectionBib } from '@/features/pick/SelectionBib';
 import { openRider } from '@/features/statistics/navigation';
-import { SectionHeader } from '@/ui/Labels';
 import { ListRow, RowText } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 
@@ -14,7 +13,6 @@ export function Finishers({ stage: { id, raceId, pick } }: { stage: Stage }) {
   const resultQuery = useStageResult(id);
   return (
     <View>
-      <SectionHeader label={t('result.top')} />
       {!resultQuery.data && <QueryFallback query={resultQuery} />}
       {resultQuery.data?.finishers.map(({ position, rider }) => {
         const isPicked =
