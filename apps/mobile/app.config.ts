@@ -21,6 +21,26 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
+/** A dependency of expo-notifications declares these to put a count on the icon, which the app never does. */
+const LAUNCHER_BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 function checkReleaseApiUrl(): void {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
@@ -56,6 +76,7 @@ export default function createConfig(): ExpoConfig {
       buildNumber,
       usesAppleSignIn: true,
       config: { usesNonExemptEncryption: false },
+      infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     },
     android: {
       package: identifier,
@@ -67,7 +88,7 @@ export default function createConfig(): ExpoConfig {
         backgroundColor: ACCENT_COLOR,
       },
       permissions: ['android.permission.POST_NOTIFICATIONS'],
-      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+      blockedPermissions: [...UNUSED_ANDROID_PERMISSIONS, ...LAUNCHER_BADGE_PERMISSIONS],
     },
     plugins: [
       'expo-router',

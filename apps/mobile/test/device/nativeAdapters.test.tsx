@@ -9,7 +9,17 @@ import { nativeAppleSignIn } from '@/device/appleSignIn';
 import { createNativeGoogleSignIn } from '@/device/googleSignIn';
 import { nativeNotifications } from '@/device/notifications';
 
-jest.mock('expo-notifications');
+// An automatic mock would load the library, whose Android modules jest-expo lacks.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 jest.mock('expo-apple-authentication');
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
