@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { insertRows } from '../../db/bulkInsert.ts';
 import type { Database } from '../../db/client.ts';
 import { entryBlocks, rankBlocks, type RankingRow, rankings } from '../../db/schema/scores.ts';
 import { requireRow } from '../../errors/requestError.ts';
@@ -6,8 +7,6 @@ import { calculateRanks, type Standings } from '../../rules/ranking.ts';
 import { getLastPlayerKey } from '../players.ts';
 import type { Roster } from './roster.ts';
 import { BLOCK_SIZE, matchLeague, matchScope } from './scope.ts';
-
-const BLOCKS_PER_INSERT = 500;
 
 export type RankingHeader = Omit<RankingRow, 'id' | 'entryCount' | 'lastPlayerKey'>;
 
@@ -49,19 +48,10 @@ function buildEntryBlocks(
     ranks: ranks.subarray(start, end),
     points: current.points.subarray(start, end),
     exactWinnerCounts: current.exactWinnerCounts.subarray(start, end),
-    previousRanks: previousRanks?.subarray(start, end),
-    previousPoints: previous?.points.subarray(start, end),
-    previousExactWinnerCounts: previous?.exactWinnerCounts.subarray(start, end),
+    previousRanks: previousRanks?.subarray(start, end) ?? null,
+    previousPoints: previous?.points.subarray(start, end) ?? null,
+    previousExactWinnerCounts: previous?.exactWinnerCounts.subarray(start, end) ?? null,
   }));
-}
-
-async function insertInBatches<Block>(
-  blocks: Block[],
-  insert: (batch: Block[]) => Promise<unknown>,
-): Promise<void> {
-  for (let start = 0; start < blocks.length; start += BLOCKS_PER_INSERT) {
-    await insert(blocks.slice(start, start + BLOCKS_PER_INSERT));
-  }
 }
 
 /** Ranks `standings` and replaces the stored ranking of the same scope. */
@@ -85,10 +75,6 @@ export async function storeRanking(
     .returning({ id: rankings.id });
   const { id } = requireRow(rows, 'Ranking');
   const ranks = calculateRanks(standings.current);
-  await insertInBatches(buildRankBlocks(id, playerKeys, ranks), (batch) =>
-    tx.insert(rankBlocks).values(batch),
-  );
-  await insertInBatches(buildEntryBlocks(id, playerKeys, ranks, standings), (batch) =>
-    tx.insert(entryBlocks).values(batch),
-  );
+  await insertRows(tx, rankBlocks, buildRankBlocks(id, playerKeys, ranks));
+  await insertRows(tx, entryBlocks, buildEntryBlocks(id, playerKeys, ranks, standings));
 }

@@ -1,4 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { insertRows } from '../../db/bulkInsert.ts';
 import { type Database, equalsAny } from '../../db/client.ts';
 import { type RaceRow, stages, startEntries } from '../../db/schema/races.ts';
 import { jerseyWinners, stagePublications, stageResults } from '../../db/schema/results.ts';
@@ -43,7 +44,7 @@ async function storeSelectionScores(tx: Database, raceId: string, stageId: strin
       and(eq(startEntries.raceId, raceId), eq(startEntries.riderId, stageResults.riderId)),
     )
     .where(eq(stageResults.stageId, stageId));
-  await tx.insert(selectionScores).values(scoreSelections(rows).map((score) => ({ stageId, ...score })));
+  await insertRows(tx, selectionScores, scoreSelections(rows).map((score) => ({ stageId, ...score })));
 }
 
 /** Turns the published results into points per selection, and updates the stage and race statuses. */
