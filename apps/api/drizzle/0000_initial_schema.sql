@@ -293,7 +293,8 @@ CREATE TABLE "stages" (
 	"deadline" timestamp (3) with time zone NOT NULL,
 	"status" "stage_status" DEFAULT 'open' NOT NULL,
 	"cancelled_at" timestamp (3) with time zone,
-	CONSTRAINT "stages_race_id_number_unique" UNIQUE("race_id","number")
+	CONSTRAINT "stages_race_id_number_unique" UNIQUE("race_id","number"),
+	CONSTRAINT "stages_id_race_id_unique" UNIQUE("id","race_id")
 );
 --> statement-breakpoint
 CREATE TABLE "start_entries" (
@@ -459,10 +460,9 @@ ALTER TABLE "partner_pick_counts" ADD CONSTRAINT "partner_pick_counts_stage_id_s
 ALTER TABLE "partner_race_summaries" ADD CONSTRAINT "partner_race_summaries_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partner_race_summaries" ADD CONSTRAINT "partner_race_summaries_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "tokens" ADD CONSTRAINT "tokens_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "tokens" ADD CONSTRAINT "tokens_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_owner_key_profiles_player_key_fk" FOREIGN KEY ("owner_key") REFERENCES "public"."profiles"("player_key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_target_key_profiles_player_key_fk" FOREIGN KEY ("target_key") REFERENCES "public"."profiles"("player_key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tokens" ADD CONSTRAINT "tokens_stage_fk" FOREIGN KEY ("stage_id","race_id") REFERENCES "public"."stages"("id","race_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_key_profiles_player_key_fk" FOREIGN KEY ("blocker_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_key_profiles_player_key_fk" FOREIGN KEY ("blocked_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_key_profiles_player_key_fk" FOREIGN KEY ("reporter_key") REFERENCES "public"."profiles"("player_key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -481,14 +481,10 @@ ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_f
 ALTER TABLE "reminded_stages" ADD CONSTRAINT "reminded_stages_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jersey_picks" ADD CONSTRAINT "jersey_picks_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jersey_picks" ADD CONSTRAINT "jersey_picks_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "jersey_picks" ADD CONSTRAINT "jersey_picks_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jokers" ADD CONSTRAINT "jokers_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "jokers" ADD CONSTRAINT "jokers_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "jokers" ADD CONSTRAINT "jokers_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jokers" ADD CONSTRAINT "jokers_stage_fk" FOREIGN KEY ("stage_id","race_id") REFERENCES "public"."stages"("id","race_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "picks" ADD CONSTRAINT "picks_player_key_profiles_player_key_fk" FOREIGN KEY ("player_key") REFERENCES "public"."profiles"("player_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "picks" ADD CONSTRAINT "picks_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "picks" ADD CONSTRAINT "picks_rider_id_riders_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."riders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "picks" ADD CONSTRAINT "picks_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "riders" ADD CONSTRAINT "riders_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stages" ADD CONSTRAINT "stages_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "start_entries" ADD CONSTRAINT "start_entries_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -549,7 +545,7 @@ CREATE INDEX "reports_league_id_index" ON "reports" USING btree ("league_id");--
 CREATE INDEX "reports_operator_id_index" ON "reports" USING btree ("operator_id");--> statement-breakpoint
 CREATE INDEX "announced_withdrawals_selection_id_race_id_index" ON "announced_withdrawals" USING btree ("selection_id","race_id");--> statement-breakpoint
 CREATE INDEX "push_devices_session_id_index" ON "push_devices" USING btree ("session_id");--> statement-breakpoint
-CREATE INDEX "jersey_picks_rider_id_race_id_jersey_index" ON "jersey_picks" USING btree ("rider_id","race_id","jersey");--> statement-breakpoint
+CREATE INDEX "jersey_picks_race_id_rider_id_jersey_index" ON "jersey_picks" USING btree ("race_id","rider_id","jersey");--> statement-breakpoint
 CREATE INDEX "jokers_stage_id_index" ON "jokers" USING btree ("stage_id");--> statement-breakpoint
 CREATE INDEX "picks_selection_index" ON "picks" USING btree ("stage_id","rider_id","team_id","player_key");--> statement-breakpoint
 CREATE INDEX "riders_team_id_index" ON "riders" USING btree ("team_id");--> statement-breakpoint

@@ -7,7 +7,7 @@ import { operations } from '../support/openApi.ts';
 import { createClient } from '../support/players.ts';
 import { createRequestGenerator } from './requestGenerator.ts';
 
-// For a longer search: FUZZ_SEED=2 FUZZ_REQUEST_COUNT=300 npx vitest run malformedInput --testTimeout 0
+// For a longer search: FUZZ_SEED=2 FUZZ_REQUEST_COUNT=300 npx vitest run malformedInput
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const REQUESTS_PER_ROUTE = Number(process.env.FUZZ_REQUEST_COUNT ?? 15);
 
@@ -78,6 +78,7 @@ function listOperations(method) {
 
 it.each(['get', 'post', 'put', 'patch', 'delete'])(
   'never answers 500 to a malformed %s request',
+  { timeout: REQUESTS_PER_ROUTE * 8000 },
   async (method) => {
     const { operator, examples } = await createFixture();
     const generateRequest = createRequestGenerator(createRandom(SEED), examples);

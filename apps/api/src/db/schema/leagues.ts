@@ -5,7 +5,7 @@ import type { RaceMedians } from '../../rules/leagueScoring.ts';
 import { defineTimestamp } from '../columns.ts';
 import { definePlayerKey, profiles } from './accounts.ts';
 import { images } from './images.ts';
-import { races, stages } from './races.ts';
+import { defineStageReference, races, stages } from './races.ts';
 
 export const leagueTypeEnum = pgEnum('league_type', LEAGUE_TYPES);
 export const memberRoleEnum = pgEnum('member_role', MEMBER_ROLES);
@@ -78,12 +78,8 @@ export const tokens = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     leagueId: defineLeagueId(),
-    raceId: uuid()
-      .notNull()
-      .references(() => races.id),
-    stageId: uuid()
-      .notNull()
-      .references(() => stages.id),
+    raceId: uuid().notNull(),
+    stageId: uuid().notNull(),
     kind: tokenKindEnum().notNull(),
     /** Null once the owner's account is deleted. */
     ownerKey: integer().references(() => profiles.playerKey, { onDelete: 'set null' }),
@@ -94,6 +90,7 @@ export const tokens = pgTable(
   (table) => [
     index().on(table.leagueId, table.raceId),
     index().on(table.stageId),
+    defineStageReference('tokens_stage_fk', table),
     index().on(table.ownerKey, table.raceId),
     index().on(table.targetKey, table.leagueId),
   ],

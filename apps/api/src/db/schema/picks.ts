@@ -1,8 +1,10 @@
+// Picked riders and teams have no foreign key, whose check would scan every pick when one is deleted.
+// Their start entry protects them instead: it is never removed from a race that has picks.
 import { sql } from 'drizzle-orm';
 import { check, index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { defineTimestamp } from '../columns.ts';
 import { definePlayerKey } from './accounts.ts';
-import { jerseyEnum, races, riders, stages, teams } from './races.ts';
+import { defineStageReference, jerseyEnum, races, stages } from './races.ts';
 
 export const picks = pgTable(
   'picks',
@@ -11,8 +13,8 @@ export const picks = pgTable(
     stageId: uuid()
       .notNull()
       .references(() => stages.id),
-    riderId: uuid().references(() => riders.id),
-    teamId: uuid().references(() => teams.id),
+    riderId: uuid(),
+    teamId: uuid(),
     /** When the player chose; earlier than `updatedAt` for a save that was queued offline. */
     editedAt: defineTimestamp().notNull(),
     updatedAt: defineTimestamp().notNull(),
@@ -29,14 +31,14 @@ export const jokers = pgTable(
   'jokers',
   {
     playerKey: definePlayerKey(),
-    raceId: uuid()
-      .notNull()
-      .references(() => races.id),
-    stageId: uuid()
-      .notNull()
-      .references(() => stages.id),
+    raceId: uuid().notNull(),
+    stageId: uuid().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.playerKey, table.raceId] }), index().on(table.stageId)],
+  (table) => [
+    primaryKey({ columns: [table.playerKey, table.raceId] }),
+    index().on(table.stageId),
+    defineStageReference('jokers_stage_fk', table),
+  ],
 );
 
 export const jerseyPicks = pgTable(
@@ -47,12 +49,10 @@ export const jerseyPicks = pgTable(
       .notNull()
       .references(() => races.id),
     jersey: jerseyEnum().notNull(),
-    riderId: uuid()
-      .notNull()
-      .references(() => riders.id),
+    riderId: uuid().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.playerKey, table.raceId, table.jersey] }),
-    index().on(table.riderId, table.raceId, table.jersey),
+    index().on(table.raceId, table.riderId, table.jersey),
   ],
 );

@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
 import {
+  type AnyPgColumn,
   boolean,
   date,
   doublePrecision,
+  foreignKey,
   index,
   integer,
   jsonb,
@@ -58,8 +60,19 @@ export const stages = pgTable(
     status: stageStatusEnum().notNull().default('open'),
     cancelledAt: defineTimestamp(),
   },
-  (table) => [unique('stages_race_id_number_unique').on(table.raceId, table.number)],
+  (table) => [
+    unique('stages_race_id_number_unique').on(table.raceId, table.number),
+    unique('stages_id_race_id_unique').on(table.id, table.raceId),
+  ],
 );
+
+/** One foreign key for a row that names both a stage and its race, so the two cannot disagree. */
+export function defineStageReference(
+  name: string,
+  { stageId, raceId }: Record<'stageId' | 'raceId', AnyPgColumn>,
+) {
+  return foreignKey({ name, columns: [stageId, raceId], foreignColumns: [stages.id, stages.raceId] });
+}
 
 export const teams = pgTable('teams', {
   id: uuid().primaryKey().defaultRandom(),

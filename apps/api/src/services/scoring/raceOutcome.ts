@@ -44,7 +44,11 @@ async function storeSelectionScores(tx: Database, raceId: string, stageId: strin
       and(eq(startEntries.raceId, raceId), eq(startEntries.riderId, stageResults.riderId)),
     )
     .where(eq(stageResults.stageId, stageId));
-  await insertRows(tx, selectionScores, scoreSelections(rows).map((score) => ({ stageId, ...score })));
+  await insertRows(
+    tx,
+    selectionScores,
+    scoreSelections(rows).map((score) => ({ stageId, ...score })),
+  );
 }
 
 /** Turns the published results into points per selection, and updates the stage and race statuses. */
