@@ -4,6 +4,7 @@ import {
   interceptSockets,
   longPressMessage,
   postMessages,
+  scrollUpUntilVisible,
 } from '../support/chat.ts';
 import { createLeague } from '../support/leagues.ts';
 import { openTab, pressButton } from '../support/pages.ts';
@@ -32,9 +33,7 @@ test('conversation', async ({ demo: { player }, openApp, captureScreen, texts })
   await page.getByRole('radio', { name: texts.chat.report.reasons.spam }).click();
   await captureScreen(page, 'chat-report');
   await page.reload();
-  await page.getByRole('link').hover();
-  await page.mouse.wheel(0, -600);
-  await page.getByRole('button', { name: texts.chat.scrollToEnd }).waitFor();
+  await scrollUpUntilVisible(page, page.getByRole('button', { name: texts.chat.scrollToEnd }));
   await captureScreen(page, 'chat-scrolled');
 });
 

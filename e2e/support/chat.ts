@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { io } from 'socket.io-client';
 
 export function getChatPath(league) {
@@ -29,6 +30,14 @@ export async function longPressMessage(page, text) {
   await page.mouse.down();
   await page.getByRole('dialog').waitFor();
   await page.mouse.up();
+}
+
+export function scrollUpUntilVisible(page, locator) {
+  return expect(async () => {
+    await page.mouse.move(160, 320);
+    await page.mouse.wheel(0, -600);
+    await expect(locator).toBeInViewport({ ratio: 1, timeout: 300 });
+  }).toPass({ intervals: [0] });
 }
 
 /** Routes the page's future sockets through a switch. Returns a function that sets whether the chat is reachable. */

@@ -37,7 +37,7 @@ export async function startNotificationListener(
     }
   }
 
-  async function disconnect(): Promise<void> {
+  async function closeConnection(): Promise<void> {
     const client = activeClient;
     activeClient = null;
     isListening = false;
@@ -46,7 +46,7 @@ export async function startNotificationListener(
     await client?.end();
   }
 
-  async function connect(): Promise<void> {
+  async function openConnection(): Promise<void> {
     const client = new pg.Client({
       connectionString: config.DATABASE_URL,
       application_name: 'dossard_chat_listener',
@@ -58,9 +58,9 @@ export async function startNotificationListener(
     function handleFailure(error: unknown): void {
       if (activeClient !== client) return;
       if (isListening) logger.warn({ err: error }, 'Chat listener lost its database connection');
-      void disconnect();
+      void closeConnection();
       onInterruption();
-      reconnectTimer = setTimeout(() => void connect(), RECONNECT_DELAY_MS);
+      reconnectTimer = setTimeout(() => void openConnection(), RECONNECT_DELAY_MS);
     }
 
     client.on('error', handleFailure);
@@ -79,6 +79,6 @@ export async function startNotificationListener(
     );
   }
 
-  await connect();
-  return { isListening: () => isListening, stop: disconnect };
+  await openConnection();
+  return { isListening: () => isListening, stop: closeConnection };
 }

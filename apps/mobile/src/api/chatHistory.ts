@@ -93,7 +93,7 @@ export function invalidateHistory(leagueId: string): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: getHistoryOptions(leagueId).queryKey });
 }
 
-export function hideMessagesOf(userId: string): void {
+export function hideAuthorMessages(userId: string): void {
   queryClient.setQueriesData<ChatHistory>(
     { queryKey: [HISTORY_KEY] },
     (history) =>

@@ -1,4 +1,4 @@
-import { hideMessagesOf, resetHistories } from './chatHistory';
+import { hideAuthorMessages, resetHistories } from './chatHistory';
 import { api, CURSOR_PAGING } from './client';
 import { invalidatePaths } from './queryClient';
 
@@ -21,7 +21,7 @@ export function useBlockedPlayers() {
 export function useBlockPlayer() {
   return api.useMutation('put', '/me/blocks/{userId}', {
     onSuccess(_, { params }) {
-      hideMessagesOf(params.path.userId);
+      hideAuthorMessages(params.path.userId);
       refreshBlocks();
     },
   });

@@ -265,8 +265,8 @@ describe('message menu', () => {
 describe('recap', () => {
   it.each([
     ['en', {}, 'Marchal wins in Pau'],
-    ['en', {}, 'Lucie_R called it · Maelle keeps yellow'],
-    ['en', { exactWinnerCount: 4, isNewLeader: true }, '4 of you called it · Maelle takes yellow'],
+    ['en', {}, 'Lucie_R called it Maelle keeps yellow'],
+    ['en', { exactWinnerCount: 4, isNewLeader: true }, '4 of you called it Maelle takes yellow'],
     ['en', {}, 'Malus: Maelle on Lucie_R'],
     ['fr', { finishTown: 'Le Lioran' }, 'Marchal s’impose au Lioran'],
   ])('in %s with %j reads "%s"', async (language, fields, expectedText) => {

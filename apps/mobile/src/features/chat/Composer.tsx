@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { sendMessage } from '@/api/chatMessages';
@@ -40,6 +41,7 @@ export function Composer({ leagueId, canSend }: { leagueId: string; canSend: boo
   const styles = useStyles();
   const colors = useColors();
   const draft = useChatOutboxStore(({ drafts }) => drafts[leagueId] ?? '');
+  const [isFocused, setIsFocused] = useState(false);
   const isOnline = useIsOnline();
   // Offline, the screen has a banner of its own.
   const isReconnecting = useChatStatus() === 'interrupted' && isOnline;
@@ -66,7 +68,9 @@ export function Composer({ leagueId, canSend }: { leagueId: string; canSend: boo
           editable={isEditable}
           value={draft}
           onChangeText={(value) => setDraft(leagueId, value)}
-          style={[styles.input, !isEditable && styles.disabledInput]}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, isFocused && styles.focusedInput, !isEditable && styles.disabledInput]}
         />
         <Touchable
           aria-label={t('chat.composer.send')}
@@ -96,7 +100,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.control,
+    // The border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
+  focusedInput: { borderColor: colors.textPrimary },
   disabledInput: { color: colors.textSecondary, backgroundColor: colors.background },
   sendButton: {
     width: CONTROL_SIZE,

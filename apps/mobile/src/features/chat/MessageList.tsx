@@ -1,7 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useLoadOlderMessages } from '@/api/chatHistory';
 import { useOwnUserId } from '@/features/members/useOwnUserId';
 import type { ChatHistory } from '@/game/chatHistory';
@@ -20,9 +18,7 @@ import { MessageItem } from './MessageItem';
 import { OutgoingItem } from './OutgoingItem';
 import type { MessageHandlers } from './Reactions';
 import { RecapCard } from './RecapCard';
-
-/** Within this fraction of the list's height from its end, the list follows new messages. */
-const FOLLOW_THRESHOLD = 0.25;
+import { useAutoScroll } from './useAutoScroll';
 
 function ChatItem({ row, ...handlers }: MessageHandlers & { row: ChatRow }) {
   switch (row.type) {
@@ -48,12 +44,7 @@ function HistoryStart({ isComplete, isLoading, onLoad }: HistoryStartProps) {
   const { t } = useTranslation();
   const colors = useColors();
   if (isLoading) return <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />;
-  if (isComplete)
-    return (
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('chat.historyStart')}
-      </Text>
-    );
+  if (isComplete) return null;
   return <Button variant="plain" icon="refresh-cw" label={t('chat.loadOlder')} onPress={onLoad} />;
 }
 
@@ -92,9 +83,6 @@ export function MessageList({ leagueId, history, ...handlers }: MessageListProps
   const styles = useStyles();
   const ownUserId = useOwnUserId();
   const olderRequest = useLoadOlderMessages(leagueId);
-  const listRef = useRef<FlashListRef<ChatRow>>(null);
-  /** The newest sequence number when the player scrolled away from the end; undefined at the end. */
-  const [lastSeenNumber, setLastSeenNumber] = useState<number>();
 
   const { messages, olderCursor } = history;
   const outbox = useChatOutboxStore((state) => state.messages);
@@ -105,40 +93,27 @@ export function MessageList({ leagueId, history, ...handlers }: MessageListProps
     ownUserId,
     hasOlderMessages: olderCursor !== null,
   });
-  const lastOutgoingMessage = outgoingMessages.at(-1);
-
-  useEffect(() => {
-    if (lastOutgoingMessage) void listRef.current?.scrollToEnd();
-  }, [lastOutgoingMessage]);
+  const { listProps, lastSeenNumber, scrollToEnd } = useAutoScroll(
+    messages.at(-1)?.sequenceNumber,
+    outgoingMessages.at(-1)?.id,
+  );
 
   function loadOlderMessages() {
     if (olderCursor !== null && !olderRequest.isPending) olderRequest.mutate(history);
-  }
-
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    const isAtEnd = distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD;
-    setLastSeenNumber(isAtEnd ? undefined : (lastSeenNumber ?? messages.at(-1)?.sequenceNumber));
   }
 
   if (rows.length === 0) return <EmptyChat />;
   return (
     <Column fill>
       <List
-        ref={listRef}
+        {...listProps}
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={({ item }) => <ChatItem row={item} {...handlers} />}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
-          animateAutoScrollToBottom: false,
-        }}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
-        onScroll={handleScroll}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.historyStart}>
@@ -153,7 +128,7 @@ export function MessageList({ leagueId, history, ...handlers }: MessageListProps
       {lastSeenNumber !== undefined && (
         <ScrollToEndButton
           newMessageCount={messages.filter(({ sequenceNumber }) => sequenceNumber > lastSeenNumber).length}
-          onPress={() => void listRef.current?.scrollToEnd()}
+          onPress={scrollToEnd}
         />
       )}
     </Column>

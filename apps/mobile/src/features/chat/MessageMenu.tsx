@@ -130,8 +130,8 @@ interface MessageMenuProps extends ModerationRowsProps, Pick<MessageHandlers, 'o
 export function MessageMenu({ league, message, overlay, onOverlayChange, onReact }: MessageMenuProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { id, author, text, recap } = message;
-  const title = recap?.raceName ?? author?.pseudo ?? t('chat.formerPlayer');
+  const { id, author, text } = message;
+  const pseudo = author?.pseudo ?? t('chat.formerPlayer');
   const closeOverlay = () => onOverlayChange(undefined);
 
   return (
@@ -140,11 +140,11 @@ export function MessageMenu({ league, message, overlay, onOverlayChange, onReact
         isOpen={overlay === 'menu' && !message.isDeleted}
         onClose={closeOverlay}
         label={formatDate(message.createdAt, 'dateTime')}
-        title={title}
+        title={t('chat.actions.title')}
       >
         {text !== null && (
           <Text color="textSecondary" numberOfLines={2} style={styles.excerpt}>
-            {text}
+            {t('chat.actions.excerpt', { pseudo, text })}
           </Text>
         )}
         <ReactionPicker
@@ -158,7 +158,7 @@ export function MessageMenu({ league, message, overlay, onOverlayChange, onReact
         <ModerationRows league={league} message={message} onOverlayChange={onOverlayChange} />
       </Sheet>
       <ReportSheet
-        target={{ kind: 'message', id, name: title }}
+        target={{ kind: 'message', id, name: pseudo }}
         isOpen={overlay === 'report'}
         onClose={closeOverlay}
       />

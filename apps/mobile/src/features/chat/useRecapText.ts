@@ -61,7 +61,7 @@ export function useRecapText(recap: Recap) {
       stage,
     }),
     headline: describeWinner(),
-    summary: [describeExactWinners(), describeLeader()].filter(Boolean).join(' · '),
+    summary: [describeExactWinners(), describeLeader()].filter(Boolean).join('\n'),
     maluses: describeMaluses(),
   };
 }

@@ -7,7 +7,6 @@ export const chat = {
   formerPlayer: 'Former player',
   messageLabel: '{{pseudo}}, {{time}}: {{text}}',
   openAuthor: 'See the stages of {{pseudo}}',
-  historyStart: 'Kilometre zero: the chat starts here.',
   loadOlder: 'Load older messages',
   newMessages_one: '{{count, number}} new message',
   newMessages_other: '{{count, number}} new messages',
@@ -37,6 +36,8 @@ export const chat = {
     ownCount: '{{emoji}} {{count, number}}, including you',
   },
   actions: {
+    title: 'React',
+    excerpt: '{{pseudo}}: {{text}}',
     open: 'Reactions and actions',
     hint: 'Opens the reactions and actions',
     openLink: 'Open link',

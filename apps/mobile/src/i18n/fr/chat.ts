@@ -7,7 +7,6 @@ export const chat = {
   formerPlayer: 'Ancien joueur',
   messageLabel: '{{pseudo}}, {{time}} : {{text}}',
   openAuthor: 'Voir les étapes de {{pseudo}}',
-  historyStart: 'Kilomètre zéro : le chat commence ici.',
   loadOlder: 'Messages précédents',
   newMessages_one: '{{count, number}} nouveau message',
   newMessages_other: '{{count, number}} nouveaux messages',
@@ -37,6 +36,8 @@ export const chat = {
     ownCount: '{{emoji}} {{count, number}}, dont toi',
   },
   actions: {
+    title: 'Réagir',
+    excerpt: '{{pseudo}} : {{text}}',
     open: 'Réactions et actions',
     hint: 'Ouvre les réactions et les actions',
     openLink: 'Ouvrir le lien',
