@@ -1,6 +1,6 @@
 // Renders the icons and the splash image from apps/mobile/assets/source.
 import { createRequire } from 'node:module';
-import { fileURLToPath } from 'node:url';
+import { fileURLToPath, URL } from 'node:url';
 
 // sharp is a dependency of the server, which has its own node_modules.
 const sharp = createRequire(new URL('../apps/api/package.json', import.meta.url))('sharp');

@@ -1,4 +1,4 @@
-export const PUSH_TIMEOUT_MS = 5000;
+const PUSH_TIMEOUT_MS = 5000;
 
 /** Rejects when the gateway call `request` has not settled within PUSH_TIMEOUT_MS. */
 export async function awaitWithTimeout(request: Promise<void>): Promise<void> {

@@ -20,8 +20,7 @@ const categoryTogglesSchema = z.object({
   chat: z.boolean(),
   results: z.boolean(),
 });
-export const notificationCategorySchema = categoryTogglesSchema.keyof();
-export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
+export type NotificationCategory = keyof z.infer<typeof categoryTogglesSchema>;
 
 export const preferenceChangesSchema = categoryTogglesSchema.partial();
 export type PreferenceChanges = z.infer<typeof preferenceChangesSchema>;

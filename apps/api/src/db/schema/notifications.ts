@@ -42,7 +42,7 @@ export const notificationPreferences = pgTable('notification_preferences', {
 export const mutedRaces = pgTable(
   'muted_races',
   { playerKey: definePlayerKey(), raceId: defineRaceId() },
-  (table) => [primaryKey({ columns: [table.playerKey, table.raceId] })],
+  (table) => [primaryKey({ columns: [table.playerKey, table.raceId] }), index().on(table.raceId)],
 );
 
 // The tables below record what was announced. Each row commits with the jobs that deliver it.
@@ -68,6 +68,6 @@ export const announcedWithdrawals = pgTable(
       name: 'announced_withdrawals_pk',
       columns: [table.playerKey, table.raceId, table.selectionId, table.abandonedAtStage],
     }),
-    index().on(table.selectionId, table.raceId),
+    index().on(table.raceId, table.selectionId),
   ],
 );
