@@ -543,7 +543,8 @@ CREATE INDEX "reports_message_id_index" ON "reports" USING btree ("message_id");
 CREATE INDEX "reports_user_id_index" ON "reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_league_id_index" ON "reports" USING btree ("league_id");--> statement-breakpoint
 CREATE INDEX "reports_operator_id_index" ON "reports" USING btree ("operator_id");--> statement-breakpoint
-CREATE INDEX "announced_withdrawals_selection_id_race_id_index" ON "announced_withdrawals" USING btree ("selection_id","race_id");--> statement-breakpoint
+CREATE INDEX "announced_withdrawals_race_id_selection_id_index" ON "announced_withdrawals" USING btree ("race_id","selection_id");--> statement-breakpoint
+CREATE INDEX "muted_races_race_id_index" ON "muted_races" USING btree ("race_id");--> statement-breakpoint
 CREATE INDEX "push_devices_session_id_index" ON "push_devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "jersey_picks_race_id_rider_id_jersey_index" ON "jersey_picks" USING btree ("race_id","rider_id","jersey");--> statement-breakpoint
 CREATE INDEX "jokers_stage_id_index" ON "jokers" USING btree ("stage_id");--> statement-breakpoint
