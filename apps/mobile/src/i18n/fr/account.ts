@@ -25,7 +25,7 @@ export const account = {
   pseudo: {
     label: 'Signature',
     title: 'Le nom sur ton dossard',
-    message: 'Tes amis le verront dans les classements et les discussions. Tu pourras le changer plus tard.',
+    message: 'Tes amis le verront dans les classements et le chat. Tu pourras le changer plus tard.',
     field: 'Pseudo',
     hint: 'De {{MIN_PSEUDO_LENGTH}} à {{MAX_PSEUDO_LENGTH}} caractères : lettres, chiffres ou _',
     length: 'Il faut de {{MIN_PSEUDO_LENGTH}} à {{MAX_PSEUDO_LENGTH}} caractères.',
@@ -77,7 +77,7 @@ export const account = {
         detail: '{{REMINDER_LEAD_HOURS}} heures avant une clôture sans prono, ou en cas d’abandon',
       },
       results: { title: 'Résultats', detail: 'Tes points et ta place après l’étape' },
-      chat: { title: 'Discussions', detail: 'Les messages de tes ligues privées' },
+      chat: { title: 'Chat', detail: 'Les messages de tes ligues privées' },
     },
     prompt: {
       label: 'Prono enregistré',

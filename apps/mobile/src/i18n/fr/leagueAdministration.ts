@@ -57,7 +57,7 @@ export const leagueAdministration = {
     action: 'Quitter la ligue',
     title: 'Quitter {{name}} ?',
     message:
-      'Tu quittes son classement et son chat. Si tu reviens, chaque étape passée comptera le plus élevé de ton score et de la médiane de la ligue, et les jetons joués ou reçus resteront.',
+      'Tu quittes son classement et son chat. Si tu reviens, chaque étape passée vaudra ton score, ou la médiane de la ligue si elle est plus élevée, et les jetons joués ou reçus resteront.',
     confirm: 'Quitter',
     done: 'Tu as quitté {{name}}',
   },

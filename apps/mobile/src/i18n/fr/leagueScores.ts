@@ -14,7 +14,7 @@ export const leagueScores = {
     sources: {
       median: 'Les étapes comptées avant l’arrivée d’un membre valent la médiane de la ligue.',
       rejoined:
-        'Les étapes comptées avant le retour d’un membre valent le plus élevé de son score et de la médiane de la ligue.',
+        'Les étapes comptées avant le retour d’un membre valent son score, ou la médiane de la ligue si elle est plus élevée.',
     },
     emptyTitle: 'Rien à dévoiler pour l’instant',
     emptyMessage: 'Pronos, jokers et jetons restent secrets jusqu’à la clôture de l’étape.',

@@ -74,16 +74,16 @@ export const operator = {
       label: 'Supprimer la course',
       question: 'Supprimer cette course ?',
       consequence:
-        '{{name}} disparaît définitivement, avec ses étapes et sa liste de départ. Les équipes et leurs effectifs restent.',
+        '{{name}} disparaît définitivement, avec ses étapes et sa liste des partants. Les équipes et leurs effectifs restent.',
       confirm: 'Supprimer',
       done: 'Course supprimée',
     },
     removeEntry: {
-      label: 'Retirer de la liste de départ',
+      label: 'Retirer de la liste des partants',
       question: 'Retirer de la liste ?',
       consequence: '{{name}} ne sera plus au choix. Les joueurs concernés seront invités à changer de prono.',
       confirm: 'Retirer',
-      done: 'Liste de départ à jour',
+      done: 'Liste des partants à jour',
     },
     deleteTeam: {
       label: 'Supprimer l’équipe',
@@ -163,10 +163,10 @@ export const operatorErrors = {
   abandon_contradicts_result: 'Un résultat publié dit le contraire. Corrige-le d’abord.',
   bib_taken: 'Ce dossard est déjà attribué dans cette course.',
   team_code_taken: 'Une autre équipe a déjà ce code.',
-  rider_already_entered: 'Ce nom figure déjà sur la liste de départ.',
+  rider_already_entered: 'Ce nom figure déjà sur la liste des partants.',
   category_mismatch: 'Les courses hommes et femmes ne partagent ni coureurs ni équipes.',
   has_picks: 'Impossible : des pronos de joueurs en dépendent.',
   has_results: 'Impossible : des résultats publiés en dépendent.',
-  has_start_entries: 'Impossible : une liste de départ en dépend.',
+  has_start_entries: 'Impossible : une liste des partants en dépend.',
   team_has_riders: 'Cette équipe a encore un effectif. Transfère-le d’abord dans une autre équipe.',
 };

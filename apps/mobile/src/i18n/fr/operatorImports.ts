@@ -55,7 +55,7 @@ export const operatorImports = {
   startListImport: {
     title: 'Importer les partants',
     message: 'Colle la liste entière. Les noms connus sont retrouvés, les autres créés.',
-    field: 'Liste de départ',
+    field: 'Liste des partants',
     hint: 'Une ligne par dossard : numéro, nom et équipe. Le code d’équipe et la nationalité sont facultatifs.',
     example: '1,Léo MARCHAL,Alpes,ALP,FR\n11,Søren HOLM,Boréal,BOR,DK',
     previewTitle: 'Vérifie la liste',
@@ -78,7 +78,7 @@ export const operatorImports = {
       'La course est partie : le texte doit reprendre toute la liste actuelle. Il manque {{count}} nom.',
     removalRefused_other:
       'La course est partie : le texte doit reprendre toute la liste actuelle. Il manque {{count}} noms.',
-    done: 'Liste de départ importée',
+    done: 'Liste des partants importée',
   },
   validation: {
     no_rows: 'Aucune ligne à lire',

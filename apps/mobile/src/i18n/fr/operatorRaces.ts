@@ -5,7 +5,7 @@ export const operatorRaces = {
     saved: 'Course enregistrée',
     year: 'Année',
     emptyTitle: 'Le calendrier est vide',
-    emptyMessage: 'Crée une course, puis colle ses étapes et sa liste de départ.',
+    emptyMessage: 'Crée une course, puis colle ses étapes et sa liste des partants.',
     noStagesTitle: 'Pas encore d’étape',
     noStagesMessage: 'Colle le parcours depuis le site de l’organisateur, ou ajoute les étapes une à une.',
     startListHint: 'Abandons, dossards et remplacements',

@@ -17,7 +17,7 @@ export const operatorResults = {
     invalidItem:
       '« {{item}} » ne convient pas. Mets uniquement des dossards, ou uniquement des identifiants.',
     tooLong: 'Un résultat compte au plus {{maximum, number}} lignes.',
-    tapHint: 'Touche les noms dans l’ordre d’arrivée. Retouche pour annuler.',
+    tapHint: 'Touche les noms dans l’ordre d’arrivée. Touche à nouveau pour annuler.',
     draftKept: 'Brouillon gardé',
     placedCount_one: '{{count}} place',
     placedCount_other: '{{count}} places',

@@ -8,7 +8,7 @@ export const pick = {
   search: 'Nom, dossard ou équipe',
   noMatchTitle: 'Personne à ce nom',
   noMatchMessage: 'Essaie un nom de famille, un dossard ou une équipe.',
-  noStartListTitle: 'La liste de départ arrive',
+  noStartListTitle: 'La liste des partants arrive',
   noStartListMessage: 'Les pronos ouvrent dès que les équipes sont annoncées.',
   out: 'Abandon · ét. {{number}}',
   teamPick: 'Prono équipe · meilleure place +{{TEAM_PICK_PENALTY}}',
