@@ -553,4 +553,5 @@ CREATE INDEX "riders_team_id_index" ON "riders" USING btree ("team_id");--> stat
 CREATE INDEX "start_entries_rider_id_index" ON "start_entries" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "audit_records_race_id_index" ON "audit_records" USING btree ("race_id");--> statement-breakpoint
 CREATE INDEX "stage_results_rider_id_index" ON "stage_results" USING btree ("rider_id");--> statement-breakpoint
-CREATE INDEX "selection_scores_selection_id_index" ON "selection_scores" USING btree ("selection_id");
+CREATE INDEX "selection_scores_selection_id_index" ON "selection_scores" USING btree ("selection_id");--> statement-breakpoint
+CREATE INDEX "player_badges_race_id_player_key_index" ON "player_badges" USING btree ("race_id","player_key");

@@ -1,4 +1,4 @@
-import { boolean, integer, jsonb, pgEnum, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgEnum, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { BADGE_CODES } from '../../rules/badges.ts';
 import type { RaceHonours } from '../../rules/honours.ts';
 import type { CountBySelection } from '../../rules/pickStatistics.ts';
@@ -53,5 +53,8 @@ export const playerBadges = pgTable(
     unlockedAt: defineTimestamp().notNull(),
     isCelebrated: boolean().notNull().default(false),
   },
-  (table) => [primaryKey({ columns: [table.playerKey, table.code] })],
+  (table) => [
+    primaryKey({ columns: [table.playerKey, table.code] }),
+    index().on(table.raceId, table.playerKey),
+  ],
 );
