@@ -86,7 +86,7 @@ test('a new player', async ({ api, openApp, captureScreen, texts }) => {
 });
 
 test('loading and offline', async ({ api, demo, openApp, captureScreen, texts }) => {
-  const page = await openApp(demo.player, '/profile');
+  const page = await openApp(demo.player);
   await page.route(`${api.url}/races/*/statistics`, () => {});
   await page.goto('/statistics');
   await captureScreen(page, 'statistics-loading', { isLoading: true });
