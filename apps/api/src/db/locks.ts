@@ -19,9 +19,13 @@ export async function runWithSessionLock<Result>(
   const client = await pool.connect();
   try {
     await client.query('select pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
-    return await work(getConnectionDatabase(client));
-  } finally {
+    const result = await work(getConnectionDatabase(client));
+    await client.query('select pg_advisory_unlock_all()');
+    client.release();
+    return result;
+  } catch (error) {
     // Closing the connection releases the lock in every state, an aborted transaction included.
     client.release(true);
+    throw error;
   }
 }

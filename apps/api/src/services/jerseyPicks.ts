@@ -57,8 +57,9 @@ export async function saveJerseyPicks(
         (choice) => choice.jersey === jersey && choice.riderId === riderId,
       );
       if (!isUnchanged) await requireEligibleSelection(tx, firstStage, { kind: 'rider', id: riderId });
-      await tx.insert(jerseyPicks).values({ playerKey, raceId, jersey, riderId });
     }
+    if (choices.length === 0) return;
+    await tx.insert(jerseyPicks).values(choices.map((choice) => ({ playerKey, raceId, ...choice })));
   });
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { type Database, equalsAny } from '../../db/client.ts';
 import { type RaceRow, startEntries, type StartEntryRow } from '../../db/schema/races.ts';
 import type { Context } from '../../dependencies.ts';
@@ -63,19 +63,20 @@ export async function editStartList(
   });
 }
 
-/** Enters a rider or updates the entry. A withdrawn rider starts again without an abandon mark. */
-export async function storeEntry(
-  tx: Database,
-  raceId: string,
-  { riderId, teamId, bib }: StartEntryInput,
-): Promise<void> {
+/** Enters riders or updates their entries. A withdrawn rider starts again without an abandon mark. */
+export async function storeEntries(tx: Database, raceId: string, entries: StartEntryInput[]): Promise<void> {
+  if (entries.length === 0) return;
+  const riderIds = entries.map(({ riderId }) => riderId);
   await tx
     .delete(startEntries)
-    .where(and(matchEntries(raceId, [riderId]), eq(startEntries.isWithdrawn, true)));
+    .where(and(matchEntries(raceId, riderIds), eq(startEntries.isWithdrawn, true)));
   await tx
     .insert(startEntries)
-    .values({ raceId, riderId, teamId, bib })
-    .onConflictDoUpdate({ target: [startEntries.raceId, startEntries.riderId], set: { teamId, bib } });
+    .values(entries.map(({ riderId, teamId, bib }) => ({ raceId, riderId, teamId, bib })))
+    .onConflictDoUpdate({
+      target: [startEntries.raceId, startEntries.riderId],
+      set: { teamId: sql`excluded.team_id`, bib: sql`excluded.bib` },
+    });
 }
 
 async function requireNoRiderResults(tx: Database, raceId: string, riderIds: string[]): Promise<void> {
@@ -108,7 +109,7 @@ async function enterRider(tx: Database, race: RaceRow, input: StartEntryInput): 
       `Rider ${input.riderId} has bib ${entry.bib} in race ${race.id}`,
     );
   }
-  await storeEntry(tx, race.id, input);
+  await storeEntries(tx, race.id, [input]);
 }
 
 export function addStartEntry({ db }: Context, raceId: string, input: StartEntryInput): Promise<void> {

@@ -12,7 +12,7 @@ import { loadSelections } from '../startLists.ts';
 import { loadRaceResults } from './abandons.ts';
 import { requireUpcomingRace } from './guards.ts';
 import { insertRider, presentRider, selectRiders } from './riders.ts';
-import { editStartList, listStartEntries, removeEntries, storeEntry } from './startEntries.ts';
+import { editStartList, listStartEntries, removeEntries, storeEntries } from './startEntries.ts';
 import { insertTeam, listTeams } from './teams.ts';
 
 async function loadStartListState(tx: Database, { id, category, year }: RaceRow): Promise<StartListState> {
@@ -108,11 +108,13 @@ export function importStartList(
       await removeEntries(tx, raceId, removedRiderIds);
     }
 
+    const changedEntries = [];
     for (const entry of rows) {
       const { team, bib, action } = entry;
       team.id ??= (await insertTeam(tx, { ...team, category: race.category })).id;
       const riderId = await storeRider(tx, race, entry, team.id);
-      if (action !== 'none') await storeEntry(tx, raceId, { riderId, teamId: team.id, bib });
+      if (action !== 'none') changedEntries.push({ riderId, teamId: team.id, bib });
     }
+    await storeEntries(tx, raceId, changedEntries);
   });
 }
