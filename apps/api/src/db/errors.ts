@@ -2,6 +2,8 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
+const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK = '40P01';
 /** SQLSTATE classes: connection exception, insufficient resources, server shutdown. Then Node's socket errors. */
 const UNAVAILABLE_CODE_PATTERN = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)/;
 /** node-postgres reports these failures without a code. */
@@ -20,6 +22,19 @@ export function isUniqueViolation(error: unknown, constraintName: string): boole
     cause.code === UNIQUE_VIOLATION &&
     cause.constraint === constraintName
   );
+}
+
+function getSqlState(error: unknown): string | undefined {
+  const cause = unwrapQueryError(error);
+  return cause instanceof pg.DatabaseError ? cause.code : undefined;
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return getSqlState(error) === FOREIGN_KEY_VIOLATION;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return getSqlState(error) === DEADLOCK;
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {

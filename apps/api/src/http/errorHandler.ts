@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler, Request } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { isDatabaseUnavailable } from '../db/errors.ts';
+import { isDatabaseUnavailable, isDeadlock, isForeignKeyViolation } from '../db/errors.ts';
 import { ERROR_STATUSES, RateLimitError, RequestError } from '../errors/requestError.ts';
 
 /** What Express and its body parsers throw for a malformed request. */
@@ -18,6 +18,10 @@ export function convertToRequestError(error: unknown): RequestError {
     return new RequestError('payload_too_large', `The request body exceeds ${clientError.limit} bytes`);
   }
   if (clientError) return new RequestError('invalid_request', clientError.message);
+  if (isForeignKeyViolation(error))
+    return new RequestError('not_found', 'A record that the request refers to was deleted while it ran');
+  if (isDeadlock(error))
+    return new RequestError('service_unavailable', 'The request deadlocked with another; send it again');
   if (isDatabaseUnavailable(error))
     return new RequestError('service_unavailable', 'The database is unreachable');
   return new RequestError('internal_error', 'Unexpected server error');

@@ -39,7 +39,8 @@ export async function loadSelections(db: Database, raceId: string): Promise<Map<
         kind: 'rider',
         id: riderId,
         name,
-        shortName: surname,
+        // It starts lines and sentences, where a particle takes a capital: Van der Poel.
+        shortName: surname.replace(/^./u, (letter) => letter.toUpperCase()),
         bib,
         team,
         abandonedAtStage,

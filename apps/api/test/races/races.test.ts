@@ -3,10 +3,12 @@ import { DAY_MS } from '../../src/rules/time.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { runJobs } from '../support/jobs.ts';
 import {
+  assertSuccess,
   cancelStage,
   createOpenStage,
   enterJerseyWinners,
   passDeadline,
+  pickRider,
   scoreStage,
 } from '../support/races.ts';
 
@@ -124,4 +126,19 @@ it('lists the first 20 finishers of a scored stage', async () => {
     { position: 20, rider: { bib: 5 } },
   ]);
   expect(finishers).toHaveLength(20);
+});
+
+it("starts a rider's short name with a capital", async () => {
+  const { operator, stage, rider, getRace } = await createFixture();
+  await operator
+    .patch(`/operator/riders/${rider.id}`)
+    .send({ surname: 'van der Alpha' })
+    .expect(assertSuccess);
+
+  await pickRider(operator, stage, rider);
+
+  expect((await getRace()).stages[0].pick.selection).toMatchObject({
+    name: 'Anton van der Alpha',
+    shortName: 'Van der Alpha',
+  });
 });

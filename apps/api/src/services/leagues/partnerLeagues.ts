@@ -1,4 +1,4 @@
-import { and, desc, eq, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { type Database, equalsAny } from '../../db/client.ts';
 import { profiles } from '../../db/schema/accounts.ts';
 import { leagueBans, type LeagueRow, leagues, memberships } from '../../db/schema/leagues.ts';
@@ -46,7 +46,7 @@ export async function listOperatorLeagues(db: Database, condition?: SQL): Promis
     .select({ leagueId: memberships.leagueId, player: publicPlayerColumns })
     .from(memberships)
     .innerJoin(profiles, eq(profiles.playerKey, memberships.playerKey))
-    .where(and(equalsAny(memberships.leagueId, leagueIds), ne(memberships.role, 'member')))
+    .where(and(equalsAny(memberships.leagueId, leagueIds), eq(memberships.role, 'manager')))
     .orderBy(memberships.joinNumber);
   return rows.map((league) => ({
     ...presentLeagueProfile(league),
