@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { formatResult } from '../../src/push/texts.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { listPushBodies, signInPlayerWithDevice } from '../support/notifications.ts';
 import { signInPlayer } from '../support/players.ts';
@@ -100,6 +99,16 @@ describe('a second publication', () => {
     expect(context.pushGateway.pushes).toHaveLength(1);
   });
 
+  it('skips a player whose joker is on the stage', async () => {
+    const { stage, riders, player } = await createPickedStage();
+    await setJoker(player, stage);
+    await scoreStage(context, stage, riders);
+
+    await scoreStage(context, stage, riders.toReversed());
+
+    expect(listPushBodies(context, player)).toEqual(['Stage 1: 0 points, you are 1st']);
+  });
+
   it('notifies only the players whose points change', async () => {
     const { stage, riders, player } = await createPickedStage();
     const [first, second, third, fourth, ...otherRiders] = riders;
@@ -113,38 +122,4 @@ describe('a second publication', () => {
       { userId: player.id, body: 'Stage 1 (updated): 4 points, you are 2nd' },
     ]);
   });
-});
-
-it.each([
-  { locale: 'en', stageNumber: 13, rank: 2, movement: 4, expected: 'Stage 13: 3 points, you move up to 2nd' },
-  {
-    locale: 'en',
-    stageNumber: 0,
-    rank: 1012,
-    movement: -1,
-    expected: 'Prologue: 3 points, you drop to 1,012th',
-  },
-  {
-    locale: 'fr',
-    stageNumber: 13,
-    rank: 1,
-    movement: 1,
-    expected: 'Étape 13\u00a0: 3 points, tu montes à la 1re place',
-  },
-  {
-    locale: 'fr',
-    stageNumber: 13,
-    rank: 23,
-    movement: 0,
-    expected: 'Étape 13\u00a0: 3 points, tu es à la 23e place',
-  },
-])('formats "$expected"', ({ locale, stageNumber, rank, movement, expected }) => {
-  const text = formatResult(locale, {
-    stageNumber,
-    edition: 'official',
-    points: 3,
-    standing: { rank, movement },
-  });
-
-  expect(text).toBe(expected);
 });

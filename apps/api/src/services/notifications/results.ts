@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq, exists, sql } from 'drizzle-orm';
+import { and, eq, exists, notExists, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { type Database, equalsAny, readSnapshot } from '../../db/client.ts';
 import { acquireTransactionLock } from '../../db/locks.ts';
@@ -14,14 +14,13 @@ import { calculateStagePoints } from '../../rules/points.ts';
 import { findRaceRow } from '../races.ts';
 import { findRanking, listRankedPlayers } from '../rankings/rankingReader.ts';
 import { loadRaceOutcome, type RaceOutcome, type ScoredStage } from '../scoring/raceOutcome.ts';
+import { pickSelectionId } from '../stages.ts';
 import { defineBatchJob, enqueueBatchesFromQuery, type NotificationType, type Push } from './delivery.ts';
 import type { Recipient } from './recipients.ts';
 import { findStageWithRace, getStageRoute } from './stageSubjects.ts';
 
 const subjectSchema = z.object({ raceId: z.string(), stageId: z.string(), edition: z.enum(RESULT_EDITIONS) });
 type ResultSubject = z.infer<typeof subjectSchema>;
-
-const pickedSelectionId = sql`coalesce(${picks.riderId}, ${picks.teamId})`;
 
 /** Returns a function from each of `playerKeys` to that player's points on the stage. */
 async function loadStagePoints(tx: Database, stage: StageRow, playerKeys: number[]) {
@@ -30,7 +29,7 @@ async function loadStagePoints(tx: Database, stage: StageRow, playerKeys: number
     .from(picks)
     .innerJoin(
       selectionScores,
-      and(eq(selectionScores.stageId, stage.id), eq(selectionScores.selectionId, pickedSelectionId)),
+      and(eq(selectionScores.stageId, stage.id), eq(selectionScores.selectionId, pickSelectionId)),
     )
     .where(and(equalsAny(picks.playerKey, playerKeys), eq(picks.stageId, stage.id)));
   const jokerRows = await tx
@@ -108,16 +107,26 @@ function selectParticipants(tx: Database, outcome: RaceOutcome) {
     .orderBy(pushDevices.playerKey);
 }
 
-/** Selects the players whose pick scored other points under `previousPoints`. */
+/** Selects the players who scored other points under `previousPoints`. A joker scores 0 under both. */
 function selectAffectedPlayers(tx: Database, stage: ScoredStage, previousPoints: Record<string, number>) {
   const points = stage.pointsBySelection;
   const changedIds = Object.keys({ ...previousPoints, ...points }).filter(
     (id) => (previousPoints[id] ?? MAX_STAGE_POINTS) !== (points[id] ?? MAX_STAGE_POINTS),
   );
+  const ownJoker = tx
+    .select()
+    .from(jokers)
+    .where(and(eq(jokers.playerKey, picks.playerKey), eq(jokers.stageId, stage.id)));
   return tx
     .select({ playerKey: picks.playerKey })
     .from(picks)
-    .where(and(eq(picks.stageId, stage.id), sql`${pickedSelectionId} = any(${sql.param(changedIds)})`))
+    .where(
+      and(
+        eq(picks.stageId, stage.id),
+        sql`${pickSelectionId} = any(${sql.param(changedIds)})`,
+        notExists(ownJoker),
+      ),
+    )
     .orderBy(picks.playerKey);
 }
 
