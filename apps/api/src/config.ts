@@ -47,9 +47,9 @@ export function readEnvironment(): Environment {
 export function parseConfig<Settings>(schema: z.ZodType<Settings>, environment: Environment): Settings {
   const result = schema.safeParse(environment);
   if (result.success) return result.data;
-  const faults = result.error.issues.map(({ path, message }) => {
+  const errorMessages = result.error.issues.map(({ path, message }) => {
     const variable = String(path[0]);
     return environment[variable] === undefined ? `${variable} is not set` : `${variable}: ${message}`;
   });
-  throw new StartupError(`Invalid configuration: ${faults.join('; ')}`);
+  throw new StartupError(`Invalid configuration: ${errorMessages.join('; ')}`);
 }

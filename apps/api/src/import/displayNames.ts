@@ -89,16 +89,17 @@ export function hasMarkedSurname(pastedName: string): boolean {
 /** Decides the order of the names that do not mark their surname. A list has one order, so each name votes. */
 export function inferNameOrder(pastedNames: string[], knownNames: RiderName[]): NameOrder {
   const knownTexts = new Set(knownNames.map(({ name }) => splitWords(name).join(' ')));
-  let balance = 0;
+  let givenNameFirstCount = 0;
+  let surnameFirstCount = 0;
   for (const words of pastedNames.filter((name) => !hasMarkedSurname(name)).map(splitAtSpaces)) {
     const firstWord = words[0] ?? '';
     const lastWord = words.at(-1) ?? '';
     const isKnownAsPasted = knownTexts.has(words.flatMap(splitWords).join(' '));
     const isKnownReversed = knownTexts.has([lastWord, ...words.slice(0, -1)].flatMap(splitWords).join(' '));
-    if (isKnownAsPasted || isCommonGivenName(firstWord)) balance += 1;
-    if (isKnownReversed || isCommonGivenName(lastWord) || isParticle(firstWord)) balance -= 1;
+    if (isKnownAsPasted || isCommonGivenName(firstWord)) givenNameFirstCount += 1;
+    if (isKnownReversed || isCommonGivenName(lastWord) || isParticle(firstWord)) surnameFirstCount += 1;
   }
-  return balance < 0 ? 'surname_first' : 'given_name_first';
+  return surnameFirstCount > givenNameFirstCount ? 'surname_first' : 'given_name_first';
 }
 
 /** Turns "VAN DER BERG Léa" into "Léa van der Berg". `order` applies when the name does not mark its surname. */

@@ -107,7 +107,7 @@ function isAscending(numbers: number[]): boolean {
   return numbers.every((number, index) => number >= (numbers[index - 1] ?? 0));
 }
 
-function holdsPositions(
+function isPositionColumn(
   { cells, numbers, precedesName, bibMatchRatio }: NumberColumn,
   hasHeader: boolean,
 ): boolean {
@@ -121,7 +121,7 @@ function holdsPositions(
 }
 
 /** Without a header, distinct numbers in no order are bibs even if they contradict the names, as in another edition. */
-function holdsBibs({ numbers, bibMatchRatio }: NumberColumn, hasHeader: boolean): boolean {
+function isBibColumn({ numbers, bibMatchRatio }: NumberColumn, hasHeader: boolean): boolean {
   if (bibMatchRatio >= 0.5) return true;
   const isSorted = isAscending(numbers) || isAscending(numbers.toReversed());
   return !hasHeader && !isSorted && new Set(numbers).size === numbers.length;
@@ -137,13 +137,14 @@ function findNumberColumns(
   );
   const positionCandidates = needsBibs ? candidates.slice(0, -1) : candidates;
   const position =
-    columns.position ?? positionCandidates.find((candidate) => holdsPositions(candidate, hasHeader))?.column;
+    columns.position ??
+    positionCandidates.find((candidate) => isPositionColumn(candidate, hasHeader))?.column;
   const otherCandidates = candidates.filter(({ column }) => column !== position);
   if (needsBibs)
     return { position, bib: otherCandidates.length === 1 ? otherCandidates[0]?.column : undefined };
 
   const [bibCandidate] = otherCandidates
-    .filter((candidate) => columns.name !== undefined && holdsBibs(candidate, hasHeader))
+    .filter((candidate) => columns.name !== undefined && isBibColumn(candidate, hasHeader))
     .sort((a, b) => b.bibMatchRatio - a.bibMatchRatio);
   return { position, bib: columns.bib ?? bibCandidate?.column };
 }

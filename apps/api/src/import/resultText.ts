@@ -70,7 +70,11 @@ function readLine(line: TableLine, columns: ResultColumns): ResultLine {
   };
 }
 
-function namesParticipant(text: string, isTeamRanking: boolean, { entrants, teams }: Participants): boolean {
+function matchesParticipant(
+  text: string,
+  isTeamRanking: boolean,
+  { entrants, teams }: Participants,
+): boolean {
   return (isTeamRanking ? matchTeams(text, teams) : matchRiders(text, entrants).riders).length > 0;
 }
 
@@ -99,7 +103,7 @@ function isNote(
 
   // A row with another separator than the rest is one cell, and must be reported rather than skipped.
   const subject = (isTeamRanking ? team : name) || text.replace(/^[^\p{Letter}]+|[,;\t].*$/gu, '');
-  if (namesParticipant(subject, isTeamRanking, participants)) return false;
+  if (matchesParticipant(subject, isTeamRanking, participants)) return false;
   if (columns.position !== undefined) return true;
   return (
     parseNonFinish(text) !== null ||

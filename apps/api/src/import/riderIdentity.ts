@@ -96,12 +96,12 @@ export function pairRiders(
   for (const rule of IDENTITY_RULES) {
     const pairedRiders = new Set(pairs.values());
     const freeRiders = knownRiders.filter((known) => !pairedRiders.has(known));
-    const claims = pastedRiders
+    const matches = pastedRiders
       .filter((pasted) => !pairs.has(pasted))
       .flatMap((pasted) => listMatches(rule, pasted, freeRiders).map((known) => ({ pasted, known })));
-    for (const { pasted, known } of claims) {
-      const rivalClaims = claims.filter((claim) => claim.pasted === pasted || claim.known === known);
-      if (rivalClaims.length === 1) pairs.set(pasted, known);
+    for (const { pasted, known } of matches) {
+      const overlappingMatches = matches.filter((match) => match.pasted === pasted || match.known === known);
+      if (overlappingMatches.length === 1) pairs.set(pasted, known);
     }
   }
   return pairs;

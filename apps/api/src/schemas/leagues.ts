@@ -13,7 +13,7 @@ const MAX_SEARCH_LENGTH = 100;
 
 export const memberParamsSchema = idParamsSchema.extend({ userId: idSchema });
 
-export const leagueNameSchema = createLineSchema(MIN_LEAGUE_NAME_LENGTH, MAX_LEAGUE_NAME_LENGTH);
+const leagueNameSchema = createLineSchema(MIN_LEAGUE_NAME_LENGTH, MAX_LEAGUE_NAME_LENGTH);
 
 /** Any short text passes, so that a mistyped code gets `invalid_invite_code` whatever its length. */
 export const inviteCodeSchema = z.object({ code: createLineSchema(1, MAX_SEARCH_LENGTH).toUpperCase() });

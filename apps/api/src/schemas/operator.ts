@@ -18,7 +18,7 @@ export const raceInputSchema = z.object({
   name: nameSchema,
   category: categorySchema,
   year: yearSchema,
-  jerseys: z.array(jerseySchema).max(4),
+  jerseys: z.array(jerseySchema).max(jerseySchema.options.length),
   jerseyColors: jerseyColorsSchema.partial().optional(),
 });
 export type RaceInput = z.infer<typeof raceInputSchema>;
@@ -35,20 +35,7 @@ export const stageInputSchema = z.object({
 export type StageInput = z.infer<typeof stageInputSchema>;
 
 export const operatorStageSchema = stageSchema
-  .pick({
-    id: true,
-    raceId: true,
-    number: true,
-    date: true,
-    type: true,
-    distanceKm: true,
-    startTown: true,
-    finishTown: true,
-    deadline: true,
-    status: true,
-    isProvisional: true,
-    correctedAt: true,
-  })
+  .omit({ pick: true, jokerUsed: true, playerPoints: true })
   .extend({ hasResult: z.boolean().meta({ description: 'True from publication, before scoring ends' }) })
   .meta({ id: 'OperatorStage' });
 export type OperatorStage = z.infer<typeof operatorStageSchema>;

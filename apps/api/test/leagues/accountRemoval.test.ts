@@ -1,7 +1,4 @@
-import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { profiles } from '../../src/db/schema/accounts.ts';
-import { removePlayerFromLeagues } from '../../src/services/leagues/accountRemoval.ts';
 import { setUpTestContext } from '../support/context.ts';
 import {
   createLeagueWithRace,
@@ -15,11 +12,8 @@ import { passDeadline } from '../support/races.ts';
 
 const context = setUpTestContext();
 
-function deleteAccount(player) {
-  return context.db.transaction(async (tx) => {
-    await removePlayerFromLeagues(tx, context.clock.getTime(), player);
-    await tx.delete(profiles).where(eq(profiles.id, player.id));
-  });
+async function deleteAccount(player) {
+  await player.delete('/account').expect(204);
 }
 
 async function listReceivedMaluses(player, league, stage) {

@@ -2,7 +2,6 @@ import type { Route } from '../../http/defineRoute.ts';
 import { imageRoutes } from './images.ts';
 import { leagueResourceRoutes } from './leagues.ts';
 import { memberRoutes } from './members.ts';
-import { operatorLeagueRoutes } from './operator.ts';
 import { scoreRoutes } from './scores.ts';
 import { tokenRoutes } from './tokens.ts';
 
@@ -12,5 +11,4 @@ export const leagueRoutes: Route[] = [
   ...scoreRoutes,
   ...tokenRoutes,
   ...imageRoutes,
-  ...operatorLeagueRoutes,
 ];

@@ -1,3 +1,4 @@
+import { operatorLeagueRoutes } from './leagues.ts';
 import { operatorRaceRoutes } from './races.ts';
 import { operatorResultRoutes } from './results.ts';
 import { operatorRiderRoutes } from './riders.ts';
@@ -14,4 +15,5 @@ export const operatorRoutes = [
   ...operatorResultRoutes,
   ...operatorTeamRoutes,
   ...operatorRiderRoutes,
+  ...operatorLeagueRoutes,
 ];

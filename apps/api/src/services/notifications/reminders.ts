@@ -67,8 +67,12 @@ export async function enqueueDueReminders({ db, now }: Context): Promise<void> {
   for (const subject of await listDueStages(db, now)) {
     await db.transaction(async (tx) => {
       const { stageId } = subject;
-      const claims = await tx.insert(remindedStages).values({ stageId }).onConflictDoNothing().returning();
-      if (claims.length === 0) return;
+      const insertedRows = await tx
+        .insert(remindedStages)
+        .values({ stageId })
+        .onConflictDoNothing()
+        .returning();
+      if (insertedRows.length === 0) return;
       await enqueueBatchesFromQuery(tx, reminderNotification, subject, selectPlayersWithoutPick(tx, stageId));
     });
   }

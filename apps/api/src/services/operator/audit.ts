@@ -7,6 +7,7 @@ import type { Context } from '../../dependencies.ts';
 import { listPlacingChanges } from '../../rules/results.ts';
 import type { AuditChange, AuditPage, AuditQuery, StoredChange } from '../../schemas/audit.ts';
 import type { PublishedResult } from '../../schemas/operatorResults.ts';
+import { createPage } from '../leagues/paging.ts';
 
 export async function recordStageChange(
   tx: Database,
@@ -81,8 +82,8 @@ export async function listAuditRecords(
     .orderBy(desc(auditRecords.id))
     .limit(limit + 1);
 
+  const { entries, nextCursor } = createPage(rows, limit, ({ id }) => id);
   const records = [];
-  for (const row of rows.slice(0, limit))
-    records.push({ ...row, change: await presentChange(db, row.change) });
-  return { records, nextCursor: rows.length > limit ? String(records.at(-1)?.id) : null };
+  for (const row of entries) records.push({ ...row, change: await presentChange(db, row.change) });
+  return { records, nextCursor };
 }

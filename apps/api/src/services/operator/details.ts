@@ -1,6 +1,6 @@
 import { eq, type SQL } from 'drizzle-orm';
 import { type Database, readSnapshot } from '../../db/client.ts';
-import { stages, startEntries } from '../../db/schema/races.ts';
+import { stages } from '../../db/schema/races.ts';
 import { stagePublications, stageResults } from '../../db/schema/results.ts';
 import { raceScorings } from '../../db/schema/scores.ts';
 import type { Context } from '../../dependencies.ts';
@@ -10,6 +10,7 @@ import type { OperatorRace, OperatorStage } from '../../schemas/operator.ts';
 import type { OperatorStageDetail } from '../../schemas/operatorResults.ts';
 import { getRace } from '../races.ts';
 import { listJerseyWinners } from './jerseyWinners.ts';
+import { listStartEntries } from './startEntries.ts';
 
 export async function listOperatorStages(db: Database, now: Date, condition?: SQL): Promise<OperatorStage[]> {
   const { id, raceId, number, date, type, distanceKm, startTown, finishTown, deadline, status } = stages;
@@ -34,7 +35,7 @@ export async function listOperatorStages(db: Database, now: Date, condition?: SQ
 export function getOperatorRace({ db, now }: Context, raceId: string): Promise<OperatorRace> {
   return readSnapshot(db, async (tx) => {
     const [scoring] = await tx.select().from(raceScorings).where(eq(raceScorings.raceId, raceId));
-    const entries = await tx.select().from(startEntries).where(eq(startEntries.raceId, raceId));
+    const entries = await listStartEntries(tx, raceId);
     return {
       ...(await getRace(tx, now, raceId)),
       stages: await listOperatorStages(tx, now, eq(stages.raceId, raceId)),

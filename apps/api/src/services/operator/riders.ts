@@ -6,6 +6,7 @@ import { RequestError, requireRow } from '../../errors/requestError.ts';
 import { createNameKey, getGivenName, joinName, splitWords } from '../../import/nameWords.ts';
 import type { Category } from '../../rules/enums.ts';
 import type { OperatorRider, RiderInput, RiderQuery } from '../../schemas/operatorRiders.ts';
+import { createPage } from '../leagues/paging.ts';
 import { hasRow } from './guards.ts';
 import { acquireRiderLock } from './locks.ts';
 import { getTeam } from './teams.ts';
@@ -46,10 +47,8 @@ export async function listRiders(
   const rows = await selectRiders(db, condition)
     .offset(cursor)
     .limit(limit + 1);
-  return {
-    riders: rows.slice(0, limit).map(presentRider),
-    nextCursor: rows.length > limit ? String(cursor + limit) : null,
-  };
+  const { entries, nextCursor } = createPage(rows, limit, () => cursor + limit);
+  return { riders: entries.map(presentRider), nextCursor };
 }
 
 export async function getRider(db: Database, riderId: string): Promise<OperatorRider> {
