@@ -13,8 +13,8 @@ export async function acquireRaceLock(tx: Database, raceId: string): Promise<Rac
   );
 }
 
-/** Starts an operator write to a stage: takes the race's lock and returns the stage with its true status. */
-export async function acquireStage(tx: Database, now: Date, stageId: string): Promise<StageRow> {
+/** Takes the race's lock, and returns the stage with its status at `now`. */
+export async function loadStageForWrite(tx: Database, now: Date, stageId: string): Promise<StageRow> {
   await acquireRaceLock(tx, (await getStageRow(tx, stageId)).raceId);
   return lockStageIfDue(tx, now, stageId);
 }

@@ -11,7 +11,7 @@ import { requestScoring } from '../scoring/scoringRequests.ts';
 import { clearManualMarks, loadResultAbandons, updateResultAbandons } from './abandons.ts';
 import { recordStageChange } from './audit.ts';
 import { loadStageDetail } from './details.ts';
-import { acquireStage } from './locks.ts';
+import { loadStageForWrite } from './locks.ts';
 import { buildResultPreview } from './resultPreview.ts';
 
 function requireLockedStage({ id, status, deadline }: StageRow): void {
@@ -48,7 +48,7 @@ export async function publishResult(
   input: ResultInput,
 ): Promise<void> {
   await db.transaction(async (tx) => {
-    const stage = await acquireStage(tx, now, stageId);
+    const stage = await loadStageForWrite(tx, now, stageId);
     requireLockedStage(stage);
     const detail = await loadStageDetail(tx, now, stageId);
     const preview = await buildResultPreview(tx, detail, input);

@@ -12,7 +12,7 @@ import { requestScoring } from '../scoring/scoringRequests.ts';
 import { markWithdrawnRiders } from './abandons.ts';
 import { recordStageChange } from './audit.ts';
 import { hasJerseyPicks, hasRaceStarted, hasRow, hasStagePicks, requireNoResults } from './guards.ts';
-import { acquireRaceLock, acquireStage, blockPickWrites } from './locks.ts';
+import { acquireRaceLock, loadStageForWrite, blockPickWrites } from './locks.ts';
 import { refreshRaceStatus } from './races.ts';
 
 async function requireFreeNumber(tx: Database, raceId: string, number: number): Promise<void> {
@@ -74,7 +74,7 @@ async function updateOpenStage(tx: Database, stageId: string, changes: Partial<S
   }
 }
 
-/** Needs the race's lock, and `stage` with its true status. */
+/** Needs the race's lock, and `stage` with its status at `now`. */
 export async function applyStageChanges(
   tx: Database,
   now: Date,
@@ -93,6 +93,9 @@ export async function applyStageChanges(
     await recordDeadlineChange(tx, now, operatorId, stage, deadline);
   }
   if (Object.keys(details).length > 0) await tx.update(stages).set(details).where(eq(stages.id, stage.id));
+  // Badges, recaps and form guides depend on a scored stage's type.
+  const hasNewType = details.type !== undefined && details.type !== stage.type;
+  if (hasNewType && stage.status === 'scored') await requestScoring(tx, now, stage.raceId);
 }
 
 function recordDeadlineChange(
@@ -116,13 +119,13 @@ export async function updateStage(
   changes: Partial<StageInput>,
 ): Promise<void> {
   await db.transaction(async (tx) =>
-    applyStageChanges(tx, now, operatorId, await acquireStage(tx, now, stageId), changes),
+    applyStageChanges(tx, now, operatorId, await loadStageForWrite(tx, now, stageId), changes),
   );
 }
 
 export async function deleteStage({ db, now }: Context, stageId: string): Promise<void> {
   await db.transaction(async (tx) => {
-    const { raceId } = await acquireStage(tx, now, stageId);
+    const { raceId } = await loadStageForWrite(tx, now, stageId);
     await requireNoResults(tx, 'stageId', stageId);
     await blockPickWrites(tx, raceId);
     if (await hasStagePicks(tx, [stageId]))
@@ -140,7 +143,7 @@ export async function deleteStage({ db, now }: Context, stageId: string): Promis
 /** Moves an open stage's deadline to now. Any other stage is left as it is. */
 export async function closePicks({ db, now }: Context, operatorId: string, stageId: string): Promise<void> {
   await db.transaction(async (tx) => {
-    const stage = await acquireStage(tx, now, stageId);
+    const stage = await loadStageForWrite(tx, now, stageId);
     if (stage.status !== 'open') return;
     await tx.update(stages).set({ status: 'locked', deadline: now }).where(eq(stages.id, stageId));
     await recordDeadlineChange(tx, now, operatorId, stage, now);
@@ -150,7 +153,7 @@ export async function closePicks({ db, now }: Context, operatorId: string, stage
 /** Cancels a stage in any status: its result no longer counts, and its jokers and tokens are returned. */
 export async function cancelStage({ db, now }: Context, operatorId: string, stageId: string): Promise<void> {
   await db.transaction(async (tx) => {
-    const stage = await acquireStage(tx, now, stageId);
+    const stage = await loadStageForWrite(tx, now, stageId);
     const { status, deadline } = stage;
     if (status === 'cancelled') return;
     // A stage that locked while this request waited must keep the jersey picks closed.
