@@ -3,9 +3,10 @@ import { SCORE_SOURCES } from '../rules/leagueScoring.ts';
 import { publicPlayerSchema } from './accounts.ts';
 import { createPageSchema, leagueMemberSchema } from './leagues.ts';
 import { pickDetailSchema } from './picks.ts';
-import { raceDetailSchema, stageSchema } from './races.ts';
+import { raceDetailSchema } from './races.ts';
 import { rankingEntrySchema } from './rankings.ts';
 import { selectionSchema } from './startLists.ts';
+import { selectionCountSchema, stageReferenceSchema } from './statistics.ts';
 
 const leagueScoreSchema = z
   .object({
@@ -53,24 +54,14 @@ export const leagueStageResultSchema = z
   .object({
     ownBreakdown: stageBreakdownSchema.nullable().meta({ description: 'Null until the stage locks' }),
     pickDistribution: z
-      .array(z.object({ selection: selectionSchema, pickCount: z.int() }))
+      .array(selectionCountSchema)
       .meta({ description: 'Most picked first; empty unless the stage is scored' }),
   })
   .meta({ id: 'LeagueStageResult' });
 export type LeagueStageResult = z.infer<typeof leagueStageResultSchema>;
 
 const memberStageSchema = stageBreakdownSchema
-  .extend({
-    stage: stageSchema.pick({
-      id: true,
-      number: true,
-      date: true,
-      type: true,
-      startTown: true,
-      finishTown: true,
-      status: true,
-    }),
-  })
+  .extend({ stage: stageReferenceSchema.omit({ raceId: true }) })
   .meta({ id: 'MemberStage' });
 
 export const memberRaceSchema = z

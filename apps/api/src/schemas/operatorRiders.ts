@@ -4,6 +4,7 @@ import { createLineSchema, idSchema, pageQuerySchema } from './common.ts';
 import { nameSchema, stageNumberSchema } from './operator.ts';
 import { categorySchema } from './races.ts';
 import { teamSchema } from './startLists.ts';
+import { riderSchema } from './statistics.ts';
 
 export const bibSchema = z.int().min(1).max(MAX_BIB);
 export const teamCodeSchema = z.string().trim().toUpperCase().regex(new RegExp(TEAM_CODE_PATTERN));
@@ -47,16 +48,8 @@ export const riderQuerySchema = pageQuerySchema.extend({
 });
 export type RiderQuery = z.infer<typeof riderQuerySchema>;
 
-export const operatorRiderSchema = z
-  .object({
-    id: z.string(),
-    category: categorySchema,
-    name: z.string(),
-    givenName: z.string(),
-    surname: z.string(),
-    nationality: z.string().nullable(),
-    team: teamSchema,
-  })
+export const operatorRiderSchema = riderSchema
+  .extend({ givenName: z.string(), surname: z.string() })
   .meta({ id: 'OperatorRider' });
 export type OperatorRider = z.infer<typeof operatorRiderSchema>;
 

@@ -18,7 +18,7 @@ export const stageReferenceSchema = stageSchema
   .meta({ id: 'StageReference' });
 export type StageReference = z.infer<typeof stageReferenceSchema>;
 
-const selectionCountSchema = z
+export const selectionCountSchema = z
   .object({ selection: selectionSchema, pickCount: z.int() })
   .meta({ id: 'SelectionCount' });
 export type SelectionCount = z.infer<typeof selectionCountSchema>;

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { findTeamAbandonStage, isEligible } from '../../src/rules/eligibility.ts';
-import { findCurrentRace, getRaceStatus } from '../../src/rules/schedule.ts';
+import { findCurrentRace, getRaceStatus, getStageStatus } from '../../src/rules/schedule.ts';
 
 it.each([
   { statuses: ['finished', 'live', 'live', 'upcoming'], expectedIndex: 1 },
@@ -10,6 +10,13 @@ it.each([
   const races = statuses.map((status, index) => ({ status, index }));
 
   expect(findCurrentRace(races).index).toBe(expectedIndex);
+});
+
+it.each([
+  { offsetMs: -1, expectedStatus: 'open' },
+  { offsetMs: 0, expectedStatus: 'locked' },
+])('treats a stage as $expectedStatus at $offsetMs ms from its deadline', ({ offsetMs, expectedStatus }) => {
+  expect(getStageStatus({ status: 'open', deadline: new Date(0) }, new Date(offsetMs))).toBe(expectedStatus);
 });
 
 it('treats a race without stages as upcoming', () => {

@@ -187,6 +187,15 @@ describe('form guide', () => {
     ]);
   });
 
+  it("follows a scored stage's corrected type", async () => {
+    const fixture = await createResults([1]);
+    await getFormGuide(fixture);
+
+    await fixture.operator.patch(`/operator/stages/${fixture.stage.id}`).send({ type: 'hilly' }).expect(204);
+
+    expect((await getFormGuide(fixture)).shortlist).toEqual([]);
+  });
+
   it('drops a rider who abandons from the shortlist', async () => {
     const fixture = await createResults([1]);
     await getFormGuide(fixture);

@@ -67,8 +67,8 @@ function matchBadges(raceId: string, code: BadgeCode, playerKeys: number[]) {
 }
 
 /** Withdraws the badges that `raceId` no longer earns. One that another race earns passes to it, with its date. */
-async function withdrawBadges(db: Database, raceId: string, losses: KeysByBadge): Promise<void> {
-  const playerKeys = [...new Set([...losses.values()].flat())];
+async function withdrawBadges(db: Database, raceId: string, unearnedBadges: KeysByBadge): Promise<void> {
+  const playerKeys = [...new Set([...unearnedBadges.values()].flat())];
   const roster = createRoster(playerKeys);
   const earnersByRace = new Map<string, KeysByBadge>();
   await readSnapshot(db, async (tx) => {
@@ -77,17 +77,17 @@ async function withdrawBadges(db: Database, raceId: string, losses: KeysByBadge)
     }
   });
 
-  for (const [code, loserKeys] of losses) {
+  for (const [code, unearnedKeys] of unearnedBadges) {
     for (const [otherRaceId, earners] of earnersByRace) {
       const earnerKeys = new Set(earners.get(code));
-      const keptKeys = loserKeys.filter((playerKey) => earnerKeys.has(playerKey));
+      const keptKeys = unearnedKeys.filter((playerKey) => earnerKeys.has(playerKey));
       if (keptKeys.length === 0) continue;
       await db
         .update(playerBadges)
         .set({ raceId: otherRaceId })
         .where(matchBadges(raceId, code, keptKeys));
     }
-    await db.delete(playerBadges).where(matchBadges(raceId, code, loserKeys));
+    await db.delete(playerBadges).where(matchBadges(raceId, code, unearnedKeys));
   }
 }
 
@@ -98,17 +98,17 @@ async function awardBatch(
   playerKeys: number[],
 ): Promise<void> {
   const holderGroups = await listHolderGroups(context.db, playerKeys);
-  const losses: KeysByBadge = new Map();
+  const unearnedBadges: KeysByBadge = new Map();
   for (const [code, earnerKeys] of listEarners(records, playerKeys)) {
     const groups = holderGroups.filter((group) => group.code === code);
     const holderKeys = groups.flatMap((group) => group.playerKeys);
     await insertBadges(context, raceId, code, excludeKeys(earnerKeys, holderKeys));
 
     const raceHolderKeys = groups.find((group) => group.raceId === raceId)?.playerKeys ?? [];
-    const loserKeys = excludeKeys(raceHolderKeys, earnerKeys);
-    if (loserKeys.length > 0) losses.set(code, loserKeys);
+    const unearnedKeys = excludeKeys(raceHolderKeys, earnerKeys);
+    if (unearnedKeys.length > 0) unearnedBadges.set(code, unearnedKeys);
   }
-  if (losses.size > 0) await withdrawBadges(context.db, raceId, losses);
+  if (unearnedBadges.size > 0) await withdrawBadges(context.db, raceId, unearnedBadges);
 }
 
 /**

@@ -15,7 +15,7 @@ import { loadRaceRecords } from './raceRecords.ts';
 
 type Progress = Pick<Badge, 'code' | 'progress' | 'target'>;
 
-export function listUnlockedBadges(db: Database, playerKey: number) {
+function listUnlockedBadges(db: Database, playerKey: number) {
   const { code, unlockedAt, isCelebrated } = playerBadges;
   return db
     .select({ code, unlockedAt, isCelebrated })
