@@ -6,6 +6,7 @@ export type LeagueTab = (typeof MEMBER_TABS)[number] | 'settings';
 
 /** A longer list of members gets a search field. */
 const MAX_MEMBER_COUNT_WITHOUT_SEARCH = 10;
+const MAX_SHOWN_UNREAD_COUNT = 99;
 
 export function listLeagueTabs({ role }: Pick<League, 'role'>): LeagueTab[] {
   return role === 'member' ? [...MEMBER_TABS] : [...MEMBER_TABS, 'settings'];
@@ -13,6 +14,10 @@ export function listLeagueTabs({ role }: Pick<League, 'role'>): LeagueTab[] {
 
 export function isLargeLeague({ memberCount }: Pick<League, 'memberCount'>): boolean {
   return memberCount > MAX_MEMBER_COUNT_WITHOUT_SEARCH;
+}
+
+export function formatUnreadCount(unreadCount: number): string {
+  return unreadCount > MAX_SHOWN_UNREAD_COUNT ? `${MAX_SHOWN_UNREAD_COUNT}+` : String(unreadCount);
 }
 
 /** Returns what the player, through their role in `league`, can do to `member`. */

@@ -28,6 +28,7 @@ import { advanceTime, pressButton, pressControl, renderScreen } from '../support
 
 const SPEND_ROUTE = 'POST /leagues/league-1/tokens';
 const RANKING_ROUTE = 'GET /leagues/league-1/ranking';
+const DIALOG_FADE_DURATION_MS = 1000;
 const SECOND_LEAGUE = createLeague({ id: 'league-2', name: 'Café Ride' });
 
 async function openTokenSheet(
@@ -116,6 +117,16 @@ describe('malus', () => {
     await pressButton('Send the malus');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/You keep yours/);
+  });
+
+  it('cannot be confirmed again after its response is lost', async () => {
+    await openTokenSheet('malus', { responses: { [SPEND_ROUTE]: failConnection } });
+    await targetMaelle();
+
+    await pressButton('Send the malus');
+    await advanceTime(DIALOG_FADE_DURATION_MS);
+
+    expect(screen.queryByText('Send the malus')).toBeNull();
   });
 
   it('offers no target once both are spent', async () => {

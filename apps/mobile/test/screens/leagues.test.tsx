@@ -1,5 +1,5 @@
 import { describe, expect, it } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { InviteScreen } from '@/features/invites/InviteScreen';
@@ -92,6 +92,17 @@ describe('joining by code', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('A code has 6 letters and digits.');
     expect(listRequests('POST /leagues/join')).toEqual([]);
+  });
+
+  it('keeps a typed code when the sheet is dismissed', async () => {
+    await renderLeagues();
+    await pressButton('Join by code');
+    await typeText('Invite code', 'K7M');
+
+    fireEvent(screen.getByLabelText('Join your friends'), 'accessibilityEscape');
+    await pressButton('Join by code');
+
+    expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7M');
   });
 
   it('says that the league is full', async () => {

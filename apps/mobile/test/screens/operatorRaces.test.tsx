@@ -11,7 +11,7 @@ import { RaceFormScreen } from '@/features/operator/races/RaceFormScreen';
 import { OperatorStageScreen } from '@/features/operator/stages/OperatorStageScreen';
 import { EditStageScreen, NewStageScreen } from '@/features/operator/stages/StageFormScreen';
 import { createProfile, createRace, createStage, createStartList, START_TIME } from '../support/factories';
-import { listRequests, respondWithError } from '../support/fakeApi';
+import { listRequests, respondWithError, setResponses, withholdResponse } from '../support/fakeApi';
 import {
   createLockedStage,
   createOperatorRace,
@@ -30,6 +30,13 @@ describe('to-do screen', () => {
       'GET /operator/summary': createSummary(summaryFields),
       ...responses,
     });
+  }
+
+  function renderFailedScoring() {
+    return renderToDo(
+      { failedScorings: [{ race, failedAt: START_TIME, message: 'Connection terminated' }] },
+      { [RACE_ROUTE]: createOperatorRace({ isScoring: true, scoringFailedAt: START_TIME }) },
+    );
   }
 
   it('is closed to a player', async () => {
@@ -67,16 +74,24 @@ describe('to-do screen', () => {
   });
 
   it('retries a failed scoring', async () => {
-    await renderToDo(
-      { failedScorings: [{ race, failedAt: START_TIME, message: 'Connection terminated' }] },
-      {
-        [RACE_ROUTE]: createOperatorRace({ isScoring: true, scoringFailedAt: START_TIME }),
-      },
-    );
+    await renderFailedScoring();
 
     await pressButton('Retry');
 
     expect(listRequests('POST /operator/races/race-1/scoring/retry')).toHaveLength(1);
+  });
+
+  it('confirms a retry whose card has left the screen', async () => {
+    await renderFailedScoring();
+    setResponses({
+      'POST /operator/races/race-1/scoring/retry': undefined,
+      'GET /operator/summary': createSummary(),
+      [RACE_ROUTE]: withholdResponse,
+    });
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Scoring started again')).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { ResultScreen } from '@/features/operator/results/ResultScreen';
 import { useResultDraftStore } from '@/stores/resultDrafts';
@@ -127,6 +127,19 @@ describe('preview', () => {
     expect(getLastPreviewBody().lineFixes).toEqual([{ lineNumber: 2, ...expectedFix }]);
   });
 
+  it('keeps a typed position when its sheet is dismissed', async () => {
+    await renderPreview();
+    await pressButton(/Léo Marchal/);
+    await pressButton('Change the position or status');
+    await typeText('Position', '37');
+
+    fireEvent(screen.getByLabelText('Léo Marchal'), 'accessibilityEscape');
+    await pressButton(/Léo Marchal/);
+    await pressButton('Change the position or status');
+
+    expect(screen.getByLabelText('Position')).toHaveDisplayValue('37');
+  });
+
   it('clears the fixes when the text changes', async () => {
     await renderInvalidLine('unknown_rider');
     await pressButton(/Line 2/);
@@ -228,6 +241,17 @@ describe('correction', () => {
     await renderCorrection([CHANGE]);
 
     expect(screen.getByLabelText('Léo Marchal, from DNF to 1')).toBeOnTheScreen();
+  });
+
+  it('shows a refusal once', async () => {
+    await renderCorrection([CHANGE]);
+    setResponses({ [PUBLISH_ROUTE]: respondWithError(422, 'stage_cancelled') });
+    await pressButton('Publish the correction');
+    await typeText('Reason', 'Jury decision');
+
+    await pressButton('Publish');
+
+    expect(screen.getAllByText('This stage is cancelled.', { includeHiddenElements: true })).toHaveLength(1);
   });
 
   it('cannot be published without a change', async () => {

@@ -112,16 +112,37 @@ describe('start list import', () => {
     await pressButton('Preview');
   }
 
-  it('imports a line as the known rider that the operator chose', async () => {
+  async function chooseGirard() {
     await renderPreview({ rows: [{ ...ROW, candidates: [GIRARD] }] });
-
     await pressButton(/May be Paul Girard/);
     await pressControl('radio', /Paul Girard/);
+  }
+
+  it('imports a line as the known rider that the operator chose', async () => {
+    await chooseGirard();
+
     await pressButton('Import');
 
     expect(listRequests('PUT /operator/races/race-1/start-list')[0].body.riderChoices).toEqual([
       { lineNumber: 1, riderId: 'rider-9' },
     ]);
+  });
+
+  it.each([
+    [
+      'moves a choice with its line',
+      '4,Tom Walker,Alpes\n5,Paul Girard Roy,Alpes',
+      [{ lineNumber: 2, riderId: 'rider-9' }],
+    ],
+    ['drops the choice of a rewritten line', '5,Pierre Girard,Alpes', []],
+  ])('%s', async (_title, text, expectedChoices) => {
+    await chooseGirard();
+
+    await pressButton('Edit the entry');
+    await typeText('Start list', text);
+    await pressButton('Preview');
+
+    expect(listRequests(PREVIEW_ROUTE).at(-1).body.riderChoices).toEqual(expectedChoices);
   });
 
   it('previews again with a line edited in place', async () => {

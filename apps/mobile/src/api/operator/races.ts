@@ -44,10 +44,12 @@ export function useDeleteRace(raceId: string) {
   return useOperatorMutation(() => fetchClient.DELETE('/operator/races/{id}', createIdParams(raceId)));
 }
 
-export function useRetryScoring(raceId: string) {
-  return useOperatorMutation(() =>
-    fetchClient.POST('/operator/races/{id}/scoring/retry', createIdParams(raceId)),
-  );
+/** `onAccepted` runs before the refetch, which unmounts the failure's card and drops its `mutate` callbacks. */
+export function useRetryScoring(raceId: string, onAccepted: () => void) {
+  return useOperatorMutation(async () => {
+    await fetchClient.POST('/operator/races/{id}/scoring/retry', createIdParams(raceId));
+    onAccepted();
+  });
 }
 
 export function useSaveJerseyWinners(raceId: string) {

@@ -14,6 +14,8 @@ import { useShareInvite } from './useShareInvite';
 export function InviteCard({ league }: { league: League }) {
   const { t } = useTranslation();
   const shareInvite = useShareInvite(league);
+  // A screen reader would otherwise pronounce the code as a word.
+  const spelledCode = Array.from(league.code).join(' ');
 
   async function copyCode() {
     if (await setStringAsync(league.code)) showNotice('success', t('leagues.invite.copied'));
@@ -24,7 +26,7 @@ export function InviteCard({ league }: { league: League }) {
       <Row>
         <Column fill gap="xs">
           <LabelRow label={t('leagues.invite.code')} />
-          <Text selectable variant="countdown" style={styles.code}>
+          <Text selectable aria-label={spelledCode} variant="countdown" style={styles.code}>
             {league.code}
           </Text>
         </Column>

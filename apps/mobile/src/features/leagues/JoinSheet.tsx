@@ -5,6 +5,7 @@ import { useJoinByCode } from '@/api/leagues';
 import type { League } from '@/api/schema.generated';
 import { SubmitButton } from '@/features/common/SubmitButton';
 import { useErrorMessage } from '@/features/common/useErrorMessage';
+import { useMirroredState } from '@/features/common/useMirroredState';
 import { parseInviteCode } from '@/game/leagues';
 import { RULES } from '@/game/rules';
 import { fonts, spacing } from '@/theme';
@@ -14,9 +15,15 @@ import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 import { openLeague } from './navigation';
 
-function JoinForm({ onJoined }: { onJoined: (league: League) => void }) {
+interface JoinFormProps {
+  initialCode: string;
+  onChange: (code: string) => void;
+  onJoined: (league: League) => void;
+}
+
+function JoinForm({ initialCode, onChange, onJoined }: JoinFormProps) {
   const { t } = useTranslation();
-  const [code, setCode] = useState('');
+  const [code, setCode] = useMirroredState(initialCode, onChange);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const joinLeague = useJoinByCode();
   const joinError = useErrorMessage(joinLeague.error);
@@ -53,12 +60,15 @@ function JoinForm({ onJoined }: { onJoined: (league: League) => void }) {
   );
 }
 
+/** Keeps the typed code when it is dismissed. */
 export function JoinSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
   const { t } = useTranslation();
+  const [draft, setDraft] = useState('');
 
   function handleJoined({ id }: League) {
     Keyboard.dismiss();
     playSuccessHaptic();
+    setDraft('');
     onClose();
     openLeague(id);
   }
@@ -70,7 +80,7 @@ export function JoinSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () =>
       title={t('leagues.join.title')}
       message={t('leagues.join.message')}
     >
-      <JoinForm onJoined={handleJoined} />
+      <JoinForm initialCode={draft} onChange={setDraft} onJoined={handleJoined} />
     </Sheet>
   );
 }

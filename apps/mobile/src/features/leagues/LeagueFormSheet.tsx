@@ -4,69 +4,54 @@ import { Keyboard } from 'react-native';
 import { useCreateLeague, useUpdateLeague } from '@/api/leagues';
 import type { League } from '@/api/schema.generated';
 import { SubmitButton } from '@/features/common/SubmitButton';
+import { useMirroredState } from '@/features/common/useMirroredState';
 import { isValidLeagueName } from '@/game/leagues';
-import { RULES } from '@/game/rules';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { Column } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
-import { TextField } from '@/ui/TextField';
+import { LeagueDescriptionField, LeagueNameField } from './LeagueFields';
 
-interface LeagueFields {
+interface LeagueValues {
   name: string;
   description: string;
 }
 
 interface LeagueFormProps {
   league: League | undefined;
-  initialFields: LeagueFields;
-  onChange: (fields: LeagueFields) => void;
+  initialValues: LeagueValues;
+  onChange: (values: LeagueValues) => void;
   onSaved: (league: League) => void;
 }
 
-// A sheet's content renders one commit after its parent, so a field controlled from outside can lose keystrokes.
-function LeagueForm({ league, initialFields, onChange, onSaved }: LeagueFormProps) {
+function LeagueForm({ league, initialValues, onChange, onSaved }: LeagueFormProps) {
   const { t } = useTranslation();
-  const [fields, setFields] = useState(initialFields);
+  const [values, setValues] = useMirroredState(initialValues, onChange);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const createLeague = useCreateLeague();
   const updateLeague = useUpdateLeague();
   const { error, isPending } = league ? updateLeague : createLeague;
-  const isNameValid = isValidLeagueName(fields.name);
-
-  function changeFields(changes: Partial<LeagueFields>) {
-    setFields({ ...fields, ...changes });
-    onChange({ ...fields, ...changes });
-  }
+  const isNameValid = isValidLeagueName(values.name);
 
   function submitForm() {
     setHasSubmitted(true);
     if (!isNameValid || isPending) return;
     const options = { onSuccess: onSaved };
-    if (league) updateLeague.mutate({ params: { path: { id: league.id } }, body: fields }, options);
-    else createLeague.mutate({ body: { name: fields.name } }, options);
+    if (league) updateLeague.mutate({ params: { path: { id: league.id } }, body: values }, options);
+    else createLeague.mutate({ body: { name: values.name } }, options);
   }
 
   return (
     <Column inset gap="md">
-      <TextField
-        label={t('leagues.form.name')}
-        hint={t('leagues.form.nameHint')}
+      <LeagueNameField
         error={hasSubmitted && !isNameValid ? t('leagues.form.nameError') : undefined}
-        value={fields.name}
-        onChangeText={(name) => changeFields({ name })}
+        value={values.name}
+        onChangeText={(name) => setValues({ ...values, name })}
         onSubmitEditing={submitForm}
-        maxLength={RULES.MAX_LEAGUE_NAME_LENGTH}
-        autoCapitalize="words"
-        returnKeyType="done"
       />
       {league && (
-        <TextField
-          multiline
-          label={t('leagues.form.description')}
-          hint={t('leagues.form.descriptionHint')}
-          value={fields.description}
-          onChangeText={(description) => changeFields({ description })}
-          maxLength={RULES.MAX_LEAGUE_DESCRIPTION_LENGTH}
+        <LeagueDescriptionField
+          value={values.description}
+          onChangeText={(description) => setValues({ ...values, description })}
         />
       )}
       <SubmitButton
@@ -90,7 +75,7 @@ interface LeagueFormSheetProps {
 /** Keeps what was typed when it is dismissed. */
 export function LeagueFormSheet({ isOpen, onClose, league, onSaved }: LeagueFormSheetProps) {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState<LeagueFields>();
+  const [draft, setDraft] = useState<LeagueValues>();
 
   function handleSaved({ id }: League) {
     Keyboard.dismiss();
@@ -109,7 +94,7 @@ export function LeagueFormSheet({ isOpen, onClose, league, onSaved }: LeagueForm
     >
       <LeagueForm
         league={league}
-        initialFields={draft ?? { name: league?.name ?? '', description: league?.description ?? '' }}
+        initialValues={draft ?? { name: league?.name ?? '', description: league?.description ?? '' }}
         onChange={setDraft}
         onSaved={handleSaved}
       />

@@ -1,18 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import type { LeagueSummary } from '@/api/schema.generated';
 import { RemoteAvatar } from '@/features/common/RemoteAvatar';
+import { formatUnreadCount } from '@/game/leagues';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Layout';
 import { ListRow, RowText } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { openLeague } from './navigation';
 import { useLeagueText } from './useLeagueText';
-
-const MAX_SHOWN_UNREAD_COUNT = 99;
-
-export function formatUnreadCount(unreadCount: number): string {
-  return unreadCount > MAX_SHOWN_UNREAD_COUNT ? `${MAX_SHOWN_UNREAD_COUNT}+` : String(unreadCount);
-}
 
 export function LeagueRow({ league }: { league: LeagueSummary }) {
   const { t } = useTranslation();

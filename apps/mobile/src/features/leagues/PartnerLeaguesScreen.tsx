@@ -75,6 +75,7 @@ export function PartnerLeaguesScreen() {
       </Column>
       {leaguesQuery.data ? (
         <PagedList
+          key={search.term}
           query={leaguesQuery}
           data={leaguesQuery.data.pages.flatMap(({ entries }) => entries)}
           keyExtractor={({ id }) => id}

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { League, LeagueMember } from '@/api/schema.generated';
+import { useModalItem } from '@/features/common/useModalItem';
 import { InviteCard } from '@/features/invites/InviteCard';
 import { openMember } from '@/features/leagues/navigation';
 import { spacing } from '@/theme';
@@ -33,28 +33,23 @@ function MemberRow({ leagueId, member, onOpenMenu }: MemberRowProps) {
 }
 
 export function MemberList({ league }: { league: League }) {
-  const [selectedMember, setSelectedMember] = useState<LeagueMember>();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-
-  function openMenu(member: LeagueMember) {
-    setSelectedMember(member);
-    setIsMenuOpen(true);
-  }
-
+  const menu = useModalItem<LeagueMember>();
   return (
     <>
       <MemberSearch
         leagueId={league.id}
         header={league.type === 'private' ? <InviteCard league={league} /> : undefined}
-        renderMember={(member) => <MemberRow leagueId={league.id} member={member} onOpenMenu={openMenu} />}
+        renderMember={(member) => (
+          <MemberRow leagueId={league.id} member={member} onOpenMenu={menu.openModal} />
+        )}
       />
-      {selectedMember && (
+      {menu.item && (
         <MemberMenu
-          key={selectedMember.userId}
+          key={menu.item.userId}
           league={league}
-          member={selectedMember}
-          isOpen={isMenuOpen}
-          onClose={() => setIsMenuOpen(false)}
+          member={menu.item}
+          isOpen={menu.isOpen}
+          onClose={menu.closeModal}
         />
       )}
     </>

@@ -31,13 +31,16 @@ export function MemberSearch({ leagueId, renderMember, header }: MemberSearchPro
       </Column>
       {membersQuery.data ? (
         <PagedList
+          key={search.term}
           query={membersQuery}
           onRefresh={refetchActiveQueries}
           data={membersQuery.data.pages.flatMap(({ entries }) => entries)}
           keyExtractor={({ userId }) => userId}
           renderItem={({ item }) => renderMember(item)}
           ListHeaderComponent={search.term === '' ? header : undefined}
-          ListEmptyComponent={<NoSearchMatch onClear={search.clearText} />}
+          ListEmptyComponent={
+            membersQuery.isPlaceholderData ? null : <NoSearchMatch onClear={search.clearText} />
+          }
         />
       ) : (
         <QueryFallback query={membersQuery} />

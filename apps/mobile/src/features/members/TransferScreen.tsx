@@ -8,6 +8,7 @@ import { InviteCard } from '@/features/invites/InviteCard';
 import { Button } from '@/ui/Button';
 import { PageTitle } from '@/ui/Labels';
 import { ListRow, RadioRow } from '@/ui/ListRow';
+import { ScrollContent } from '@/ui/Scrollables';
 import { MemberSearch } from './MemberSearch';
 import { MemberSummary } from './MemberSummary';
 import { TransferDialog } from './TransferDialog';
@@ -58,7 +59,13 @@ export function TransferScreen({ leagueId }: { leagueId: string }) {
   return (
     <Screen label={league?.name}>
       <PageTitle title={t('leagues.transfer.screenTitle')} />
-      {league?.memberCount === 1 ? <InviteCard league={league} /> : <OwnerPicker leagueId={leagueId} />}
+      {league?.memberCount === 1 ? (
+        <ScrollContent>
+          <InviteCard league={league} />
+        </ScrollContent>
+      ) : (
+        <OwnerPicker leagueId={leagueId} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '@/api/errors';
 import type { RankingEntry } from '@/api/schema.generated';
 import { useSpendToken } from '@/api/tokens';
 import { MutationDialog } from '@/features/common/MutationDialog';
@@ -18,6 +19,11 @@ function NewMalus({ stage, allowance: { league, remainingMalusCount }, onDone }:
   const [isConfirming, setIsConfirming] = useState(false);
   const spendToken = useSpendToken();
 
+  function openConfirmation() {
+    spendToken.reset();
+    setIsConfirming(true);
+  }
+
   function sendMalus({ userId, pseudo }: RankingEntry) {
     spendToken.mutate(
       {
@@ -29,6 +35,10 @@ function NewMalus({ stage, allowance: { league, remainingMalusCount }, onDone }:
           setIsConfirming(false);
           showNotice('success', t('leagues.tokens.malus.done', { name: pseudo }));
           onDone();
+        },
+        onError(error) {
+          // The malus may be spent, and confirming again would spend the other. The sheet lists the spent ones.
+          if (getErrorCode(error) === 'unreachable') setIsConfirming(false);
         },
       },
     );
@@ -52,7 +62,8 @@ function NewMalus({ stage, allowance: { league, remainingMalusCount }, onDone }:
             target ? t('leagues.tokens.malus.use', { name: target.pseudo }) : t('leagues.tokens.malus.choose')
           }
           disabled={!target}
-          onPress={() => setIsConfirming(true)}
+          error={isConfirming ? undefined : spendToken.error}
+          onPress={openConfirmation}
         />
         {target && (
           <MutationDialog

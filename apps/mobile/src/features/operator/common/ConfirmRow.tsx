@@ -52,7 +52,7 @@ export function ActionDialog({
   );
 }
 
-/** A menu row that opens a ActionDialog. */
+/** A menu row that opens an ActionDialog. */
 export function ConfirmRow({
   icon = 'trash-2',
   ...props

@@ -11,7 +11,7 @@ import { PageTitle, SectionHeader } from '@/ui/Labels';
 import { Column } from '@/ui/Layout';
 import { ListRow } from '@/ui/ListRow';
 import { EmptyState, ErrorText } from '@/ui/Messages';
-import { List } from '@/ui/Scrollables';
+import { List, ScrollContent } from '@/ui/Scrollables';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 
@@ -93,12 +93,14 @@ function PreviewBody<Preview extends { validationErrors: ValidationError[] }>({
   const textError = errors.find(({ code }) => code === 'no_rows' || code === 'columns_not_found');
   if (textError) {
     return (
-      <EmptyState
-        title={t(`operator.validation.${textError.code}`)}
-        message={t('operator.preview.unreadable')}
-      >
-        <Button label={t('operator.preview.edit')} onPress={onEdit} />
-      </EmptyState>
+      <ScrollContent>
+        <EmptyState
+          title={t(`operator.validation.${textError.code}`)}
+          message={t('operator.preview.unreadable')}
+        >
+          <Button label={t('operator.preview.edit')} onPress={onEdit} />
+        </EmptyState>
+      </ScrollContent>
     );
   }
 

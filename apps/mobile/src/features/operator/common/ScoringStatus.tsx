@@ -22,7 +22,7 @@ interface ScoringFailureProps {
 export function ScoringFailure({ race, failedAt, message = '' }: ScoringFailureProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const retryScoring = useRetryScoring(race.id);
+  const retryScoring = useRetryScoring(race.id, () => showNotice('success', t('operator.scoring.retried')));
   const { isLive } = useScoringProgress(race.id);
   if (isLive) return null;
   return (
@@ -38,11 +38,7 @@ export function ScoringFailure({ race, failedAt, message = '' }: ScoringFailureP
         label={t('common.retry')}
         error={retryScoring.error}
         isLoading={retryScoring.isPending}
-        onPress={() =>
-          retryScoring.mutate(undefined, {
-            onSuccess: () => showNotice('success', t('operator.scoring.retried')),
-          })
-        }
+        onPress={() => retryScoring.mutate()}
       />
     </Card>
   );

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import type { Category, StartListRow } from '@/api/schema.generated';
+import type { ModalItem } from '@/features/common/useModalItem';
+import type { RiderChoice } from '@/game/operator/startListDraft';
 import { Icon } from '@/ui/Icon';
 import { RadioRow, RowText } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
-import type { ModalItem } from '../common/useModalItem';
 
 interface IdentitySheetProps {
   sheet: ModalItem<StartListRow>;
   category: Category;
   /** `riderId` is null for a new rider. */
-  onChoose: (choice: { lineNumber: number; riderId: string | null }) => void;
+  onChoose: (choice: RiderChoice) => void;
 }
 
 /** Asks whether a pasted name is a known rider or a new one. */

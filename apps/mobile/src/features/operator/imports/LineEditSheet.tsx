@@ -1,29 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ValidationError } from '@/api/schema.generated';
+import { useMirroredState } from '@/features/common/useMirroredState';
+import type { ModalItem } from '@/features/common/useModalItem';
 import { getLine, replaceLine } from '@/game/operator/pastedText';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
-import type { ModalItem } from '../common/useModalItem';
 
-/** It holds its own value: one from outside the sheet's portal arrives a render late, and moves the caret. */
 function LineField({ initialLine, onEdit }: { initialLine: string; onEdit: (line: string) => void }) {
   const { t } = useTranslation();
-  const [line, setLine] = useState(initialLine);
-
-  function changeLine(text: string) {
-    setLine(text);
-    onEdit(text);
-  }
+  const [line, setLine] = useMirroredState(initialLine, onEdit);
 
   return (
     <TextField
       multiline
       label={t('operator.preview.lineText')}
       value={line}
-      onChangeText={changeLine}
+      onChangeText={setLine}
       autoCapitalize="none"
       autoCorrect={false}
       submitBehavior="blurAndSubmit"

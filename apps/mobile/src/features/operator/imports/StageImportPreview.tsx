@@ -3,6 +3,7 @@ import { type StageListInput, useImportStages, useStageListPreview } from '@/api
 import type { Race, StageListPreview, StageListRow, ValidationError } from '@/api/schema.generated';
 import { DiscardDialog } from '@/features/common/DiscardGuard';
 import { SubmitButton } from '@/features/common/SubmitButton';
+import { useModalItem } from '@/features/common/useModalItem';
 import { StageSummary } from '@/features/races/StageSummary';
 import { getDeviceTimeZone } from '@/game/localTime';
 import { useFormat } from '@/i18n/useFormat';
@@ -12,7 +13,6 @@ import { Text } from '@/ui/Text';
 import { Note, Warning } from '../common/Notes';
 import { IgnoredRow, type PreviewContent, PreviewScreen } from '../common/PreviewScreen';
 import type { Form } from '../common/useForm';
-import { useModalItem } from '../common/useModalItem';
 import { ActionLabel, useActionSummary } from './ActionLabel';
 import { LineEditSheet } from './LineEditSheet';
 

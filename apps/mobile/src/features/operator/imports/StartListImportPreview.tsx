@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { type StartListInput, useImportStartList, useStartListPreview } from '@/api/operator/startLists';
+import { useImportStartList, useStartListPreview } from '@/api/operator/startLists';
 import type {
   Category,
   Race,
@@ -10,7 +10,9 @@ import type {
 } from '@/api/schema.generated';
 import { DiscardDialog } from '@/features/common/DiscardGuard';
 import { SubmitButton } from '@/features/common/SubmitButton';
+import { useModalItem } from '@/features/common/useModalItem';
 import { SelectionBib } from '@/features/pick/SelectionBib';
+import { addRiderChoice, createStartListInput, type StartListDraft } from '@/game/operator/startListDraft';
 import { RiderBib } from '@/ui/artwork/RiderBib';
 import { ListRow, RowText } from '@/ui/ListRow';
 import { SwitchRow } from '@/ui/SwitchRow';
@@ -18,7 +20,6 @@ import { Warning } from '../common/Notes';
 import { IgnoredRow, type PreviewContent, PreviewScreen } from '../common/PreviewScreen';
 import { RecordRow } from '../common/SectionScreen';
 import type { Form } from '../common/useForm';
-import { useModalItem } from '../common/useModalItem';
 import { ActionLabel, useActionSummary } from './ActionLabel';
 import { IdentitySheet } from './IdentitySheet';
 import { LineEditSheet } from './LineEditSheet';
@@ -68,28 +69,24 @@ function RemovedRiderRow({ rider }: { rider: Selection }) {
 
 interface StartListImportPreviewProps {
   race: Race;
-  form: Form<StartListInput>;
+  form: Form<StartListDraft>;
   onEdit: () => void;
 }
 
 export function StartListImportPreview({ race, form, onEdit }: StartListImportPreviewProps) {
   const { t } = useTranslation();
   const { category } = race;
-  const { csv, riderChoices = [] } = form.values;
-  const previewQuery = useStartListPreview(race.id, form.values);
+  const input = createStartListInput(form.values);
+  const previewQuery = useStartListPreview(race.id, input);
   const importStartList = useImportStartList(race.id);
   const lineSheet = useModalItem<ValidationError>();
   const identitySheet = useModalItem<StartListRow>();
-
-  function listOtherChoices(lineNumber: number | undefined) {
-    return riderChoices.filter((choice) => choice.lineNumber !== lineNumber);
-  }
 
   function isUncertainMatch({ lineNumber, pastedName, candidates }: StartListRow): boolean {
     return (
       pastedName !== null ||
       candidates.length > 0 ||
-      riderChoices.some((choice) => choice.lineNumber === lineNumber)
+      input.riderChoices.some((choice) => choice.lineNumber === lineNumber)
     );
   }
 
@@ -165,7 +162,7 @@ export function StartListImportPreview({ race, form, onEdit }: StartListImportPr
           isLoading={importStartList.isPending}
           disabled={validationErrors.length > 0 || isRemovalRefused || previewQuery.isFetching}
           onPress={() =>
-            importStartList.mutate(form.values, {
+            importStartList.mutate(input, {
               onSuccess: () => form.closeForm(t('operator.startListImport.done')),
             })
           }
@@ -184,19 +181,11 @@ export function StartListImportPreview({ race, form, onEdit }: StartListImportPr
       onFixError={fixError}
       renderContent={renderContent}
     >
-      <LineEditSheet
-        sheet={lineSheet}
-        text={csv}
-        onChangeText={(text) =>
-          form.editValues({ csv: text, riderChoices: listOtherChoices(lineSheet.item?.lineNumber) })
-        }
-      />
+      <LineEditSheet sheet={lineSheet} text={input.csv} onChangeText={(csv) => form.editValues({ csv })} />
       <IdentitySheet
         sheet={identitySheet}
         category={category}
-        onChoose={(choice) =>
-          form.editValues({ riderChoices: [...listOtherChoices(choice.lineNumber), choice] })
-        }
+        onChoose={(choice) => form.editValues(addRiderChoice(form.values, choice))}
       />
       <DiscardDialog guard={form.guard} />
     </PreviewScreen>

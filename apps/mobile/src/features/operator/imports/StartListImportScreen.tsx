@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOperatorRace } from '@/api/operator/races';
-import type { StartListInput } from '@/api/operator/startLists';
 import type { Race } from '@/api/schema.generated';
 import { FallbackScreen } from '@/features/common/QueryFallback';
 import { isFilled } from '@/game/operator/fields';
+import { EMPTY_START_LIST_DRAFT } from '@/game/operator/startListDraft';
 import { useForm } from '../common/useForm';
 import { ImportForm } from './ImportForm';
 import { StartListImportPreview } from './StartListImportPreview';
@@ -12,7 +12,7 @@ import { StartListImportPreview } from './StartListImportPreview';
 function StartListImport({ race }: { race: Race }) {
   const { t } = useTranslation();
   const [isPreviewing, setIsPreviewing] = useState(false);
-  const form = useForm<StartListInput>({ csv: '', riderChoices: [] }, ({ csv }) => ({ csv: isFilled(csv) }));
+  const form = useForm(EMPTY_START_LIST_DRAFT, ({ csv }) => ({ csv: isFilled(csv) }));
   if (isPreviewing)
     return <StartListImportPreview race={race} form={form} onEdit={() => setIsPreviewing(false)} />;
   return (
@@ -22,8 +22,7 @@ function StartListImport({ race }: { race: Race }) {
       form={form}
       text={form.values.csv}
       error={form.getError('csv', t('operator.paste.emptyText'))}
-      // The choices refer to the text by line number.
-      onChangeText={(csv) => form.editValues({ csv, riderChoices: [], nameOrder: undefined })}
+      onChangeText={(csv) => form.editValues(csv === '' ? EMPTY_START_LIST_DRAFT : { csv })}
       onPreview={() => setIsPreviewing(true)}
     />
   );

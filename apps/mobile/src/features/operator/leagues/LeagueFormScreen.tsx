@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useCreatePartnerLeague, useOperatorLeague, useUpdatePartnerLeague } from '@/api/operator/leagues';
 import type { OperatorLeague, PublicPlayer } from '@/api/schema.generated';
 import { FallbackScreen } from '@/features/common/QueryFallback';
+import { LeagueDescriptionField, LeagueNameField } from '@/features/leagues/LeagueFields';
 import { isValidLeagueName } from '@/game/leagues';
-import { RULES } from '@/game/rules';
-import { TextField } from '@/ui/TextField';
 import { FormScreen } from '../common/FormScreen';
 import { useForm } from '../common/useForm';
 import { ManagerField } from './ManagerField';
@@ -44,20 +43,14 @@ export function LeagueFormScreen({ league }: { league?: OperatorLeague }) {
       mutation={league ? updateLeague : createLeague}
       onSubmit={saveLeague}
     >
-      <TextField
-        label={t('leagues.form.name')}
-        hint={t('leagues.form.nameHint')}
+      <LeagueNameField
         error={getError('name', t('leagues.form.nameError'))}
         value={values.name}
         onChangeText={(name) => editValues({ name })}
       />
-      <TextField
-        multiline
-        label={t('leagues.form.description')}
-        hint={t('leagues.form.descriptionHint')}
+      <LeagueDescriptionField
         value={values.description}
         onChangeText={(description) => editValues({ description })}
-        maxLength={RULES.MAX_LEAGUE_DESCRIPTION_LENGTH}
       />
       {!league && (
         <ManagerField

@@ -13,6 +13,7 @@ import { FallbackScreen } from '@/features/common/QueryFallback';
 import { RemoteAvatar } from '@/features/common/RemoteAvatar';
 import { Screen } from '@/features/common/Screen';
 import { SubmitButton } from '@/features/common/SubmitButton';
+import { useModalItem } from '@/features/common/useModalItem';
 import { LeagueCard } from '@/features/leagues/LeagueCard';
 import { showNotice } from '@/stores/notices';
 import { spacing } from '@/theme';
@@ -24,7 +25,6 @@ import { ScrollContent } from '@/ui/Scrollables';
 import { ActionDialog, ConfirmRow } from '../common/ConfirmRow';
 import { goBackWithNotice } from '../common/navigation';
 import { Warning } from '../common/Notes';
-import { useModalItem } from '../common/useModalItem';
 import { ManagerField } from './ManagerField';
 
 function Managers({ league }: { league: OperatorLeague }) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateStartEntry } from '@/api/operator/startLists';
 import type { LineFix, Race, Selection, ValidationCode } from '@/api/schema.generated';
 import { SubmitButton } from '@/features/common/SubmitButton';
+import type { ModalItem } from '@/features/common/useModalItem';
 import { SelectionBib } from '@/features/pick/SelectionBib';
 import { createShiftFixes, type Placing, type ResultLine } from '@/game/operator/lineFixes';
 import { SectionHeader } from '@/ui/Labels';
@@ -13,8 +14,7 @@ import { Text } from '@/ui/Text';
 import { SourceText } from '../common/PreviewScreen';
 import { RecordRow } from '../common/SectionScreen';
 import { StartListSearch } from '../common/StartListSearch';
-import type { ModalItem } from '../common/useModalItem';
-import { PlacingForm } from './PlacingForm';
+import { getPlacingValues, PlacingForm, type PlacingValues } from './PlacingForm';
 
 /** With these codes, the only candidate is the rider or team that the line already names. */
 const IDENTIFIED_CODES: (ValidationCode | undefined)[] = [
@@ -57,15 +57,24 @@ interface LineFixSheetProps {
   onStartListChanged: () => void;
 }
 
+interface FixOptionsProps extends LineFixSheetProps {
+  line: ResultLine;
+  /** A position that was typed and not applied. */
+  placingDraft: PlacingValues | undefined;
+  onPlacingDraftChange: (draft: PlacingValues | undefined) => void;
+}
+
 function FixOptions({
   line,
+  placingDraft,
+  onPlacingDraftChange,
   sheet,
   race,
   lines,
   isTeamRanking,
   onFix,
   onStartListChanged,
-}: LineFixSheetProps & { line: ResultLine }) {
+}: FixOptionsProps) {
   const { t } = useTranslation();
   const [view, setView] = useState<'menu' | 'search' | 'placing'>('menu');
   const { lineNumber, code, candidates } = line;
@@ -78,6 +87,7 @@ function FixOptions({
   }
 
   function applyPlacing(placing: Placing, shouldShiftOthers: boolean) {
+    onPlacingDraftChange(undefined);
     applyFix({ placing }, shouldShiftOthers ? createShiftFixes(lines, line, placing) : []);
   }
 
@@ -86,7 +96,14 @@ function FixOptions({
     onStartListChanged();
   }
 
-  if (view === 'placing') return <PlacingForm initialPlacing={line.placing} onSubmit={applyPlacing} />;
+  if (view === 'placing')
+    return (
+      <PlacingForm
+        initialValues={placingDraft ?? getPlacingValues(line.placing)}
+        onChange={onPlacingDraftChange}
+        onSubmit={applyPlacing}
+      />
+    );
   if (view === 'search')
     return (
       <StartListSearch
@@ -136,6 +153,7 @@ function FixOptions({
 
 export function LineFixSheet(props: LineFixSheetProps) {
   const { t } = useTranslation();
+  const [draftByLineNumber, setDraftByLineNumber] = useState<Partial<Record<number, PlacingValues>>>({});
   const { sheet } = props;
   const line = sheet.item;
   if (!line) return null;
@@ -148,7 +166,15 @@ export function LineFixSheet(props: LineFixSheetProps) {
       title={line.name ?? t('operator.preview.fixTitle')}
       message={line.code && t(`operator.validation.${line.code}`)}
     >
-      <FixOptions key={sheet.contentKey} {...props} line={line} />
+      <FixOptions
+        key={sheet.contentKey}
+        {...props}
+        line={line}
+        placingDraft={draftByLineNumber[line.lineNumber]}
+        onPlacingDraftChange={(draft) =>
+          setDraftByLineNumber((drafts) => ({ ...drafts, [line.lineNumber]: draft }))
+        }
+      />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ResultStatus } from '@/api/schema.generated';
+import { useMirroredState } from '@/features/common/useMirroredState';
 import { isPosition } from '@/game/operator/fields';
 import type { Placing } from '@/game/operator/lineFixes';
 import { RULES } from '@/game/rules';
@@ -12,18 +13,31 @@ import { ChipField } from '../common/ChipField';
 
 const RESULT_STATUSES: ResultStatus[] = ['finished', 'dnf', 'dns', 'otl', 'dsq'];
 
+export interface PlacingValues {
+  status: ResultStatus;
+  position: string;
+  shouldShiftOthers: boolean;
+}
+
+/** `placing` is null for a line whose position is unreadable, which has usually left its own gap. */
+export function getPlacingValues(placing: Placing | null): PlacingValues {
+  return {
+    status: placing?.status ?? 'finished',
+    position: String(placing?.position ?? ''),
+    shouldShiftOthers: placing !== null,
+  };
+}
+
 interface PlacingFormProps {
-  /** Null for a line whose position is unreadable. */
-  initialPlacing: Placing | null;
+  initialValues: PlacingValues;
+  onChange: (values: PlacingValues) => void;
   onSubmit: (placing: Placing, shouldShiftOthers: boolean) => void;
 }
 
-export function PlacingForm({ initialPlacing, onSubmit }: PlacingFormProps) {
+export function PlacingForm({ initialValues, onChange, onSubmit }: PlacingFormProps) {
   const { t } = useTranslation();
-  const [status, setStatus] = useState(initialPlacing?.status ?? 'finished');
-  const [position, setPosition] = useState(String(initialPlacing?.position ?? ''));
-  // An unreadable position has usually left its own gap.
-  const [shouldShiftOthers, setShouldShiftOthers] = useState(initialPlacing !== null);
+  const [values, setValues] = useMirroredState(initialValues, onChange);
+  const { status, position, shouldShiftOthers } = values;
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isValid = status !== 'finished' || isPosition(position);
 
@@ -43,7 +57,7 @@ export function PlacingForm({ initialPlacing, onSubmit }: PlacingFormProps) {
             label: t(`operator.result.statusCodes.${value}`),
           }))}
           selectedValue={status}
-          onSelect={setStatus}
+          onSelect={(value) => setValues({ ...values, status: value })}
         />
         {status === 'finished' && (
           <TextField
@@ -54,7 +68,7 @@ export function PlacingForm({ initialPlacing, onSubmit }: PlacingFormProps) {
                 : undefined
             }
             value={position}
-            onChangeText={setPosition}
+            onChangeText={(text) => setValues({ ...values, position: text })}
             keyboardType="number-pad"
             selectTextOnFocus
           />
@@ -64,7 +78,7 @@ export function PlacingForm({ initialPlacing, onSubmit }: PlacingFormProps) {
         title={t('operator.result.shiftOthers')}
         subtitle={t('operator.result.shiftOthersHint')}
         value={shouldShiftOthers}
-        onValueChange={setShouldShiftOthers}
+        onValueChange={(value) => setValues({ ...values, shouldShiftOthers: value })}
       />
       <Column inset>
         <Button label={t('operator.preview.apply')} onPress={submitPlacing} />

@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePublishResult } from '@/api/operator/stages';
 import type { ResultInput } from '@/api/schema.generated';
+import { MutationDialog } from '@/features/common/MutationDialog';
 import { SubmitButton } from '@/features/common/SubmitButton';
-import { useErrorMessage } from '@/features/common/useErrorMessage';
 import { isFilled } from '@/game/operator/fields';
 import type { PublicationPlan } from '@/game/operator/publication';
 import { RULES } from '@/game/rules';
 import { updateResultDraft, useResultDraft } from '@/stores/resultDrafts';
-import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { TextField } from '@/ui/TextField';
 
 interface PublishButtonProps {
@@ -48,18 +47,18 @@ export function PublishButton({
     <>
       <SubmitButton
         label={t(`operator.result.actions.${action}`)}
-        error={publishResult.error}
+        error={isAskingReason ? undefined : publishResult.error}
         isLoading={publishResult.isPending}
         disabled={disabled || action === 'unchanged'}
         onPress={startPublishing}
       />
-      <ConfirmDialog
+      <MutationDialog
         isOpen={isAskingReason}
+        mutation={publishResult}
         title={t('operator.result.reasonTitle')}
         message={t('operator.result.reasonMessage')}
         confirmLabel={t('operator.result.reasonConfirm')}
-        isLoading={publishResult.isPending}
-        error={useErrorMessage(publishResult.error)}
+
         onConfirm={publishCorrection}
         onCancel={() => setIsAskingReason(false)}
       >
@@ -70,8 +69,9 @@ export function PublishButton({
           value={reason}
           onChangeText={(text) => updateResultDraft(stageId, { reason: text })}
           maxLength={RULES.MAX_REASON_LENGTH}
+          returnKeyType="done"
         />
-      </ConfirmDialog>
+      </MutationDialog>
     </>
   );
 }

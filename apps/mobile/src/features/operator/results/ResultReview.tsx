@@ -7,6 +7,7 @@ import type {
   ResultPreview,
   SourceLine,
 } from '@/api/schema.generated';
+import { useModalItem } from '@/features/common/useModalItem';
 import { useRaceText } from '@/features/races/useRaceText';
 import { listResultLines, mergeLineFixes, type ResultLine, sortByPosition } from '@/game/operator/lineFixes';
 import { planPublication } from '@/game/operator/publication';
@@ -18,7 +19,6 @@ import { Chip } from '@/ui/Chip';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Note, Warning } from '../common/Notes';
 import { IgnoredRow, type PreviewContent, PreviewScreen } from '../common/PreviewScreen';
-import { useModalItem } from '../common/useModalItem';
 import { LineFixSheet } from './LineFixSheet';
 import { PublishButton } from './PublishButton';
 import { ChangeRow, ResultRow } from './ResultRows';

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useReplaceRider } from '@/api/operator/startLists';
 import type { OperatorRider } from '@/api/schema.generated';
@@ -16,10 +15,9 @@ function ReplaceRiderForm({ race, startList, entry }: LoadedEntry) {
   }));
   const { substitute } = form.values;
 
-  function handleReplaced() {
-    form.closeForm(t('operator.startList.saved'), () =>
-      router.dismissTo(`/operator/races/${race.id}/start-list`),
-    );
+  function submitReplacement() {
+    if (!substitute) return;
+    replaceRider.mutate(substitute.id, { onSuccess: () => form.closeForm(t('operator.startList.saved')) });
   }
 
   return (
@@ -29,7 +27,7 @@ function ReplaceRiderForm({ race, startList, entry }: LoadedEntry) {
       form={form}
       mutation={replaceRider}
       submitLabel={t('operator.startList.replaceConfirm')}
-      onSubmit={() => substitute && replaceRider.mutate(substitute.id, { onSuccess: handleReplaced })}
+      onSubmit={submitReplacement}
     >
       <Banner message={t('operator.startList.replaceMessage', { bib: entry.bib, name: entry.name })} />
       <EntrantField

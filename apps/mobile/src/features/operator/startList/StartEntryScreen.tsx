@@ -88,7 +88,8 @@ function StartEntryForm({ race, entry }: LoadedEntry) {
         <MenuRow
           icon="repeat"
           title={t('operator.startList.replace', { context })}
-          onPress={() => router.push(`/operator/races/${race.id}/start-list/${riderId}/replace`)}
+          // The entry is gone after a replacement, so its form must not stay in the stack.
+          onPress={() => router.replace(`/operator/races/${race.id}/start-list/${riderId}/replace`)}
         />
       )}
       <MenuRow

@@ -7,9 +7,9 @@ import { SelectionBib } from '@/features/pick/SelectionBib';
 import { Button, IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { PageTitle, StatusLabel } from '@/ui/Labels';
-import { Column } from '@/ui/Layout';
 import { ListRow, RowText } from '@/ui/ListRow';
 import { EmptyState } from '@/ui/Messages';
+import { ScrollContent } from '@/ui/Scrollables';
 import { type LoadedRace, RaceLoader } from '../common/RaceLoader';
 import { RiderList } from '../common/RiderList';
 
@@ -57,12 +57,12 @@ function StartListContent({ race, startList: { entries } }: LoadedRace) {
         subtitle={isEmpty ? undefined : t('operator.startList.summary', counts)}
       />
       {isEmpty ? (
-        <Column fill>
+        <ScrollContent>
           <EmptyState
             title={t('operator.startList.emptyTitle')}
             message={t('operator.startList.emptyMessage')}
           />
-        </Column>
+        </ScrollContent>
       ) : (
         <RiderList
           raceId={race.id}
