@@ -6,7 +6,7 @@ import { identities, profiles, signInCodes } from '../db/schema/accounts.ts';
 import { races } from '../db/schema/races.ts';
 import type { Context } from '../dependencies.ts';
 import { revokeAppleTokenJob } from './appleTokens.ts';
-import { eraseMessages } from './chat/erasure.ts';
+import { anonymizeMessages } from './chat/erasure.ts';
 import { deleteImage } from './images.ts';
 import { removePlayerFromLeagues } from './leagues/accountRemoval.ts';
 import { requestRebuild } from './scoring/scoringRequests.ts';
@@ -36,7 +36,7 @@ export async function deleteAccount(
     const { playerKey, email, avatarImageId } = profile;
     if (playerKey !== null) {
       await removePlayerFromLeagues(tx, now, { id: userId, playerKey });
-      if (shouldEraseMessages) await eraseMessages(tx, playerKey);
+      await anonymizeMessages(tx, playerKey, shouldEraseMessages);
       const raceIds = (await tx.select({ id: races.id }).from(races)).map(({ id }) => id);
       await requestRebuild(tx, raceIds);
     }

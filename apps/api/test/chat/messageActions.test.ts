@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { eraseMessages } from '../../src/services/chat/erasure.ts';
 import {
   emitForErrorCode,
   emitSuccessfully,
@@ -109,15 +108,44 @@ describe('deletion', () => {
 
     expect(copies).toMatchObject(Array(3).fill({ isDeleted: true, text: null }));
   });
+});
 
-  it('erases all of one player’s messages and no others', async () => {
+describe('deleting the author’s account', () => {
+  it('tells connected members to catch up', async () => {
+    const { boris, league, annaSocket } = await openChatWithMessage();
+
+    await boris.delete('/account').expect(204);
+
+    expect(await annaSocket.waitForEvents('changed')).toEqual([{ leagueId: league.id }]);
+  });
+
+  it('lists the messages as changed, without an author', async () => {
+    const { anna, boris, league } = await openChatWithMessage();
+    const { revision } = await getHistory(anna, league);
+
+    await boris.delete('/account').expect(204);
+
+    expect((await getChanges(anna, league, { cursor: revision })).entries).toMatchObject([
+      { author: null, text: 'Secret plan' },
+    ]);
+  });
+
+  it('erases all of their messages on request, and no others', async () => {
     const { anna, boris, league, annaSocket, borisSocket } = await openChatWithMessage();
     await sendText(annaSocket, league, 'Kept');
     await sendText(borisSocket, league, 'Second');
 
-    await context.db.transaction((tx) => eraseMessages(tx, boris.playerKey));
+    await boris.delete('/account?messages=erase').expect(204);
 
     expect(listTexts((await getHistory(anna, league)).entries)).toEqual([null, 'Kept', null]);
-    expect(await annaSocket.waitForEvents('deleted', 2)).toMatchObject([{ revision: 4 }, { revision: 5 }]);
+  });
+
+  it('gives each erased message its own revision', async () => {
+    const { boris, league, annaSocket, borisSocket } = await openChatWithMessage();
+    await sendText(borisSocket, league, 'Second');
+
+    await boris.delete('/account?messages=erase').expect(204);
+
+    expect(await annaSocket.waitForEvents('deleted', 2)).toMatchObject([{ revision: 5 }, { revision: 6 }]);
   });
 });

@@ -1,28 +1,41 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-import { publishChatEvents } from '../../db/chatEvents.ts';
+import { publishBulkChange, publishChatEvents } from '../../db/chatEvents.ts';
 import { type Database, equalsAny } from '../../db/client.ts';
-import { profiles } from '../../db/schema/accounts.ts';
-import { messages, reactions } from '../../db/schema/chat.ts';
+import { type MessageRow, messages, reactions } from '../../db/schema/chat.ts';
 import { assignRevisions } from './revisions.ts';
 
-/** Clears the content and reactions of the messages that match `condition`, and tells their readers. */
-export async function removeMessages(tx: Database, condition: SQL): Promise<void> {
+/** Sets `fields` on the messages that match `condition`. Each gets a new revision, so catching up returns it. */
+async function reviseMessages(tx: Database, condition: SQL | undefined, fields: Partial<MessageRow>) {
   const targets = await tx
     .select({ messageId: messages.id, leagueId: messages.leagueId })
     .from(messages)
-    .where(and(condition, eq(messages.isDeleted, false)));
-  if (targets.length === 0) return;
+    .where(condition);
+  if (targets.length === 0) return [];
 
-  const deletions = await assignRevisions(tx, targets);
-  const messageIds = deletions.map(({ messageId }) => messageId);
-  const revisions = deletions.map(({ revision }) => revision);
+  const changes = await assignRevisions(tx, targets);
+  const messageIds = changes.map(({ messageId }) => messageId);
+  const revisions = changes.map(({ revision }) => revision);
   await tx
     .update(messages)
-    .set({ isDeleted: true, text: null, recap: null, reactionCounts: {}, revision: sql`deletions.revision` })
+    .set({ ...fields, revision: sql`changes.revision` })
     .from(
-      sql`unnest(${sql.param(messageIds)}::uuid[], ${sql.param(revisions)}::int[]) as deletions (id, revision)`,
+      sql`unnest(${sql.param(messageIds)}::uuid[], ${sql.param(revisions)}::int[]) as changes (id, revision)`,
     )
-    .where(eq(messages.id, sql`deletions.id`));
+    .where(eq(messages.id, sql`changes.id`));
+  return changes;
+}
+
+/** Clears the content and reactions of the messages that match `condition`, and tells their readers. */
+export async function removeMessages(tx: Database, condition: SQL): Promise<void> {
+  const deletions = await reviseMessages(tx, and(condition, eq(messages.isDeleted, false)), {
+    isDeleted: true,
+    text: null,
+    recap: null,
+    reactionCounts: {},
+  });
+  if (deletions.length === 0) return;
+
+  const messageIds = deletions.map(({ messageId }) => messageId);
   await tx.delete(reactions).where(equalsAny(reactions.messageId, messageIds));
   await publishChatEvents(
     tx,
@@ -30,9 +43,18 @@ export async function removeMessages(tx: Database, condition: SQL): Promise<void
   );
 }
 
-/** Removes everything that a player wrote. Call it in the transaction that deletes the profile, before that deletion. */
-export async function eraseMessages(tx: Database, playerKey: number): Promise<void> {
-  // Waits for a message in flight, which holds a lock on its author's profile.
-  await tx.select({ id: profiles.id }).from(profiles).where(eq(profiles.playerKey, playerKey)).for('update');
-  await removeMessages(tx, eq(messages.authorKey, playerKey));
+/**
+ * Takes a player's name off their messages, in open chats too, and with `shouldErase` removes them.
+ * `tx` must hold the lock of the player's profile, for which a message in flight waits.
+ */
+export async function anonymizeMessages(
+  tx: Database,
+  playerKey: number,
+  shouldErase: boolean,
+): Promise<void> {
+  const changes = await reviseMessages(tx, eq(messages.authorKey, playerKey), { authorKey: null });
+  const messageIds = changes.map(({ messageId }) => messageId);
+  const leagueIds = changes.map(({ leagueId }) => leagueId);
+  if (shouldErase) await removeMessages(tx, equalsAny(messages.id, messageIds));
+  await publishBulkChange(tx, leagueIds);
 }
