@@ -20,7 +20,8 @@ export async function startChatServer(
   dependencies: Dependencies,
   httpServer: HttpServer,
 ): Promise<{ stop(): Promise<void> }> {
-  const io: ChatServer = new Server(httpServer, { transports: ['websocket'], serveClient: false });
+  // Long polling stays on for a client with default options. The app skips it, and so needs no sticky sessions.
+  const io: ChatServer = new Server(httpServer, { serveClient: false });
   const countWrite = createWriteLimit();
 
   const listener = await startNotificationListener(dependencies, {

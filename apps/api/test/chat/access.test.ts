@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { io } from 'socket.io-client';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import {
   createChat,
   createSocket,
@@ -26,6 +27,14 @@ async function listDeliveriesToBoris({ league, anna, boris, borisSocket }) {
 }
 
 describe('authentication', () => {
+  it('accepts a client with the default transports', async () => {
+    const { anna, league } = await createChat(context);
+    const socket = io(context.url, { auth: { token: anna.token }, forceNew: true });
+    onTestFinished(() => void socket.close());
+
+    expect(await socket.emitWithAck('join', { leagueId: league.id })).toEqual({ ok: true });
+  });
+
   it.each([undefined, 'unknown', 42, { token: 'x' }])('refuses the token %o', async (token) => {
     const [error] = await createSocket(context, token).waitForEvents('connect_error');
 
