@@ -17,7 +17,11 @@ async function createLeagueWithPicks(options) {
     await pickRider(fixture.anna, stage, firstRider);
     await pickRider(fixture.boris, stage, secondRider);
   }
-  return { ...fixture, annaWins: fixture.riders, borisWins: [secondRider, ...otherRiders, firstRider] };
+  return {
+    ...fixture,
+    annaWinningOrder: fixture.riders,
+    borisWinningOrder: [secondRider, ...otherRiders, firstRider],
+  };
 }
 
 async function getLatestRecap(player, league) {
@@ -26,10 +30,10 @@ async function getLatestRecap(player, league) {
 
 describe('recaps', () => {
   it.each(['private', 'partner'])('summarizes a scored stage in a %s league', async (type) => {
-    const { league, stage, annaWins, anna, chloe } = await createLeagueWithPicks({ type });
+    const { league, stage, annaWinningOrder, anna, chloe } = await createLeagueWithPicks({ type });
     await spendMalus(chloe, league, stage, anna);
 
-    await scoreStage(context, stage, annaWins);
+    await scoreStage(context, stage, annaWinningOrder);
 
     expect(await getLatestRecap(chloe, league)).toMatchObject({
       raceName: 'Tour de Test',
@@ -45,9 +49,9 @@ describe('recaps', () => {
   });
 
   it('says that the leader keeps the lead', async () => {
-    const { league, stages, annaWins, anna } = await createLeagueWithPicks({ stageCount: 2 });
+    const { league, stages, annaWinningOrder, anna } = await createLeagueWithPicks({ stageCount: 2 });
 
-    for (const stage of stages) await scoreStage(context, stage, annaWins);
+    for (const stage of stages) await scoreStage(context, stage, annaWinningOrder);
 
     expect(await getLatestRecap(anna, league)).toMatchObject({
       stageNumber: 2,
@@ -66,6 +70,16 @@ describe('recaps', () => {
     expect((await getLatestRecap(anna, league)).winnerNames).toEqual(['Team Alpha']);
   });
 
+  it('names the team once a scored stage becomes a team time trial', async () => {
+    const { league, stage, riders, anna, operator } = await createLeagueWithRace(context);
+    await scoreStage(context, stage, riders);
+
+    await operator.patch(`/operator/stages/${stage.id}`).send({ type: 'team_time_trial' }).expect(204);
+    await runJobs(context);
+
+    expect((await getLatestRecap(anna, league)).winnerNames).toEqual(['Team Alpha']);
+  });
+
   it('tells connected members to catch up', async () => {
     const { league, stage, riders, anna } = await createLeagueWithRace(context);
     const socket = await joinChat(context, anna, league);
@@ -76,11 +90,11 @@ describe('recaps', () => {
   });
 
   it('updates the same card after a correction', async () => {
-    const { league, stage, annaWins, borisWins, anna } = await createLeagueWithPicks();
-    await scoreStage(context, stage, annaWins);
+    const { league, stage, annaWinningOrder, borisWinningOrder, anna } = await createLeagueWithPicks();
+    await scoreStage(context, stage, annaWinningOrder);
     const { entries, revision } = await getHistory(anna, league);
 
-    await scoreStage(context, stage, borisWins, { reason: 'Relegation' });
+    await scoreStage(context, stage, borisWinningOrder, { reason: 'Relegation' });
 
     expect((await getChanges(anna, league, { cursor: revision })).entries).toMatchObject([
       { id: entries[0].id, sequenceNumber: 1, recap: { exactWinners: [{ pseudo: 'Boris' }] } },
@@ -88,10 +102,12 @@ describe('recaps', () => {
   });
 
   it('updates the leader of later stages after a correction', async () => {
-    const { league, stages, annaWins, borisWins, anna } = await createLeagueWithPicks({ stageCount: 2 });
-    for (const stage of stages) await scoreStage(context, stage, annaWins);
+    const { league, stages, annaWinningOrder, borisWinningOrder, anna } = await createLeagueWithPicks({
+      stageCount: 2,
+    });
+    for (const stage of stages) await scoreStage(context, stage, annaWinningOrder);
 
-    await scoreStage(context, stages[0], borisWins, { reason: 'Relegation' });
+    await scoreStage(context, stages[0], borisWinningOrder, { reason: 'Relegation' });
 
     expect(await getLatestRecap(anna, league)).toMatchObject({ stageNumber: 2, leader: { pseudo: 'Boris' } });
   });
@@ -118,11 +134,11 @@ describe('recaps', () => {
   });
 
   it('posts no card for a stage published before the league existed', async () => {
-    const { stage, annaWins, borisWins, anna } = await createLeagueWithPicks();
-    await scoreStage(context, stage, annaWins);
+    const { stage, annaWinningOrder, borisWinningOrder, anna } = await createLeagueWithPicks();
+    await scoreStage(context, stage, annaWinningOrder);
     const newLeague = await createPrivateLeague([anna]);
 
-    await scoreStage(context, stage, borisWins, { reason: 'Relegation' });
+    await scoreStage(context, stage, borisWinningOrder, { reason: 'Relegation' });
 
     expect((await getHistory(anna, newLeague)).entries).toEqual([]);
   });

@@ -14,8 +14,9 @@ import { loadSelections } from '../startLists.ts';
 import { postRecapBatchJob } from './recapBatches.ts';
 
 /** A recap names the leader, so it depends on the earlier stages too, and the last one on the jerseys. */
-function hashResults(outcome: RaceOutcome, stageIndex: number): string {
+function hashResults(outcome: RaceOutcome, stageIndex: number, winnerNames: string[]): string {
   const inputs = [
+    winnerNames,
     outcome.stages.slice(0, stageIndex + 1).map((stage) => Object.entries(stage.pointsBySelection).sort()),
     outcome.stages[stageIndex]?.isProvisional,
     stageIndex === outcome.stages.length - 1 ? outcome.jerseyWinners : [],
@@ -56,14 +57,11 @@ async function updateStageRecaps(tx: Database, outcome: RaceOutcome): Promise<st
   const selections = await loadSelections(tx, outcome.raceId);
   const changedIds = [];
   for (const [stageIndex, { id: stageId, isProvisional }] of outcome.stages.entries()) {
-    const resultsHash = hashResults(outcome, stageIndex);
+    const winnerNames = await listWinnerNames(tx, stageId, selections);
+    const resultsHash = hashResults(outcome, stageIndex, winnerNames);
     if (storedRecaps.some((stored) => stored.stageId === stageId && stored.resultsHash === resultsHash))
       continue;
-    const fields = {
-      resultsHash,
-      isProvisional,
-      winnerNames: await listWinnerNames(tx, stageId, selections),
-    };
+    const fields = { resultsHash, isProvisional, winnerNames };
     await tx
       .insert(stageRecaps)
       .values({ stageId, ...fields })
