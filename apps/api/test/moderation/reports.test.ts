@@ -78,15 +78,15 @@ describe('reporting', () => {
     expect((await requestReport(await signInPlayer(context), kind, { id: randomUUID() })).status).toBe(404);
   });
 
-  it('refuses a player’s 21st report in an hour', async () => {
-    const { anna, boris, league } = await createChat(context);
-    await context.pool.query(
-      `insert into reports (reporter_key, league_id, reason, resolution, created_at)
-       select $1, $2, 'spam', 'dismiss', $3 from generate_series(1, 20)`,
-      [boris.playerKey, league.id, context.clock.getTime()],
-    );
+  it('accepts 20 of a player’s 30 concurrent reports', async () => {
+    const [reporter, ...targets] = await Promise.all(Array.from({ length: 31 }, () => signInPlayer(context)));
 
-    expect((await requestReport(boris, 'player', anna)).status).toBe(429);
+    const responses = await Promise.all(targets.map((target) => requestReport(reporter, 'player', target)));
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([
+      ...Array(20).fill(204),
+      ...Array(10).fill(429),
+    ]);
   });
 });
 
@@ -144,13 +144,20 @@ describe('resolution', () => {
 });
 
 describe('suspension', () => {
-  it('disconnects the author and refuses a new connection', async () => {
+  it('disconnects the author', async () => {
     const { operator, target, boris, league } = await createReport('message');
     const socket = await joinChat(context, boris, league);
 
     await requestResolution(operator, target, 'suspend_account').expect(assertSuccess);
 
     expect(await socket.waitForEvents('disconnect')).toEqual(['io server disconnect']);
+  });
+
+  it('refuses the author’s next connection', async () => {
+    const { operator, target, boris } = await createReport('message');
+
+    await requestResolution(operator, target, 'suspend_account').expect(assertSuccess);
+
     const [error] = await createSocket(context, boris.token).waitForEvents('connect_error');
     expect(error.data.code).toBe('account_suspended');
   });

@@ -1,5 +1,6 @@
 import { and, countDistinct, eq, gt, isNull } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
+import { acquireTransactionLock } from '../../db/locks.ts';
 import { leagues } from '../../db/schema/leagues.ts';
 import { reports } from '../../db/schema/moderation.ts';
 import type { Context } from '../../dependencies.ts';
@@ -48,18 +49,22 @@ async function resolveTarget(tx: Database, reporterKey: number, { kind, targetId
   }
 }
 
+async function requireWithinRateLimit(tx: Database, now: Date, reporterKey: number): Promise<void> {
+  await acquireTransactionLock(tx, `report-limit:${reporterKey}`);
+  const recentCount = await tx.$count(
+    reports,
+    and(eq(reports.reporterKey, reporterKey), gt(reports.createdAt, addMilliseconds(now, -HOUR_MS))),
+  );
+  if (recentCount < MAX_REPORTS_PER_HOUR) return;
+  throw new RateLimitError(`The player has sent ${MAX_REPORTS_PER_HOUR} reports in an hour`, HOUR_MS);
+}
+
 /** Reporting a target again while the first report is open changes nothing. */
 export function createReport({ db, now }: Context, reporterId: string, input: ReportInput): Promise<void> {
   return db.transaction(async (tx) => {
     const { playerKey: reporterKey } = await lockPlayer(tx, reporterId);
     const target = await resolveTarget(tx, reporterKey, input);
-    const recentCount = await tx.$count(
-      reports,
-      and(eq(reports.reporterKey, reporterKey), gt(reports.createdAt, addMilliseconds(now, -HOUR_MS))),
-    );
-    if (recentCount >= MAX_REPORTS_PER_HOUR) {
-      throw new RateLimitError(`The player has sent ${MAX_REPORTS_PER_HOUR} reports in an hour`, HOUR_MS);
-    }
+    await requireWithinRateLimit(tx, now, reporterKey);
     await tx
       .insert(reports)
       .values({ ...target, reporterKey, reason: input.reason, createdAt: now })
