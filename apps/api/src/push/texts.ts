@@ -7,6 +7,7 @@ export const RESULT_EDITIONS = ['official', 'provisional', 'updated'] as const;
 /** A reminder that is later than this gives the remaining minutes instead of REMINDER_LEAD_HOURS. */
 const REMINDER_TOLERANCE_MS = 5 * MINUTE_MS;
 
+const MAX_PREVIEW_LENGTH = 140;
 const ENGLISH_ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });
 const ENGLISH_ORDINAL_SUFFIXES: Record<string, string> = { one: 'st', two: 'nd', few: 'rd' };
 
@@ -18,6 +19,7 @@ const en = {
     rank.toLocaleString('en') + (ENGLISH_ORDINAL_SUFFIXES[ENGLISH_ORDINAL_RULES.select(rank)] ?? 'th'),
   colon: ': ',
   jerseys: 'Jerseys',
+  newMessages: 'new messages',
   editions: { official: '', provisional: ' (provisional)', updated: ' (updated)' },
   movements: { up: 'you move up to', down: 'you drop to', none: 'you are' },
   noPick: 'you have no pick yet. Picks close',
@@ -32,6 +34,7 @@ const fr: typeof en = {
   formatRank: (rank) => `la ${rank.toLocaleString('fr')}${rank === 1 ? 're' : 'e'} place`,
   colon: '\u00a0: ',
   jerseys: 'Maillots',
+  newMessages: 'nouveaux messages',
   editions: { official: '', provisional: ' (provisoire)', updated: ' (mise à jour)' },
   movements: { up: 'tu montes à', down: 'tu recules à', none: 'tu es à' },
   noPick: 'tu n’as pas encore de prono. Clôture',
@@ -81,4 +84,24 @@ export function formatWithdrawal(locale: Locale, selectionName: string, stageNum
   const { jerseys, colon, withdrawn } = TEXTS[locale];
   const topic = stageNumber === null ? jerseys : formatStageName(locale, stageNumber);
   return `${topic}${colon}${selectionName} ${withdrawn}`;
+}
+
+export interface UnreadMessages {
+  messageCount: number;
+  lastPseudo: string;
+  lastText: string;
+}
+
+export function formatUnreadMessages(
+  locale: Locale,
+  { messageCount, lastPseudo, lastText }: UnreadMessages,
+): string {
+  const { colon, newMessages } = TEXTS[locale];
+  const codePoints = Array.from(lastText);
+  const preview =
+    codePoints.length > MAX_PREVIEW_LENGTH
+      ? `${codePoints.slice(0, MAX_PREVIEW_LENGTH).join('')}…`
+      : lastText;
+  const line = `${lastPseudo}${colon}${preview}`;
+  return messageCount > 1 ? `${messageCount} ${newMessages}\n${line}` : line;
 }

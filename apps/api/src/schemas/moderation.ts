@@ -8,6 +8,8 @@ const reportKindSchema = z.enum(REPORT_KINDS).meta({ id: 'ReportKind' });
 const reportReasonSchema = z.enum(REPORT_REASONS).meta({ id: 'ReportReason' });
 export const reportResolutionSchema = z.enum(REPORT_RESOLUTIONS).meta({ id: 'ReportResolution' });
 
+export const userParamsSchema = z.object({ userId: idSchema });
+
 export const reportInputSchema = z.object({
   kind: reportKindSchema,
   targetId: idSchema.meta({ description: 'A message id, a user id or a league id, according to kind' }),

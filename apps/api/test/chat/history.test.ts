@@ -15,10 +15,10 @@ import {
   postMessage,
   sendText,
   startInstance,
-  waitUntil,
 } from '../support/chat.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { joinLeague } from '../support/leagues.ts';
+import { waitForBlockedQueries } from '../support/locks.ts';
 import { signInPlayer } from '../support/players.ts';
 import { assertSuccess } from '../support/races.ts';
 
@@ -43,13 +43,6 @@ async function beginMessage(player, league, text) {
     createdAt: context.clock.getTime(),
   });
   return () => client.query('commit').finally(() => client.release());
-}
-
-async function isQueryWaitingForLock() {
-  const { rowCount } = await context.pool.query(
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-  );
-  return rowCount > 0;
 }
 
 /** Joins again on each connection, as the app does. Resolves after the first successful join. */
@@ -100,7 +93,7 @@ describe('catching up', () => {
     const { league, anna, boris, chloe } = await createChat(context);
     const commitSlowMessage = await beginMessage(anna, league, 'Slow');
     const fastMessage = postMessage(context, boris, league, 'Fast');
-    await waitUntil(isQueryWaitingForLock);
+    await waitForBlockedQueries(context, 1);
     const firstRead = await getChanges(chloe, league, {});
 
     await Promise.all([commitSlowMessage(), fastMessage]);

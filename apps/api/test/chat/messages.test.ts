@@ -168,3 +168,17 @@ describe('rate limit', () => {
     expect(await sendText(socket, league, '6')).toMatchObject({ text: '6' });
   });
 });
+
+describe('word filter', () => {
+  it.each([
+    ['partner', 'offensive_text'],
+    ['private', undefined],
+  ])('answers a slur in a %s league with the error %s', async (type, expectedCode) => {
+    const { anna, league } = await createChat(context, type);
+    const socket = await joinChat(context, anna, league);
+
+    expect(await emitForErrorCode(socket, 'message', { leagueId: league.id, text: 'sale pédé' })).toBe(
+      expectedCode,
+    );
+  });
+});

@@ -4,6 +4,7 @@ import { deleteMessage } from '../../src/services/chat/messageActions.ts';
 import { blockPlayer, createChat, markRead, postMessage } from '../support/chat.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { runJobs } from '../support/jobs.ts';
+import { registerDevice } from '../support/notifications.ts';
 import { assertSuccess } from '../support/races.ts';
 
 const context = setUpTestContext();
@@ -11,10 +12,7 @@ const context = setUpTestContext();
 /** As `createChat`. Only Anna has a device. */
 async function createChatWithDevice(type) {
   const fixture = await createChat(context, type);
-  await fixture.anna
-    .put('/me/push-token')
-    .send({ token: 'anna-device', platform: 'ios' })
-    .expect(assertSuccess);
+  await registerDevice(fixture.anna).expect(204);
   return fixture;
 }
 

@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 import {
   blockPlayer,
   createChat,
-  emitForErrorCode,
   getHistory,
   joinChat,
   listTexts,
@@ -76,19 +75,5 @@ describe('blocks', () => {
     const { boris } = await createChat(context);
 
     expect((await boris.put(`/me/blocks/${boris.id}`)).body.error.code).toBe('self_target');
-  });
-});
-
-describe('word filter in chat', () => {
-  it.each([
-    ['partner', 'offensive_text'],
-    ['private', undefined],
-  ])('answers a slur in a %s league with the error %s', async (type, expectedCode) => {
-    const { anna, league } = await createChat(context, type);
-    const socket = await joinChat(context, anna, league);
-
-    expect(await emitForErrorCode(socket, 'message', { leagueId: league.id, text: 'sale pédé' })).toBe(
-      expectedCode,
-    );
   });
 });

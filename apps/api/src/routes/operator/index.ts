@@ -1,4 +1,5 @@
 import { operatorLeagueRoutes } from './leagues.ts';
+import { operatorModerationRoutes } from './moderation.ts';
 import { operatorRaceRoutes } from './races.ts';
 import { operatorResultRoutes } from './results.ts';
 import { operatorRiderRoutes } from './riders.ts';
@@ -16,4 +17,5 @@ export const operatorRoutes = [
   ...operatorTeamRoutes,
   ...operatorRiderRoutes,
   ...operatorLeagueRoutes,
+  ...operatorModerationRoutes,
 ];

@@ -39,7 +39,7 @@ function listPlayerKeys({ authorKey, recap }: MessageRow): number[] {
   return keys.filter((key) => key !== null);
 }
 
-function listStageFacts(db: Database, stageIds: string[]) {
+function listRecapStages(db: Database, stageIds: string[]) {
   return db
     .select({
       raceId: races.id,
@@ -67,7 +67,7 @@ export async function presentMessages(
   const messageIds = rows.map(({ id }) => id);
   const stageIds = rows.flatMap(({ stageId }) => stageId ?? []);
   const players = await loadPublicPlayers(db, rows.flatMap(listPlayerKeys));
-  const stageFacts = await listStageFacts(db, stageIds);
+  const recapStages = await listRecapStages(db, stageIds);
   const ownReactions = await db
     .select()
     .from(reactions)
@@ -78,10 +78,10 @@ export async function presentMessages(
   }
 
   function presentRecap({ stageId, recap }: MessageRow): Recap | null {
-    const facts = stageFacts.find((candidate) => candidate.stageId === stageId);
-    if (!facts || !recap) return null;
+    const recapStage = recapStages.find((candidate) => candidate.stageId === stageId);
+    if (!recapStage || !recap) return null;
     return {
-      ...facts,
+      ...recapStage,
       exactWinnerCount: recap.exactWinnerCount,
       exactWinners: recap.exactWinnerKeys.flatMap((playerKey) => findPlayer(playerKey) ?? []),
       leader: findPlayer(recap.leaderKey),

@@ -9,7 +9,7 @@ import { profiles } from '../../db/schema/accounts.ts';
 import { type MessageRow, messages, readMarkers } from '../../db/schema/chat.ts';
 import { leagues, memberships } from '../../db/schema/leagues.ts';
 import type { Context } from '../../dependencies.ts';
-import type { Locale } from '../../rules/enums.ts';
+import { formatUnreadMessages, type UnreadMessages } from '../../push/texts.ts';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../../rules/time.ts';
 import { defineBatchJob, enqueueBatches, type NotificationType } from '../notifications/delivery.ts';
 import { isMarkerOfMember, isUnreadByMember, matchRecentMessages } from './unreadCounts.ts';
@@ -19,16 +19,12 @@ const GROUPING_WINDOW_MS = 10 * SECOND_MS;
 const READ_MARKER_WAIT_MS = 5 * SECOND_MS;
 /** How long a player who has not opened the chat since a notification gets no other. */
 const REPEAT_INTERVAL_MS = 15 * MINUTE_MS;
-const MAX_PREVIEW_LENGTH = 140;
 
 const payloadSchema = z.object({ leagueId: z.string(), sequenceNumber: z.int() });
 export const notifyMessagesJob = defineJob('notify_messages', payloadSchema, { priority: -3 });
 
-interface UnreadSummary {
+interface UnreadSummary extends UnreadMessages {
   playerKey: number;
-  messageCount: number;
-  lastPseudo: string;
-  lastText: string;
 }
 
 /** Lists the members who have unread messages from players, among the rows that match `condition`. */
@@ -53,19 +49,6 @@ function summarizeUnread(
     .groupBy(memberships.playerKey);
 }
 
-function composeBody(locale: Locale, { messageCount, lastPseudo, lastText }: UnreadSummary): string {
-  const codePoints = Array.from(lastText);
-  const preview =
-    codePoints.length > MAX_PREVIEW_LENGTH
-      ? `${codePoints.slice(0, MAX_PREVIEW_LENGTH).join('')}…`
-      : lastText;
-  const { heading, line } = {
-    en: { heading: `${messageCount} new messages`, line: `${lastPseudo}: ${preview}` },
-    fr: { heading: `${messageCount} nouveaux messages`, line: `${lastPseudo}\u00a0: ${preview}` },
-  }[locale];
-  return messageCount > 1 ? `${heading}\n${line}` : line;
-}
-
 /** Composed at delivery, so the queue holds no text and a retry cannot send a message deleted since. */
 export const messageNotification: NotificationType<{ leagueId: string; raceId?: string }> = {
   job: defineBatchJob('send_message_pushes', z.object({ leagueId: z.string() }), 'urgent'),
@@ -77,7 +60,7 @@ export const messageNotification: NotificationType<{ leagueId: string; raceId?: 
     return recipients.flatMap((recipient) => {
       const summary = summaries.find(({ playerKey }) => playerKey === recipient.playerKey);
       if (!league || !summary) return [];
-      const body = composeBody(recipient.locale, summary);
+      const body = formatUnreadMessages(recipient.locale, summary);
       return { recipient, title: league.name, body, route: `/leagues/${leagueId}?tab=chat` };
     });
   },

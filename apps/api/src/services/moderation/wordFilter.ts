@@ -87,12 +87,12 @@ const matcher = createMatcher();
 
 export function containsSlur(text: string): boolean {
   const visibleText = text.replace(/\p{Format}/gu, '').replaceAll('_', ' ');
-  // A digit, a symbol or a capital may stand for a letter or separate two words, so both readings are checked.
+  // A digit, a symbol or a capital may stand for a letter or separate two words, so both variants are checked.
   const separatedText = visibleText.replace(
     /[^\p{Letter}\p{Mark}]+|(?<=\p{Lowercase})(?=\p{Uppercase})/gu,
     ' ',
   );
-  return [visibleText, separatedText].some((reading) => matcher.hasMatch(foldText(reading)));
+  return [visibleText, separatedText].some((variant) => matcher.hasMatch(foldText(variant)));
 }
 
 /** Refuses with `offensive_text` when `text` contains a French or English slur. An absent text passes. */
