@@ -4,6 +4,7 @@ import { authRoutes } from './auth.ts';
 import { badgeRoutes } from './badges.ts';
 import { healthRoutes } from './health.ts';
 import { homeRoutes } from './home.ts';
+import { imageRoutes } from './images.ts';
 import { leagueRoutes } from './leagues/index.ts';
 import { messageRoutes } from './messages.ts';
 import { moderationRoutes } from './moderation.ts';
@@ -23,6 +24,7 @@ export const routes: Route[] = [
   ...pickRoutes,
   ...rankingRoutes,
   ...leagueRoutes,
+  ...imageRoutes,
   ...messageRoutes,
   ...moderationRoutes,
   ...notificationRoutes,

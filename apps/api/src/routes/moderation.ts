@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { defineRoute } from '../http/defineRoute.ts';
 import { publicPlayerSchema } from '../schemas/accounts.ts';
 import { pageQuerySchema } from '../schemas/common.ts';
-import { createPageSchema } from '../schemas/leagues.ts';
 import { reportInputSchema, userParamsSchema } from '../schemas/moderation.ts';
+import { createPageSchema } from '../schemas/paging.ts';
 import { listBlockedPlayers, setBlocked } from '../services/moderation/blocks.ts';
 import { createReport } from '../services/moderation/reports.ts';
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { defineRoute } from '../http/defineRoute.ts';
 import { idParamsSchema, idSchema } from '../schemas/common.ts';
-import { createPageSchema, memberParamsSchema, searchQuerySchema } from '../schemas/leagues.ts';
+import { memberParamsSchema } from '../schemas/leagues.ts';
 import { headToHeadSchema, honoursSchema } from '../schemas/leagueStatistics.ts';
+import { createPageSchema, searchQuerySchema } from '../schemas/paging.ts';
 import {
   formGuideSchema,
   raceStatisticsSchema,

@@ -28,7 +28,7 @@ export function createTotals(playerCount: number, initialPoints = 0): Totals {
   };
 }
 
-export function copyTotals({ points, exactWinnerCounts }: Totals): Totals {
+function copyTotals({ points, exactWinnerCounts }: Totals): Totals {
   return { points: points.slice(), exactWinnerCounts: exactWinnerCounts.slice() };
 }
 

@@ -37,7 +37,7 @@ export function createLineSchema(minLength: number, maxLength: number) {
     .refine((text) => !/[\p{Control}\p{Surrogate}]/u.test(text), 'Control characters are not allowed');
 }
 
-export const limitSchema = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE);
+const limitSchema = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE);
 
 /** Paging for a list ordered by an integer. The cursor is that integer for the last item of the previous page. */
 export const pageQuerySchema = z.object({
@@ -50,7 +50,7 @@ export const pageQuerySchema = z.object({
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
-export const errorCodeSchema = z.enum(Object.keys(ERROR_STATUSES)).meta({ id: 'ErrorCode' });
+const errorCodeSchema = z.enum(Object.keys(ERROR_STATUSES)).meta({ id: 'ErrorCode' });
 
 export const errorResponseSchema = z
   .object({

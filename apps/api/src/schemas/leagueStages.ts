@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { SCORE_SOURCES } from '../rules/leagueScoring.ts';
 import { publicPlayerSchema } from './accounts.ts';
-import { createPageSchema, leagueMemberSchema } from './leagues.ts';
+import { leagueMemberSchema } from './leagues.ts';
+import { createPageSchema } from './paging.ts';
 import { pickDetailSchema } from './picks.ts';
 import { raceDetailSchema } from './races.ts';
 import { rankingEntrySchema } from './rankings.ts';

@@ -6,17 +6,18 @@ import {
 } from '../rules/constants.ts';
 import { LEAGUE_TYPES, MEMBER_ROLES } from '../rules/enums.ts';
 import { publicPlayerSchema } from './accounts.ts';
-import { createLineSchema, idParamsSchema, idSchema, pageQuerySchema } from './common.ts';
+import { createLineSchema, idParamsSchema, idSchema } from './common.ts';
+import { searchSchema } from './paging.ts';
 import { rankingEntrySchema, rankingQuerySchema } from './rankings.ts';
 
-const MAX_SEARCH_LENGTH = 100;
+const MAX_CODE_INPUT_LENGTH = 100;
 
 export const memberParamsSchema = idParamsSchema.extend({ userId: idSchema });
 
 const leagueNameSchema = createLineSchema(MIN_LEAGUE_NAME_LENGTH, MAX_LEAGUE_NAME_LENGTH);
 
 /** Any short text passes, so that a mistyped code gets `invalid_invite_code` whatever its length. */
-export const inviteCodeSchema = z.object({ code: createLineSchema(1, MAX_SEARCH_LENGTH).toUpperCase() });
+export const inviteCodeSchema = z.object({ code: createLineSchema(1, MAX_CODE_INPUT_LENGTH).toUpperCase() });
 
 const descriptionSchema = z
   .string()
@@ -37,11 +38,6 @@ export type LeagueChanges = z.infer<typeof leagueChangesSchema>;
 
 export const leagueInputSchema = leagueChangesSchema.extend({ name: leagueNameSchema });
 export type LeagueInput = z.infer<typeof leagueInputSchema>;
-
-const searchSchema = createLineSchema(0, MAX_SEARCH_LENGTH).optional();
-
-export const searchQuerySchema = pageQuerySchema.extend({ search: searchSchema });
-export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
 export const leagueRankingQuerySchema = rankingQuerySchema.extend({ search: searchSchema });
 export type LeagueRankingQuery = z.infer<typeof leagueRankingQuerySchema>;
@@ -113,12 +109,3 @@ export const operatorLeagueSchema = leagueProfileSchema
   .extend({ managers: z.array(publicPlayerSchema) })
   .meta({ id: 'OperatorLeague' });
 export type OperatorLeague = z.infer<typeof operatorLeagueSchema>;
-
-export function createPageSchema<Entry extends z.ZodType>(entrySchema: Entry) {
-  return z.object({ entries: z.array(entrySchema), nextCursor: z.string().nullable() });
-}
-
-export interface Page<Entry> {
-  entries: Entry[];
-  nextCursor: string | null;
-}

@@ -40,7 +40,6 @@ export const pickDetailSchema = stagePickSchema
       .meta({ description: 'Null unless the result lists the selection' }),
   })
   .meta({ id: 'PickDetail' });
-export type PickDetail = z.infer<typeof pickDetailSchema>;
 
 export const jerseyRidersSchema = z.object({
   gc: idSchema.nullish(),

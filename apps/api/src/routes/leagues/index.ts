@@ -1,5 +1,4 @@
 import type { Route } from '../../http/defineRoute.ts';
-import { imageRoutes } from './images.ts';
 import { leagueResourceRoutes } from './leagues.ts';
 import { memberRoutes } from './members.ts';
 import { scoreRoutes } from './scores.ts';
@@ -10,5 +9,4 @@ export const leagueRoutes: Route[] = [
   ...memberRoutes,
   ...scoreRoutes,
   ...tokenRoutes,
-  ...imageRoutes,
 ];

@@ -2,15 +2,14 @@ import { z } from 'zod';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../schemas/common.ts';
 import {
-  createPageSchema,
   inviteCodeSchema,
   leagueChangesSchema,
   leagueInputSchema,
   leaguePreviewSchema,
   leagueSchema,
   leagueSummarySchema,
-  searchQuerySchema,
 } from '../../schemas/leagues.ts';
+import { createPageSchema, searchQuerySchema } from '../../schemas/paging.ts';
 import { previewInvite, replaceInviteCode } from '../../services/leagues/invites.ts';
 import { joinLeague, joinLeagueByCode, leaveLeague } from '../../services/leagues/joining.ts';
 import { createPrivateLeague, deleteLeague, updateLeague } from '../../services/leagues/leagues.ts';

@@ -3,12 +3,11 @@ import { defineRoute } from '../../http/defineRoute.ts';
 import { idParamsSchema, idSchema, pageQuerySchema } from '../../schemas/common.ts';
 import {
   bannedPlayerSchema,
-  createPageSchema,
   leagueMemberSchema,
   leagueSchema,
   memberParamsSchema,
-  searchQuerySchema,
 } from '../../schemas/leagues.ts';
+import { createPageSchema, searchQuerySchema } from '../../schemas/paging.ts';
 import {
   banMember,
   listBannedPlayers,

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { idParamsSchema, idSchema } from '../../schemas/common.ts';
-import { leagueRankingQuerySchema, memberParamsSchema, searchQuerySchema } from '../../schemas/leagues.ts';
+import { leagueRankingQuerySchema, memberParamsSchema } from '../../schemas/leagues.ts';
 import {
   leaguePicksPageSchema,
   leagueStageResultSchema,
   memberRaceSchema,
 } from '../../schemas/leagueStages.ts';
+import { searchQuerySchema } from '../../schemas/paging.ts';
 import { rankingPageSchema } from '../../schemas/rankings.ts';
 import { getLeagueRankingPage } from '../../services/leagues/leagueRankings.ts';
 import {

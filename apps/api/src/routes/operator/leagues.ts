@@ -3,13 +3,12 @@ import { defineRoute } from '../../http/defineRoute.ts';
 import { publicPlayerSchema } from '../../schemas/accounts.ts';
 import { idParamsSchema, idSchema } from '../../schemas/common.ts';
 import {
-  createPageSchema,
   leagueChangesSchema,
   leagueInputSchema,
   memberParamsSchema,
   operatorLeagueSchema,
-  searchQuerySchema,
 } from '../../schemas/leagues.ts';
+import { createPageSchema, searchQuerySchema } from '../../schemas/paging.ts';
 import {
   appointManager,
   createPartnerLeague,

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { idSchema, pageQuerySchema } from '../../schemas/common.ts';
-import { createPageSchema } from '../../schemas/leagues.ts';
 import {
   openReportSchema,
   reportResolutionSchema,
   suspendedPlayerSchema,
   userParamsSchema,
 } from '../../schemas/moderation.ts';
+import { createPageSchema } from '../../schemas/paging.ts';
 import { listOpenReports, resolveReports } from '../../services/moderation/reportQueue.ts';
 import { liftSuspension, listSuspendedPlayers } from '../../services/moderation/suspensions.ts';
 

@@ -4,7 +4,7 @@ import { type MessageRow, messages, readMarkers } from '../../db/schema/chat.ts'
 import type { MessagePage } from '../../schemas/chat.ts';
 import type { PageQuery } from '../../schemas/common.ts';
 import { requireMembership } from '../leagues/access.ts';
-import { createPage } from '../leagues/paging.ts';
+import { createPage } from '../paging.ts';
 import { presentMessages } from './messageViews.ts';
 import { getRevision } from './revisions.ts';
 import { matchUnblockedMessages } from './visibility.ts';

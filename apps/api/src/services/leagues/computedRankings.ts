@@ -1,12 +1,12 @@
 import type { Database } from '../../db/client.ts';
 import { calculateLeagueStandings } from '../../rules/leagueScoring.ts';
 import { calculateRanks } from '../../rules/ranking.ts';
+import { createLruCache } from '../lruCache.ts';
 import type { RankedPlayer } from '../rankings/rankingReader.ts';
 import type { Period } from '../rankings/scope.ts';
 import type { RaceOutcome, ScoredStage } from '../scoring/raceOutcome.ts';
 import { type LeagueRoster, loadLeagueRoster } from './leagueRoster.ts';
 import { loadRosterScores } from './leagueScores.ts';
-import { createLruCache } from './lruCache.ts';
 import { listScoredRaces, loadOutcomes, matchPeriod } from './periodOutcomes.ts';
 
 /** A ranking of 100 members takes about 10 KB. */

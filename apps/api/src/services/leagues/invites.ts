@@ -16,7 +16,7 @@ const CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 const MAX_FAILED_ATTEMPTS_PER_HOUR = 10;
 
 /** Applies no attempt limit: the caller must have its own. */
-export async function findLeagueByCode(db: Database, code: string): Promise<LeagueRow | undefined> {
+async function findLeagueByCode(db: Database, code: string): Promise<LeagueRow | undefined> {
   const [league] = await db.select().from(leagues).where(eq(leagues.code, code));
   return league;
 }

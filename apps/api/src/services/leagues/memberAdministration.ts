@@ -5,7 +5,9 @@ import { leagueBans, type LeagueRow, type MembershipRow, tokens } from '../../db
 import type { Context } from '../../dependencies.ts';
 import { RequestError } from '../../errors/requestError.ts';
 import type { PageQuery } from '../../schemas/common.ts';
-import type { BannedPlayer, League, Page } from '../../schemas/leagues.ts';
+import type { BannedPlayer, League } from '../../schemas/leagues.ts';
+import type { Page } from '../../schemas/paging.ts';
+import { createPage } from '../paging.ts';
 import { publicPlayerColumns } from '../players.ts';
 import {
   ADMINISTRATOR_ROLES,
@@ -24,7 +26,6 @@ import {
   isFormerMember,
   setMemberRole,
 } from './memberships.ts';
-import { createPage } from './paging.ts';
 import { refundOpenTokens } from './tokens.ts';
 
 /** Runs `action` on the player `userId` in one transaction, provided that the caller has one of `roles`. */

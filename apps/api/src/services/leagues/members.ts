@@ -4,10 +4,11 @@ import { profiles } from '../../db/schema/accounts.ts';
 import { type LeagueRow, memberships } from '../../db/schema/leagues.ts';
 import type { Context } from '../../dependencies.ts';
 import { requireRow } from '../../errors/requestError.ts';
-import type { LeagueMember, Page, SearchQuery } from '../../schemas/leagues.ts';
+import type { LeagueMember } from '../../schemas/leagues.ts';
+import type { Page, SearchQuery } from '../../schemas/paging.ts';
+import { createPage } from '../paging.ts';
 import { publicPlayerColumns } from '../players.ts';
 import { requireMembership } from './access.ts';
-import { createPage } from './paging.ts';
 import { matchPseudoPrefix, matchPseudoSubstring, pseudoSortKey } from './playerSearch.ts';
 
 /** A substring search reads every member, so a larger league is searched by prefix. */

@@ -5,20 +5,14 @@ import { leagueBans, type LeagueRow, leagues, memberships } from '../../db/schem
 import type { Context } from '../../dependencies.ts';
 import { RequestError, requireRow } from '../../errors/requestError.ts';
 import { foldText } from '../../rules/text.ts';
-import type {
-  LeagueChanges,
-  LeagueInput,
-  LeaguePreview,
-  OperatorLeague,
-  Page,
-  SearchQuery,
-} from '../../schemas/leagues.ts';
+import type { LeagueChanges, LeagueInput, LeaguePreview, OperatorLeague } from '../../schemas/leagues.ts';
+import type { Page, SearchQuery } from '../../schemas/paging.ts';
+import { createPage } from '../paging.ts';
 import { publicPlayerColumns } from '../players.ts';
 import { lockLeague, lockPlayer, matchMember, selectLeagueAccess } from './access.ts';
 import { applyLeagueChanges, createLeague, eraseLeague } from './leagues.ts';
 import { presentLeaguePreview, presentLeagueProfile } from './leagueViews.ts';
 import { addMembership, setMemberRole } from './memberships.ts';
-import { createPage } from './paging.ts';
 
 const isPartnerLeague = eq(leagues.type, 'partner');
 

@@ -2,9 +2,9 @@ import { eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { races } from '../../db/schema/races.ts';
 import { raceScorings } from '../../db/schema/scores.ts';
+import { createLruCache } from '../lruCache.ts';
 import type { Period } from '../rankings/scope.ts';
 import { loadRaceOutcome, type RaceOutcome } from '../scoring/raceOutcome.ts';
-import { createLruCache } from './lruCache.ts';
 
 const MAX_CACHED_OUTCOMES = 50;
 const outcomeCache = createLruCache<RaceOutcome>(MAX_CACHED_OUTCOMES);

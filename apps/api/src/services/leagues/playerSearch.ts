@@ -3,9 +3,9 @@ import type { Database } from '../../db/client.ts';
 import { profiles } from '../../db/schema/accounts.ts';
 import { foldText } from '../../rules/text.ts';
 import type { PublicPlayer } from '../../schemas/accounts.ts';
-import type { Page, SearchQuery } from '../../schemas/leagues.ts';
+import type { Page, SearchQuery } from '../../schemas/paging.ts';
+import { createPage } from '../paging.ts';
 import { publicPlayerColumns } from '../players.ts';
-import { createPage } from './paging.ts';
 
 /** The expression of `profiles_pseudo_prefix_index`, which serves both a prefix match and its order. */
 export const pseudoSortKey = sql`${profiles.pseudoKey} collate "C"`;

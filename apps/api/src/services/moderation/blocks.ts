@@ -6,9 +6,9 @@ import { blocks } from '../../db/schema/moderation.ts';
 import { RequestError } from '../../errors/requestError.ts';
 import type { PublicPlayer } from '../../schemas/accounts.ts';
 import type { PageQuery } from '../../schemas/common.ts';
-import type { Page } from '../../schemas/leagues.ts';
+import type { Page } from '../../schemas/paging.ts';
 import { lockPlayer } from '../leagues/access.ts';
-import { createPage } from '../leagues/paging.ts';
+import { createPage } from '../paging.ts';
 import { publicPlayerColumns } from '../players.ts';
 
 function selectBlockedPlayers(db: Database, blockerKey: number, afterKey = 0) {

@@ -4,9 +4,9 @@ import { publishRevocation } from '../../db/revocations.ts';
 import { profiles } from '../../db/schema/accounts.ts';
 import { requireRow } from '../../errors/requestError.ts';
 import type { PageQuery } from '../../schemas/common.ts';
-import type { Page } from '../../schemas/leagues.ts';
 import type { SuspendedPlayer } from '../../schemas/moderation.ts';
-import { createPage } from '../leagues/paging.ts';
+import type { Page } from '../../schemas/paging.ts';
+import { createPage } from '../paging.ts';
 import { playerKeyColumn, publicPlayerColumns } from '../players.ts';
 
 /** The sessions stay, so that the player can still read why and delete the account. */

@@ -7,7 +7,7 @@ import type { Context } from '../../dependencies.ts';
 import { listPlacingChanges } from '../../rules/results.ts';
 import type { AuditChange, AuditPage, AuditQuery, StoredChange } from '../../schemas/audit.ts';
 import type { PublishedResult } from '../../schemas/operatorResults.ts';
-import { createPage } from '../leagues/paging.ts';
+import { createPage } from '../paging.ts';
 
 export async function recordStageChange(
   tx: Database,

@@ -6,7 +6,7 @@ import { RequestError, requireRow } from '../../errors/requestError.ts';
 import { createNameKey, getGivenName, joinName, splitWords } from '../../import/nameWords.ts';
 import type { Category } from '../../rules/enums.ts';
 import type { OperatorRider, RiderInput, RiderQuery } from '../../schemas/operatorRiders.ts';
-import { createPage } from '../leagues/paging.ts';
+import { createPage } from '../paging.ts';
 import { hasRow } from './guards.ts';
 import { acquireRiderLock } from './locks.ts';
 import { getTeam } from './teams.ts';

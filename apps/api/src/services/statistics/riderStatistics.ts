@@ -5,7 +5,7 @@ import type { Context } from '../../dependencies.ts';
 import { STAGE_TYPES } from '../../rules/enums.ts';
 import { sumValues } from '../../rules/pickStatistics.ts';
 import { summarizeResults } from '../../rules/riderResults.ts';
-import type { Page, SearchQuery } from '../../schemas/leagues.ts';
+import type { Page, SearchQuery } from '../../schemas/paging.ts';
 import type { Rider, RiderStatistics } from '../../schemas/statistics.ts';
 import { getRider, listRiders } from '../operator/riders.ts';
 import { getRaceRow } from '../races.ts';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createLruCache } from '../../src/services/leagues/lruCache.ts';
+import { createLruCache } from '../../src/services/lruCache.ts';
 
 it('loads a key again only after evicting it as the least recently used', async () => {
   const cache = createLruCache(2);

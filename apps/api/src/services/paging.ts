@@ -1,4 +1,4 @@
-import type { Page } from '../../schemas/leagues.ts';
+import type { Page } from '../schemas/paging.ts';
 
 /** Builds a page from `rows`, in which a row past `limit` shows that another page follows. */
 export function createPage<Row>(rows: Row[], limit: number, getCursor: (lastRow: Row) => number): Page<Row> {

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { defineRoute } from '../../http/defineRoute.ts';
-import { profileSchema } from '../../schemas/accounts.ts';
-import { idParamsSchema } from '../../schemas/common.ts';
-import { imageUploadSchema, MAX_IMAGE_BODY_BYTES } from '../../schemas/images.ts';
-import { leagueSchema } from '../../schemas/leagues.ts';
-import { setAvatar } from '../../services/avatars.ts';
-import { getImageContent, IMAGE_MEDIA_TYPE } from '../../services/images.ts';
-import { setLeagueLogo } from '../../services/leagues/leagues.ts';
+import { defineRoute } from '../http/defineRoute.ts';
+import { profileSchema } from '../schemas/accounts.ts';
+import { idParamsSchema } from '../schemas/common.ts';
+import { imageUploadSchema, MAX_IMAGE_BODY_BYTES } from '../schemas/images.ts';
+import { leagueSchema } from '../schemas/leagues.ts';
+import { setAvatar } from '../services/avatars.ts';
+import { getImageContent, IMAGE_MEDIA_TYPE } from '../services/images.ts';
+import { setLeagueLogo } from '../services/leagues/leagues.ts';
 
 export const imageRoutes = [
   defineRoute(
