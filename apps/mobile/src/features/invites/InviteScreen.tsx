@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '@/api/errors';
 import { useInvite, useJoinByCode } from '@/api/leagues';
 import type { LeaguePreview, Stage } from '@/api/schema.generated';
-import { goBack, openStage } from '@/features/common/navigation';
+import { goBack } from '@/features/common/navigation';
 import { FallbackScreen, UnavailableScreen } from '@/features/common/QueryFallback';
 import { Screen, ScreenFooter } from '@/features/common/Screen';
 import { SubmitButton } from '@/features/common/SubmitButton';
 import { LeagueCard } from '@/features/leagues/LeagueCard';
+import { openLeagueStage } from '@/features/leagues/navigation';
 import { useUnpickedStage } from '@/features/leagues/useUnpickedStage';
 import { findJoinRefusal } from '@/game/leagues';
 import { JerseyGroup } from '@/ui/artwork/JerseyGroup';
@@ -30,7 +31,7 @@ function MemberActions({ leagueId }: { leagueId: string }) {
   /** Leaves the league under the pick, so that going back leads to it. */
   function startPick(stage: Stage) {
     showLeague();
-    openStage(stage);
+    openLeagueStage(leagueId, stage);
   }
 
   return (

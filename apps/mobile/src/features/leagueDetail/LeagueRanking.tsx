@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useLeagueRanking } from '@/api/leagueScores';
 import { refetchActiveQueries } from '@/api/queryClient';
 import type { League } from '@/api/schema.generated';
-import { openStage } from '@/features/common/navigation';
 import { InviteCard } from '@/features/invites/InviteCard';
-import { openMember } from '@/features/leagues/navigation';
+import { openLeagueStage, openMember } from '@/features/leagues/navigation';
 import { useUnpickedStage } from '@/features/leagues/useUnpickedStage';
 import { useRaceText } from '@/features/races/useRaceText';
 import { NoRanking } from '@/features/ranking/NoRanking';
@@ -29,7 +28,7 @@ function NextSteps({ league }: { league: League }) {
     <>
       {league.memberCount === 1 && <InviteCard league={league} />}
       {stage && (
-        <Touchable onPress={() => openStage(stage)} style={styles.pickPrompt}>
+        <Touchable onPress={() => openLeagueStage(league.id, stage)} style={styles.pickPrompt}>
           <Banner
             icon="clock"
             message={t('leagues.pickPrompt', { stage: getStageName(stage.number) })}

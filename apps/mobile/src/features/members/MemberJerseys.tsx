@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { MemberRace, Race } from '@/api/schema.generated';
+import { openRider } from '@/features/statistics/navigation';
 import { listMedianLines } from '@/game/scoreLines';
 import { Jersey } from '@/ui/artwork/Jersey';
 import { SectionHeader } from '@/ui/Labels';
@@ -23,7 +24,7 @@ export function MemberJerseys({
     <>
       <SectionHeader label={t('races.jerseys.label')} />
       {jerseyPicks.map(({ jersey, rider, points }) => (
-        <ListRow key={jersey}>
+        <ListRow key={jersey} onPress={rider ? () => openRider(rider.id, race.id) : undefined}>
           <Jersey color={race.jerseyColors[jersey]} size={36} />
           <RowText title={rider?.name ?? t('pick.missed')} subtitle={t(`races.jerseys.names.${jersey}`)} />
           {areOwnPointsCounted && (

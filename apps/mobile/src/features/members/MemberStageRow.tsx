@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MemberStage, Race } from '@/api/schema.generated';
-import { openStage } from '@/features/common/navigation';
+import { openLeagueStage } from '@/features/leagues/navigation';
 import { StageThumbnail } from '@/features/races/StageThumbnail';
 import { useRaceText } from '@/features/races/useRaceText';
 import { getHeadlineKey } from '@/game/pickOutcome';
 import { listLeagueScoreLines, listTokenLines, omitLoneBaseLine } from '@/game/scoreLines';
 import { useFormat } from '@/i18n/useFormat';
-import { selectLeague } from '@/stores/selectedLeague';
 import { StatusLabel } from '@/ui/Labels';
 import { Column, Row } from '@/ui/Layout';
 import { ListRow } from '@/ui/ListRow';
@@ -52,13 +51,8 @@ export function MemberStageRow({ leagueId, race, memberStage }: MemberStageRowPr
     return t(getHeadlineKey({ ...memberStage, selection }), { name: selection.shortName, position: ordinal });
   }
 
-  function openLeagueStage() {
-    selectLeague(leagueId);
-    openStage({ ...stage, raceId: race.id });
-  }
-
   return (
-    <ListRow onPress={openLeagueStage}>
+    <ListRow onPress={() => openLeagueStage(leagueId, { ...stage, raceId: race.id })}>
       <Column style={styles.thumbnail}>
         <StageThumbnail stage={stage} />
       </Column>

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-import type { Category } from '@/api/schema.generated';
 import { Chip } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Row } from '@/ui/Layout';
@@ -34,12 +32,4 @@ export function ChipField<Value extends string | number>({
       </Row>
     </Field>
   );
-}
-
-const CATEGORIES: Category[] = ['men', 'women'];
-
-/** Returns the options of a ChipField or of SegmentedTabs. */
-export function useCategoryOptions() {
-  const { t } = useTranslation();
-  return CATEGORIES.map((value) => ({ value, label: t(`races.categories.${value}`) }));
 }

@@ -5,13 +5,13 @@ import { useRaces } from '@/api/races';
 import type { Category } from '@/api/schema.generated';
 import { QueryFallback } from '@/features/common/QueryFallback';
 import { RaceSummary } from '@/features/races/RaceSummary';
+import { useCategoryOptions } from '@/features/races/useCategoryOptions';
 import { sortByRelevance } from '@/game/races';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { EmptyState } from '@/ui/Messages';
 import { List } from '@/ui/Scrollables';
 import { SegmentedTabs } from '@/ui/SegmentedTabs';
-import { useCategoryOptions } from '../common/ChipField';
 import { SectionScreen } from '../common/SectionScreen';
 
 export function OperatorRaceListScreen() {
