@@ -107,6 +107,9 @@ export function openChatSocket(token: string): { socket: ChatSocket; close: () =
 
 /** Resolves once the server has acknowledged the event, and rejects with an ApiError otherwise. */
 export async function emitChatEvent(...[name, payload]: ClientEvent): Promise<ChatMessage | undefined> {
+  // Offline, the socket would hold the event until its timeout.
+  if (!onlineManager.isOnline())
+    throw new ApiError('unreachable', `The chat event ${name} needs a connection`);
   const acknowledgement = await activeSocket?.emitWithAck(name, payload).catch(() => undefined);
   if (!acknowledgement) throw new ApiError('unreachable', `The chat event ${name} was not acknowledged`);
   if (acknowledgement.ok) return acknowledgement.message;

@@ -33,8 +33,10 @@ export function useRemoveMember(leagueId: string, userId: string) {
   });
 }
 
-export function useUnbanPlayer() {
-  return api.useMutation('delete', '/leagues/{id}/bans/{userId}', {
+export function useUnbanPlayer(leagueId: string) {
+  return useMutation({
+    mutationFn: (userId: string) =>
+      fetchClient.DELETE('/leagues/{id}/bans/{userId}', { params: { path: { id: leagueId, userId } } }),
     onSuccess: () => void invalidatePaths('/leagues/{id}/bans'),
   });
 }

@@ -3,7 +3,7 @@ import { api, CURSOR_PAGING, fetchClient } from './client';
 import { invalidatePaths, queryClient } from './queryClient';
 import type { League } from './schema.generated';
 
-function refreshLeagueLists(): Promise<void> {
+export function refreshLeagueLists(): Promise<void> {
   return invalidatePaths('/home', '/leagues', '/partner-leagues', '/stages/{id}/tokens');
 }
 

@@ -1,5 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
 import { hideAuthorMessages, resetHistories } from './chatHistory';
-import { api, CURSOR_PAGING } from './client';
+import { api, CURSOR_PAGING, fetchClient } from './client';
 import { invalidatePaths } from './queryClient';
 
 function refreshBlocks(): void {
@@ -28,7 +29,9 @@ export function useBlockPlayer() {
 }
 
 export function useUnblockPlayer() {
-  return api.useMutation('delete', '/me/blocks/{userId}', {
+  return useMutation({
+    mutationFn: (userId: string) =>
+      fetchClient.DELETE('/me/blocks/{userId}', { params: { path: { userId } } }),
     onSuccess() {
       void resetHistories();
       refreshBlocks();
@@ -50,5 +53,9 @@ export function useSuspendedPlayers() {
 }
 
 export function useLiftSuspension() {
-  return api.useMutation('delete', '/operator/suspensions/{userId}', { onSuccess: refreshQueue });
+  return useMutation({
+    mutationFn: (userId: string) =>
+      fetchClient.DELETE('/operator/suspensions/{userId}', { params: { path: { userId } } }),
+    onSuccess: refreshQueue,
+  });
 }

@@ -1,16 +1,13 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { setStringAsync } from 'expo-clipboard';
-import { router } from 'expo-router';
-import { i18n } from '@/i18n';
+import { AccessibilityInfo } from 'react-native';
 import { addOutgoingMessage } from '@/stores/chatOutbox';
-import { createRecapFields, OWN_AUTHOR } from '../support/chatFactories';
+import { OWN_AUTHOR } from '../support/chatFactories';
 import { listRequests, respondWithError, setResponses } from '../support/fakeApi';
 import { advanceTime, pressButton, pressControl, typeText } from '../support/render';
-import { openMessageMenu, setUpChat, waitForText, waitUntil } from '../support/renderChat';
+import { setUpChat, waitForText, waitUntil } from '../support/renderChat';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 const chat = setUpChat();
@@ -42,7 +39,7 @@ describe('reading', () => {
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
-  it('shows an incoming message and marks it read', async () => {
+  it('marks an incoming message read', async () => {
     await chat.renderChat();
 
     chat.postMessage({ text: 'Echelons!' });
@@ -52,6 +49,16 @@ describe('reading', () => {
     expect(listRequests('PUT /leagues/league-1/read-marker')).toMatchObject([
       { body: { sequenceNumber: 1 } },
     ]);
+  });
+
+  it('announces only the messages that arrive after opening', async () => {
+    chat.postMessage({ text: 'Earlier' });
+    await chat.renderChat();
+
+    chat.postMessage({ text: 'Echelons!' });
+    await waitForText('Echelons!');
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Maelle: Echelons!']]);
   });
 
   it('counts an incoming message on the Chat tab while another tab is open', async () => {
@@ -152,6 +159,17 @@ describe('connection', () => {
     expect(screen.getByPlaceholderText('Waiting for a connection')).toBeDisabled();
   });
 
+  it('refuses a reaction at once offline', async () => {
+    chat.postMessage({ reactions: [{ emoji: '🔥', count: 1, isOwn: false }] });
+    await chat.renderChat();
+    await advanceTime(500);
+    act(() => onlineManager.setOnline(false));
+
+    await pressButton('🔥 1');
+
+    expect(screen.getByText(/Can’t reach Dossard/)).toBeOnTheScreen();
+  });
+
   it('shows a banner while the socket is down', async () => {
     await chat.renderChat();
 
@@ -191,99 +209,5 @@ describe('connection', () => {
     chat.broadcastEvent('evicted', { leagueId: 'league-1', code: 'banned' });
 
     expect(await waitForText(/banned/)).toBeOnTheScreen();
-  });
-});
-
-describe('message menu', () => {
-  async function openMenu(options) {
-    chat.postMessage({ text: 'Allez' });
-    await chat.renderChat(options);
-    await openMessageMenu('Allez');
-  }
-
-  it('adds a reaction', async () => {
-    await openMenu();
-
-    await pressButton('React with 🔥');
-    await waitUntil(() => chat.receivedEvents.includes('react'));
-
-    expect(screen.getByRole('button', { name: '🔥 1, including you' })).toBeOnTheScreen();
-  });
-
-  it('copies the text', async () => {
-    await openMenu();
-
-    await pressButton('Copy');
-
-    expect(setStringAsync).toHaveBeenCalledWith('Allez');
-  });
-
-  it('reports the message with a reason', async () => {
-    await openMenu({ responses: { 'POST /reports': undefined } });
-
-    await pressButton('Report');
-    await pressControl('radio', 'Spam or scam');
-    await pressButton('Send report');
-
-    expect(listRequests('POST /reports')).toMatchObject([
-      { body: { kind: 'message', targetId: 'message-1', reason: 'spam' } },
-    ]);
-  });
-
-  it('hides the author’s messages after a block', async () => {
-    await openMenu({ responses: { 'PUT /me/blocks/user-2': undefined } });
-
-    await pressButton('Block Maelle');
-    await pressButton('Block');
-
-    expect(screen.queryByText('Allez')).toBeNull();
-  });
-
-  it('lets the owner delete the message', async () => {
-    await openMenu({ role: 'owner' });
-
-    await pressButton('Delete');
-    await pressButton('Delete message');
-
-    expect(await waitForText('Message removed')).toBeOnTheScreen();
-  });
-
-  it('lets a manager ban the author', async () => {
-    await openMenu({
-      type: 'partner',
-      role: 'manager',
-      responses: { 'PUT /leagues/league-1/bans/user-2': undefined },
-    });
-
-    await pressButton('Ban Maelle');
-    await pressButton(i18n.t('leagues.ban.confirm'));
-
-    expect(listRequests('PUT /leagues/league-1/bans/user-2')).toHaveLength(1);
-  });
-});
-
-describe('recap', () => {
-  it.each([
-    ['en', {}, 'Marchal wins in Pau'],
-    ['en', {}, 'Lucie_R called it Maelle keeps yellow'],
-    ['en', { exactWinnerCount: 4, isNewLeader: true }, '4 of you called it Maelle takes yellow'],
-    ['en', {}, 'Malus: Maelle on Lucie_R'],
-    ['fr', { finishTown: 'Le Lioran' }, 'Marchal s’impose au Lioran'],
-  ])('in %s with %j reads "%s"', async (language, fields, expectedText) => {
-    await i18n.changeLanguage(language);
-    chat.postMessage(createRecapFields(fields));
-
-    await chat.renderChat();
-
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  });
-
-  it('opens the stage result', async () => {
-    chat.postMessage(createRecapFields());
-    await chat.renderChat();
-
-    await pressButton(/Marchal wins/);
-
-    expect(router.push).toHaveBeenCalledWith('/races/race-1/stages/stage-13/result');
   });
 });

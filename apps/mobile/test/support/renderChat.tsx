@@ -4,7 +4,7 @@ import { setApiUrl } from '@/api/address';
 import { useChatConnection } from '@/features/chat/useChatConnection';
 import { LeagueScreen } from '@/features/leagueDetail/LeagueScreen';
 import { startChatStandIn } from './chatStandIn';
-import { createHome } from './factories';
+import { createHome, createRaceList } from './factories';
 import { listRequests } from './fakeApi';
 import { createLeague } from './leagueFactories';
 import { advanceTime, renderScreen } from './render';
@@ -48,6 +48,7 @@ export function setUpChat() {
     const adapters = await renderScreen(<ConnectedLeague tab={tab} />, {
       'GET /home': createHome({ leagues: [league] }),
       'GET /leagues/league-1': league,
+      'GET /races': createRaceList(),
       ...chat.responses,
       ...responses,
     });

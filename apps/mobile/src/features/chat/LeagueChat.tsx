@@ -14,6 +14,7 @@ import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { MessageMenu, type MessageOverlay } from './MessageMenu';
 import { useLiveHistory } from './useLiveHistory';
+import { useMessageAnnouncement } from './useMessageAnnouncement';
 
 function Conversation({ league, history }: { league: League; history: ChatHistory }) {
   const { t } = useTranslation();
@@ -27,6 +28,8 @@ function Conversation({ league, history }: { league: League; history: ChatHistor
       ? replaceReaction(message, pendingToggle.expectedReaction)
       : message,
   );
+
+  useMessageAnnouncement(messages.at(-1));
 
   function reactToMessage(message: ChatMessage, emoji: ReactionEmoji) {
     playSelectionHaptic();

@@ -35,8 +35,10 @@ export function MessageItem({ row, onReact, onOpenMenu }: MessageHandlers & { ro
   const { text } = message;
   const pseudo = isOwn ? t('common.you') : (message.author?.pseudo ?? t('chat.formerPlayer'));
   const time = formatDate(message.createdAt, 'time');
+  // The bubble's label already gives a screen reader the author and the time.
+  const hasLabel = text !== null;
   const timeText = (
-    <Text variant="caption" color="textSecondary">
+    <Text variant="caption" color="textSecondary" aria-hidden={hasLabel}>
       {time}
     </Text>
   );
@@ -51,7 +53,7 @@ export function MessageItem({ row, onReact, onOpenMenu }: MessageHandlers & { ro
         style={isOwn ? styles.ownColumn : styles.otherColumn}
       >
         {!isOwn && isFirstOfGroup && (
-          <Row wrap gap="xs" style={styles.heading}>
+          <Row wrap gap="xs" aria-hidden={hasLabel} style={styles.heading}>
             <Text variant="captionStrong" style={styles.pseudo}>
               {pseudo}
             </Text>

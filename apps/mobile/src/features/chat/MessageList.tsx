@@ -102,7 +102,7 @@ export function MessageList({ leagueId, history, ...handlers }: MessageListProps
     if (olderCursor !== null && !olderRequest.isPending) olderRequest.mutate(history);
   }
 
-  if (rows.length === 0) return <EmptyChat />;
+  if (rows.length === 0 && olderCursor === null) return <EmptyChat />;
   return (
     <Column fill>
       <List

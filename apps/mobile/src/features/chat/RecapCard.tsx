@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ChatMessage, Recap } from '@/api/schema.generated';
-import { openStage } from '@/features/common/navigation';
+import { openLeagueStage } from '@/features/leagues/navigation';
 import { spacing } from '@/theme';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Layout';
@@ -28,7 +28,9 @@ export function RecapCard({ message, recap, onReact, onOpenMenu }: RecapCardProp
         onAccessibilityAction={() => onOpenMenu(message)}
         delayLongPress={LONG_PRESS_DURATION_MS}
         onLongPress={() => onOpenMenu(message)}
-        onPress={() => openStage({ id: recap.stageId, raceId: recap.raceId, status: 'scored' })}
+        onPress={() =>
+          openLeagueStage(message.leagueId, { id: recap.stageId, raceId: recap.raceId, status: 'scored' })
+        }
       >
         <Card style={styles.card}>
           <Text variant="label" color="accentText" align="center">

@@ -2,12 +2,14 @@ import { useEffect } from 'react';
 import { invalidateHistory, storeLiveEvent } from '@/api/chatHistory';
 import { type ChatSocket, emitChatEvent, openChatSocket, useChatStatus } from '@/api/chatSocket';
 import { useHome } from '@/api/home';
+import { refreshLeagueLists } from '@/api/leagues';
 import { invalidatePaths, queryClient } from '@/api/queryClient';
 import { updateUnreadCount } from '@/api/unreadCounts';
 import { getSession, useSessionStore } from '@/stores/session';
 
 function refreshLeagues(): void {
-  void invalidatePaths('/home', '/leagues', '/leagues/{id}');
+  void refreshLeagueLists();
+  void invalidatePaths('/leagues/{id}');
 }
 
 function handleServerEvents(socket: ChatSocket): void {

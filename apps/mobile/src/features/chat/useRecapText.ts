@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useRaces } from '@/api/races';
 import type { PublicPlayer, Recap } from '@/api/schema.generated';
 import { useRaceText } from '@/features/races/useRaceText';
 
@@ -11,6 +12,7 @@ function contractArticle(sentence: string): string {
 export function useRecapText(recap: Recap) {
   const { t } = useTranslation();
   const { getStageName } = useRaceText();
+  const race = useRaces().data?.races.find(({ id }) => id === recap.raceId);
 
   function getPseudo(player: PublicPlayer | null): string {
     return player?.pseudo ?? t('chat.formerPlayer');
@@ -41,6 +43,7 @@ export function useRecapText(recap: Recap) {
     if (!recap.leader) return undefined;
     return t(recap.isNewLeader ? 'chat.recap.takesLead' : 'chat.recap.keepsLead', {
       pseudo: recap.leader.pseudo,
+      context: race?.jerseyColors.gc,
     });
   }
 

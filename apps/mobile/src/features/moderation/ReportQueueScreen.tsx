@@ -7,6 +7,7 @@ import { goBack } from '@/features/common/navigation';
 import { PagedList } from '@/features/common/PagedList';
 import { QueryFallback } from '@/features/common/QueryFallback';
 import { Screen } from '@/features/common/Screen';
+import { useModalItem } from '@/features/common/useModalItem';
 import { useFormat } from '@/i18n/useFormat';
 import { showNotice } from '@/stores/notices';
 import { Button } from '@/ui/Button';
@@ -14,18 +15,21 @@ import { PageTitle } from '@/ui/Labels';
 import { EmptyState } from '@/ui/Messages';
 import { SegmentedTabs } from '@/ui/SegmentedTabs';
 import { ReportCard } from './ReportCard';
-import { RestrictedPlayerRow } from './RestrictedPlayerRow';
+import { RestrictedPlayerList } from './RestrictedPlayerList';
 
 const TABS = ['reports', 'suspensions'] as const;
 
 interface Decision {
   report: OpenReport;
   resolution: ReportResolution;
-  /** A closed dialog keeps its decision, so that its texts stay during the fade. */
-  isOpen: boolean;
 }
 
-function DecisionDialog({ report, resolution, isOpen, onClose }: Decision & { onClose: () => void }) {
+interface DecisionDialogProps extends Decision {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+function DecisionDialog({ report, resolution, isOpen, onClose }: DecisionDialogProps) {
   const { t } = useTranslation();
   const resolveReport = useResolveReport();
   const values = { pseudo: report.player?.pseudo, removal: t(`chat.queue.removals.${report.kind}`) };
@@ -59,7 +63,7 @@ function DecisionDialog({ report, resolution, isOpen, onClose }: Decision & { on
 function ReportList() {
   const { t } = useTranslation();
   const reportsQuery = useOpenReports();
-  const [decision, setDecision] = useState<Decision>();
+  const dialog = useModalItem<Decision>();
   if (!reportsQuery.data) return <QueryFallback query={reportsQuery} />;
   return (
     <>
@@ -68,10 +72,7 @@ function ReportList() {
         data={reportsQuery.data.pages.flatMap(({ entries }) => entries)}
         keyExtractor={({ targetId }) => targetId}
         renderItem={({ item: report }) => (
-          <ReportCard
-            report={report}
-            onResolve={(resolution) => setDecision({ report, resolution, isOpen: true })}
-          />
+          <ReportCard report={report} onResolve={(resolution) => dialog.openModal({ report, resolution })} />
         )}
         ListEmptyComponent={
           <EmptyState title={t('chat.queue.emptyTitle')} message={t('chat.queue.emptyMessage')}>
@@ -79,9 +80,7 @@ function ReportList() {
           </EmptyState>
         }
       />
-      {decision && (
-        <DecisionDialog {...decision} onClose={() => setDecision({ ...decision, isOpen: false })} />
-      )}
+      {dialog.item && <DecisionDialog {...dialog.item} isOpen={dialog.isOpen} onClose={dialog.closeModal} />}
     </>
   );
 }
@@ -91,22 +90,16 @@ function SuspensionList() {
   const { formatDate } = useFormat();
   const suspensionsQuery = useSuspendedPlayers();
   const liftSuspension = useLiftSuspension();
-  if (!suspensionsQuery.data) return <QueryFallback query={suspensionsQuery} />;
   return (
-    <PagedList
+    <RestrictedPlayerList
       query={suspensionsQuery}
-      data={suspensionsQuery.data.pages.flatMap(({ entries }) => entries)}
-      keyExtractor={({ userId }) => userId}
-      renderItem={({ item }) => (
-        <RestrictedPlayerRow
-          player={item}
-          subtitle={t('chat.suspensions.since', { date: formatDate(item.suspendedAt, 'dayMonthYear') })}
-          actionLabel={t('chat.suspensions.lift')}
-          successMessage={t('chat.suspensions.lifted', { pseudo: item.pseudo })}
-          mutation={liftSuspension}
-        />
-      )}
-      ListEmptyComponent={
+      mutation={liftSuspension}
+      actionLabel={t('chat.suspensions.lift')}
+      getSubtitle={({ suspendedAt }) =>
+        t('chat.suspensions.since', { date: formatDate(suspendedAt, 'dayMonthYear') })
+      }
+      getSuccessMessage={(pseudo) => t('chat.suspensions.lifted', { pseudo })}
+      emptyState={
         <EmptyState title={t('chat.suspensions.emptyTitle')} message={t('chat.suspensions.emptyMessage')} />
       }
     />
@@ -117,7 +110,7 @@ export function ReportQueueScreen() {
   const { t } = useTranslation();
   const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>('reports');
   return (
-    <Screen>
+    <Screen label={t('operator.title')}>
       <PageTitle title={t('chat.queue.title')} />
       <SegmentedTabs
         tabs={TABS.map((value) => ({ value, label: t(`chat.queue.tabs.${value}`) }))}
