@@ -84,3 +84,14 @@ test('the countdown follows the server when the phone is a day ahead', async ({ 
 
   await expect(page.getByRole('timer')).toHaveText(/^00:5\d:\d\d$/);
 });
+
+test('leaving with a rider chosen but not saved asks first', async ({ api, openApp }) => {
+  await createRace(api);
+  const page = await openApp(await api.createPlayer('Anna'));
+  await pressButton(page, 'Make my pick');
+  await page.getByRole('radio', { name: 'Jan Novák' }).click();
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('alertdialog')).toContainText('You chose Jan Novák');
+});

@@ -91,7 +91,7 @@ export default function createConfig(): ExpoConfig {
       blockedPermissions: [...UNUSED_ANDROID_PERMISSIONS, ...LAUNCHER_BADGE_PERMISSIONS],
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       '@react-native-community/datetimepicker',
       'expo-apple-authentication',
       'expo-font',

@@ -15,7 +15,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    setupFiles: ['<rootDir>/test/support/libraryMocks.js'],
+    setupFiles: ['<rootDir>/test/support/hermesIntl.js', '<rootDir>/test/support/libraryMocks.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/resetState.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],

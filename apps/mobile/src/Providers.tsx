@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
 import { type Adapters, AdaptersContext } from './device/adapters';
 import { NoticeOverlay } from './features/common/NoticeOverlay';
+import { SheetProvider } from './ui/Sheet';
 
 export function Providers({ adapters, children }: { adapters: Adapters; children: ReactNode }) {
   return (
@@ -15,7 +15,7 @@ export function Providers({ adapters, children }: { adapters: Adapters; children
         <KeyboardProvider>
           <AdaptersContext value={adapters}>
             <QueryClientProvider client={queryClient}>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <SheetProvider>{children}</SheetProvider>
               <NoticeOverlay />
             </QueryClientProvider>
           </AdaptersContext>

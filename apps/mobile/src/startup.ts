@@ -14,7 +14,7 @@ import { fontAssets } from './ui/fontAssets';
 export async function prepareApp({ secureStorage }: Adapters, apiUrl: string): Promise<void> {
   setApiUrl(apiUrl);
   await Promise.all([
-    loadAsync(fontAssets),
+    loadAsync(fontAssets).catch((error: unknown) => console.warn('Loading the fonts failed', error)),
     restoreSession(secureStorage),
     usePendingLinkStore.persist.rehydrate(),
     usePreferencesStore.persist.rehydrate(),

@@ -5,7 +5,7 @@ import type { AppleSignIn } from '@/device/appleSignIn';
 import type { GoogleSignIn } from '@/device/googleSignIn';
 import type { SecureStorage } from '@/device/secureStorage';
 import { i18n } from '@/i18n';
-import { showNotice } from '@/stores/notices';
+import { dismissNotice, showNotice } from '@/stores/notices';
 import { clearSaveQueue, useSaveQueueStore } from '@/stores/saveQueue';
 import { getSession, setSession, useSessionStore } from '@/stores/session';
 import { api, fetchClient } from './client';
@@ -18,6 +18,7 @@ const UNREVOKED_TOKEN_KEY = 'dossard.unrevokedToken';
 
 export function startSession({ token, profile }: Session): void {
   if (useSaveQueueStore.getState().userId !== profile.id) clearSaveQueue();
+  dismissNotice();
   setSession({ token, userId: profile.id, hasPseudo: profile.pseudo !== null });
   storeProfile(profile);
 }

@@ -4,7 +4,7 @@ import { focusManager, onlineManager, useMutation } from '@tanstack/react-query'
 import { useEffect } from 'react';
 import { isSaveStored, type Save } from '@/game/saves';
 import { i18n } from '@/i18n';
-import { showNotice } from '@/stores/notices';
+import { dismissNotice, showNotice } from '@/stores/notices';
 import { dequeueSave, enqueueSave, useSaveQueueStore } from '@/stores/saveQueue';
 import { getServerTime } from '@/stores/serverClock';
 import { getSession } from '@/stores/session';
@@ -48,6 +48,7 @@ function reportRejection(code: ApiErrorCode): SaveOutcome {
 
 async function sendSave(save: Save): Promise<SaveOutcome> {
   const errorCode = await putSave(save).then(() => null, getErrorCode);
+  if (errorCode === 'unauthenticated') showNotice('error', i18n.t('pick.signInToSend'));
   if (errorCode && RETRYABLE_CODES.includes(errorCode)) return 'queued';
   // The save stays queued until the cache shows the server's state. Sending it again is harmless.
   const race = await refreshRace(save.raceId).catch(() => null);
@@ -57,12 +58,14 @@ async function sendSave(save: Save): Promise<SaveOutcome> {
   return reportRejection(errorCode);
 }
 
+/** A save that fails and stays queued does not hold up the others, whose deadlines may be nearer. */
 async function sendQueuedSaves(): Promise<void> {
-  for (;;) {
-    const [save] = useSaveQueueStore.getState().saves;
-    if (!save) return;
+  for (const save of useSaveQueueStore.getState().saves) {
+    if (!onlineManager.isOnline() || !getSession()) return;
+    const isReplaced = !useSaveQueueStore.getState().saves.includes(save);
+    if (isReplaced) continue;
     const outcome = await sendSave(save);
-    if (outcome === 'queued') return;
+    if (outcome === 'queued') continue;
     outcomes.set(save, outcome);
     dequeueSave(save);
   }
@@ -78,6 +81,7 @@ export function flushSaveQueue(): Promise<void> {
 /** A rejection is shown as a notice, since it can arrive on any screen. */
 export async function submitSave(save: Save, deadline: string): Promise<SaveOutcome> {
   if (getServerTime() >= Date.parse(deadline)) return reportRejection('deadline_passed');
+  dismissNotice();
   enqueueSave(getSession()?.userId ?? null, save);
   await flushSaveQueue();
   return outcomes.get(save) ?? 'queued';

@@ -1,5 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
+import { LANGUAGE_TAGS } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useColors } from '@/theme';
 import { FieldButton } from '@/ui/Field';
 import { Row } from '@/ui/Layout';
@@ -23,6 +25,7 @@ function IosDatePicker({ mode, label, value, onChange }: DatePickerProps) {
         mode={mode}
         value={value}
         accessibilityLabel={label}
+        locale={LANGUAGE_TAGS[useFormat().locale]}
         accentColor={useColors().accentText}
         onValueChange={(_event, date) => onChange(date)}
       />

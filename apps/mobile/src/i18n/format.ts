@@ -1,6 +1,7 @@
+import './pluralRules';
 import type { Locale } from '@/api/schema.generated';
 
-const LANGUAGE_TAGS = { en: 'en-GB', fr: 'fr-FR' };
+export const LANGUAGE_TAGS = { en: 'en-GB', fr: 'fr-FR' };
 
 const DATE_STYLES = {
   time: { hour: '2-digit', minute: '2-digit' },
@@ -19,6 +20,7 @@ const NUMBER_FORMATS = {
   fr: new Intl.NumberFormat(LANGUAGE_TAGS.fr, { maximumFractionDigits: 1 }),
 };
 
+const ENGLISH_ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });
 const ENGLISH_ORDINAL_SUFFIXES: Record<string, string> = { one: 'st', two: 'nd', few: 'rd' };
 
 /** French groups digits with U+202F, which only one of the app's fonts has. */
@@ -36,10 +38,7 @@ export function formatSignedNumber(value: number, locale: Locale): string {
 export function formatOrdinal(value: number, locale: Locale, isFeminine = false): string {
   const digits = formatNumber(value, locale);
   if (locale === 'en')
-    return (
-      digits +
-      (ENGLISH_ORDINAL_SUFFIXES[new Intl.PluralRules('en', { type: 'ordinal' }).select(value)] ?? 'th')
-    );
+    return digits + (ENGLISH_ORDINAL_SUFFIXES[ENGLISH_ORDINAL_RULES.select(value)] ?? 'th');
   if (value !== 1) return `${digits}e`;
   return isFeminine ? '1re' : '1er';
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { type ColorName, createThemedStyles, radius, spacing } from '@/theme';
+import { type ColorName, createThemedStyles, MAX_LABEL_SCALE, radius, spacing } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -39,7 +39,13 @@ export function Chip({
       {...props}
     >
       {icon && <Icon name={icon} size={14} color={textColor} />}
-      <Text variant="captionStrong" color={textColor} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color={textColor}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={textColor} />}

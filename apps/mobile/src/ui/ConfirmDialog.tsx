@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createThemedStyles, MOTION_DURATION_MS, radius, spacing } from '@/theme';
@@ -52,35 +53,39 @@ export function ConfirmDialog({
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={1}
       backdropOpacity={0.5}
-      avoidKeyboard
       statusBarTranslucent
     >
-      <ScrollView
-        role="alertdialog"
-        aria-label={title}
-        keyboardShouldPersistTaps="handled"
-        style={styles.dialog}
-        contentContainerStyle={styles.content}
-      >
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text color="textSecondary">{message}</Text>
-        {children}
-        <ErrorText message={error} />
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          isLoading={isLoading}
-          onPress={onConfirm}
-        />
-        <Button label={t('common.cancel')} variant="plain" onPress={onCancel} />
-      </ScrollView>
+      {/* The modal's own `avoidKeyboard` acts on iOS only. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <ScrollView
+          role="alertdialog"
+          aria-label={title}
+          onAccessibilityEscape={onCancel}
+          keyboardShouldPersistTaps="handled"
+          style={styles.dialog}
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+          {children}
+          <ErrorText message={error} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <Button label={t('common.cancel')} variant="plain" onPress={onCancel} />
+        </ScrollView>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  frame: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
   dialog: {
     flexGrow: 0,
     maxHeight: '85%',

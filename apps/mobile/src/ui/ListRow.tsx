@@ -74,7 +74,7 @@ export function MenuRow({
   );
 }
 
-export function RadioMark({ isSelected }: { isSelected: boolean }) {
+function RadioMark({ isSelected }: { isSelected: boolean }) {
   return (
     <Icon
       name={isSelected ? 'check-circle' : 'circle'}

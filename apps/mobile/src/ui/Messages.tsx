@@ -36,7 +36,7 @@ export function Banner({ message, icon = 'info', color = 'info', trailing }: Ban
   const styles = useStyles();
   const colors = useColors();
   return (
-    <Row style={[styles.banner, { borderColor: colors[color] }]}>
+    <Row style={[styles.banner, Boolean(trailing) && styles.withTrailing, { borderColor: colors[color] }]}>
       <Icon name={icon} size={16} color={color} />
       <Text variant="caption" style={styles.bannerText}>
         {message}
@@ -79,12 +79,12 @@ export function EmptyState({ title, message, artwork, children }: EmptyStateProp
 
 const useStyles = createThemedStyles((colors) => ({
   banner: {
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    paddingHorizontal: spacing.md,
     backgroundColor: colors.surface,
     borderWidth: 1,
     borderRadius: radius.control,
   },
+  withTrailing: { paddingRight: spacing.xs },
   bannerText: { flex: 1, paddingVertical: spacing.sm },
   emptyState: { paddingVertical: spacing.xxl },
   artwork: { width: 180, alignSelf: 'center', alignItems: 'center' },

@@ -1,11 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useState } from 'react';
+import { createContext, type ReactNode, type Ref, use, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { spacing, useColors } from '@/theme';
 
 /** Room kept under a focused field for its error and its button. */
 const KEYBOARD_CLEARANCE = 120;
+/** The same room when the button is in a footer. */
+const FOOTER_CLEARANCE = 56;
+
+/** The height of the screen's footer, which covers that much content when it rises with the keyboard. */
+export const FooterHeightContext = createContext(0);
 
 type RefreshHandler = () => Promise<unknown>;
 
@@ -19,16 +24,23 @@ function useRefreshControl(onRefresh: RefreshHandler | undefined) {
     void onRefresh().finally(() => setIsRefreshing(false));
   };
   return (
-    <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} tintColor={colors.textSecondary} />
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.textSecondary}
+      colors={[colors.textPrimary]}
+      progressBackgroundColor={colors.surface}
+    />
   );
 }
 
 /** A screen's scrolling content. It keeps the focused field above the keyboard. */
 export function ScrollContent({ onRefresh, children }: { onRefresh?: RefreshHandler; children: ReactNode }) {
+  const footerHeight = use(FooterHeightContext);
   return (
     <KeyboardAwareScrollView
       tabIndex={0}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={Math.max(KEYBOARD_CLEARANCE, footerHeight + FOOTER_CLEARANCE)}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={styles.content}

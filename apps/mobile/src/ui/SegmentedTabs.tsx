@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SegmentedTabsProps<Value extends string> {
-  tabs: { value: Value; label: string }[];
+  tabs: { value: Value; label: string; accessibilityLabel?: string }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
 }
@@ -17,12 +17,13 @@ export function SegmentedTabs<Value extends string>({
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.tabList}>
-      {tabs.map(({ value, label }) => {
+      {tabs.map(({ value, label, accessibilityLabel }) => {
         const isSelected = value === selectedValue;
         return (
           <Touchable
             key={value}
             role="tab"
+            aria-label={accessibilityLabel}
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
             style={[styles.tab, isSelected && styles.selectedTab]}

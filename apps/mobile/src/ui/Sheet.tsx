@@ -3,12 +3,14 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
+  BottomSheetModalProvider,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { type ColorName, createThemedStyles, radius, spacing } from '@/theme';
 import { LabelRow, PageTitle } from './Labels';
 import { Column } from './Layout';
@@ -16,6 +18,25 @@ import { Column } from './Layout';
 const MAX_HEIGHT_RATIO = 0.88;
 
 export const InSheetContext = createContext(false);
+
+const useOpenSheetCount = create(() => 0);
+
+/** Hosts the sheets. They are plain views, so a screen reader would otherwise reach the screen behind them. */
+export function SheetProvider({ children }: { children: ReactNode }) {
+  const isCovered = useOpenSheetCount((count) => count > 0);
+  return (
+    <BottomSheetModalProvider>
+      <Column
+        fill
+        collapsable={false}
+        accessibilityElementsHidden={isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      >
+        {children}
+      </Column>
+    </BottomSheetModalProvider>
+  );
+}
 
 function Backdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
@@ -74,6 +95,7 @@ export function Sheet({
     if (!isOpen || !modal) return;
     Keyboard.dismiss();
     isOpenRef.current = true;
+    useOpenSheetCount.setState((count) => count + 1);
     modal.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       modal.dismiss();
@@ -82,6 +104,7 @@ export function Sheet({
     return () => {
       subscription.remove();
       isOpenRef.current = false;
+      useOpenSheetCount.setState((count) => count - 1);
       modal.close();
     };
   }, [isOpen]);

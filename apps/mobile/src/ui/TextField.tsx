@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { createThemedStyles, fonts, radius, spacing, useColors } from '@/theme';
 import { IconButton } from './Button';
+import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
-import { Column } from './Layout';
-import { ErrorText } from './Messages';
 import { InSheetContext } from './Sheet';
-import { Text } from './Text';
 
 interface InputFrameProps extends TextInputProps {
   hasError?: boolean;
@@ -43,27 +41,11 @@ function InputFrame({ hasError, leading, trailing, style, onFocus, onBlur, ...pr
   );
 }
 
-interface TextFieldProps extends TextInputProps {
-  label: string;
-  hint?: string;
-  /** Replaces the hint. */
-  error?: string;
-}
-
-export function TextField({ label, hint, error, ...props }: TextFieldProps) {
+export function TextField({ label, hint, error, ...props }: FieldProps & TextInputProps) {
   return (
-    <Column gap="xs">
-      <Text variant="label" color="textSecondary" aria-hidden>
-        {label}
-      </Text>
+    <Field label={label} hint={hint} error={error}>
       <InputFrame aria-label={label} hasError={error !== undefined} {...props} />
-      <ErrorText message={error} />
-      {error === undefined && hint !== undefined && (
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
-      )}
-    </Column>
+    </Field>
   );
 }
 

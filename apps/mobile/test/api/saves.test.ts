@@ -77,6 +77,36 @@ it('keeps a save through a server outage', async () => {
   expect(listQueuedSaves()).toHaveLength(1);
 });
 
+it("sends a stage's save although an earlier one keeps failing", async () => {
+  await submitOffline();
+  await submitOffline({ ...createSave(), stageId: 'stage-2' });
+
+  await flushOnline({
+    [PICK_ROUTE]: respondWithError(500, 'internal_error'),
+    'PUT /stages/stage-2/pick': createPick(),
+  });
+
+  expect(listQueuedSaves()).toMatchObject([{ stageId: 'stage-1' }]);
+});
+
+it('says that a save waits for a new sign-in when the session has expired', async () => {
+  await submitOffline();
+
+  await flushOnline({ [PICK_ROUTE]: respondWithError(401, 'unauthenticated') });
+
+  expect(useNoticeStore.getState().notice.message).toBe(
+    'Your session has ended. Sign in again to send your pick.',
+  );
+});
+
+it('removes the notice of a rejected save at the next save', async () => {
+  await submitOffline(createSave(), START_TIME);
+
+  await submitOffline();
+
+  expect(useNoticeStore.getState().notice).toBeNull();
+});
+
 it('drops and reports a save that arrives after the deadline', async () => {
   await submitOffline();
 

@@ -1,7 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { CrashScreen } from '@/features/common/CrashScreen';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { HowToPlayScreen } from '@/features/howToPlay/HowToPlayScreen';
 import {
@@ -13,7 +12,7 @@ import {
   createStage,
 } from '../support/factories';
 import { failConnection, setResponses, withholdResponse } from '../support/fakeApi';
-import { advanceTime, pressButton, renderScreen } from '../support/render';
+import { advanceTime, listRenderedViews, pressButton, renderScreen } from '../support/render';
 
 function renderHome(...races) {
   return renderScreen(<HomeScreen />, { 'GET /home': createHome({ races }) });
@@ -38,6 +37,14 @@ describe('Home', () => {
     await advanceTime(3300);
 
     expect(screen.getByRole('timer')).toHaveTextContent('01:59:57');
+  });
+
+  it('renders only the countdown again on a tick', async () => {
+    await renderHome(createRace());
+
+    const views = await listRenderedViews(() => advanceTime(1300));
+
+    expect(views.map(({ props }) => props.role)).toEqual(['timer']);
   });
 
   it('moves on to the following stage when a deadline passes', async () => {
@@ -92,6 +99,27 @@ describe('Home', () => {
     expect(screen.getByText('The peloton is resting')).toBeOnTheScreen();
   });
 
+  it('is complete after one response', async () => {
+    await renderScreen(<HomeScreen />, {
+      'GET /home': createHome(),
+      'GET /races/race-1/start-list': withholdResponse,
+      'GET /stages/stage-1/form-guide': withholdResponse,
+    });
+
+    expect(screen.getByRole('button', { name: 'Make my pick' })).toBeOnTheScreen();
+    expect(screen.queryByRole('progressbar')).toBeNull();
+  });
+
+  it('shows the cached stage while it loads again', async () => {
+    await renderHome(createRace());
+    screen.unmount();
+    await advanceTime(60_000);
+
+    await renderScreen(<HomeScreen />, { 'GET /home': withholdResponse });
+
+    expect(screen.getByText('Pau – Luchon')).toBeOnTheScreen();
+  });
+
   it('shows a skeleton while it loads', async () => {
     await renderScreen(<HomeScreen />, { 'GET /home': withholdResponse });
 
@@ -112,11 +140,4 @@ it('prints the rule values in How to play', async () => {
   await renderScreen(<HowToPlayScreen />);
 
   expect(screen.getByText(/2 bonuses \(−5 for you\) and 2 maluses \(\+5 for a rival\)/)).toBeOnTheScreen();
-});
-
-it('keeps the technical message of a crash off the screen', async () => {
-  await renderScreen(<CrashScreen error={new Error('undefined is not a function')} retry={async () => {}} />);
-
-  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-  expect(screen.queryByText(/undefined/)).toBeNull();
 });

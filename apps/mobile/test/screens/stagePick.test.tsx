@@ -1,6 +1,7 @@
-import { describe, expect, it } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { describe, expect, it, jest } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { StagePickScreen } from '@/features/pick/StagePickScreen';
 import {
   createPick,
@@ -11,7 +12,14 @@ import {
   createStartList,
 } from '../support/factories';
 import { failConnection, listRequests, respondWithError, setResponses } from '../support/fakeApi';
-import { advanceTime, pressButton, pressControl, renderScreen, typeText } from '../support/render';
+import {
+  advanceTime,
+  listRenderedViews,
+  pressButton,
+  pressControl,
+  renderScreen,
+  typeText,
+} from '../support/render';
 
 const PICK_ROUTE = 'PUT /stages/stage-1/pick';
 
@@ -36,6 +44,18 @@ describe('start list', () => {
     await typeText('Name, bib or team', 'novak');
 
     expect(screen.getByRole('radio')).toHaveTextContent(/Jan Novák/);
+  });
+
+  it('renders about one screen of rows on a keystroke that matches 184 riders', async () => {
+    const { teams, entries } = createStartList();
+    const peloton = Array.from({ length: 184 }, (_, index) => ({ ...entries[0], riderId: `rider-${index}` }));
+    await renderStagePick(undefined, { 'GET /races/race-1/start-list': { teams, entries: peloton } });
+
+    const views = await listRenderedViews(() => typeText('Name, bib or team', 'm'));
+
+    const rowCount = views.filter(({ props }) => props.role === 'radio').length;
+    expect(rowCount).toBeGreaterThan(0);
+    expect(rowCount).toBeLessThan(30);
   });
 
   it('marks a rider who abandoned, and does not offer him', async () => {
@@ -89,6 +109,17 @@ describe('saving', () => {
     expect(screen.getByText('Deadline passed, pick not saved')).toBeOnTheScreen();
   });
 
+  it('asks before leaving a rider chosen but not saved', async () => {
+    await renderStagePick();
+    await pressControl('radio', /Léo Marchal/);
+    const [isExitBlocked, handleExit] = jest.mocked(usePreventRemove).mock.lastCall;
+
+    act(() => handleExit({ data: { action: { type: 'GO_BACK' } } }));
+
+    expect(isExitBlocked).toBe(true);
+    expect(screen.getByText('You chose Léo Marchal, but haven’t saved that pick.')).toBeOnTheScreen();
+  });
+
   it('offers the next stage without a pick', async () => {
     await renderStagePick([createStage({ pick: createPick() }), createStage({ number: 2 })]);
 
@@ -140,6 +171,14 @@ describe('joker', () => {
 
     expect(screen.getByText('Joker already used')).toBeOnTheScreen();
     expect(screen.queryByText('Move it here')).toBeNull();
+  });
+
+  it('names the prologue as its stage', async () => {
+    await renderStagePick([createStage({ number: 0, jokerUsed: true }), createStage()]);
+
+    await pressButton('Joker');
+
+    expect(screen.getByText(/Your joker is on the prologue/)).toBeOnTheScreen();
   });
 
   it('says that it needs a connection', async () => {

@@ -3,7 +3,7 @@ export const API_URL = 'https://api.dossard.example';
 const responders = new Map();
 
 /** Every request of the current test, as `{ route, query, body }`, where `route` reads "GET /home". */
-export const requests = [];
+const requests = [];
 
 /**
  * Sets the responses of the fake server, by route. A response is a JSON value, undefined for 204, or a

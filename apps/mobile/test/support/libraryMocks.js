@@ -22,6 +22,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
   BottomSheetModal: require('./FakeSheetModal').FakeSheetModal,
+  BottomSheetModalProvider: require('./FakeSheetModal').FakeSheetProvider,
+  useBottomSheetModal: require('./FakeSheetModal').useFakeSheetModal,
 }));
 
 // Nothing has a size in Jest, so FlashList would render no row.
@@ -35,10 +37,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // Screen tests check where a screen navigates to. The browser tests run the real router.
 jest.mock('expo-router', () => ({
   router: Object.fromEntries(
-    ['push', 'replace', 'navigate', 'back', 'dismissTo', 'setParams', 'canGoBack'].map((name) => [
-      name,
-      jest.fn(() => true),
-    ]),
+    [
+      'push',
+      'replace',
+      'navigate',
+      'back',
+      'dismissTo',
+      'dismissAll',
+      'canDismiss',
+      'setParams',
+      'canGoBack',
+    ].map((name) => [name, jest.fn(() => true)]),
   ),
   useIsFocused: () => true,
   usePathname: jest.fn(() => '/'),

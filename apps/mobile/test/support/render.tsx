@@ -36,3 +36,11 @@ export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
 }
+
+/** Returns the native views that `action` mounts or renders again, each of which gets a new props object. */
+export async function listRenderedViews(action) {
+  const listViews = () => screen.root.findAll(({ type }) => typeof type === 'string');
+  const previousProps = new Set(listViews().map(({ props }) => props));
+  await action();
+  return listViews().filter(({ props }) => !previousProps.has(props));
+}

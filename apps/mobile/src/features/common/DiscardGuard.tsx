@@ -35,15 +35,15 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   };
 }
 
-export function DiscardDialog({ guard }: { guard: DiscardGuard }) {
+export function DiscardDialog({ guard, message }: { guard: DiscardGuard; message?: string }) {
   const { t } = useTranslation();
   return (
     <ConfirmDialog
       isDestructive
       isOpen={guard.isAsking}
-      title={t('operator.discard.title')}
-      message={t('operator.discard.message')}
-      confirmLabel={t('operator.discard.confirm')}
+      title={t('common.discard.title')}
+      message={message ?? t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
       onConfirm={guard.confirmExit}
       onCancel={guard.cancelExit}
     />

@@ -1,19 +1,21 @@
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/api/connection';
 import { useSessionStore } from '@/stores/session';
-import { createThemedStyles, MIN_TOUCH_SIZE, spacing, useIsNarrowScreen } from '@/theme';
+import { createThemedStyles, MAX_LABEL_SCALE, MIN_TOUCH_SIZE, spacing, useIsNarrowScreen } from '@/theme';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Layout';
-import { Text } from '@/ui/Text';
+import { FooterHeightContext } from '@/ui/Scrollables';
+import { IsFixedAreaContext, Text } from '@/ui/Text';
 import { goBack } from './navigation';
 
 /** True under the tab bar, which then pads the bottom safe area itself. */
 export const HasTabBarContext = createContext(false);
+const SetFooterHeightContext = createContext((_height: number) => {});
 
 function OfflineBanner() {
   const { t } = useTranslation();
@@ -22,9 +24,9 @@ function OfflineBanner() {
   const isPlayer = useSessionStore(({ session }) => session?.hasPseudo);
   if (isOnline || !isPlayer) return null;
   return (
-    <Row inset role="status" aria-live="polite" style={styles.offlineBanner}>
+    <Row inset role="status" style={styles.offlineBanner}>
       <Icon name="wifi-off" size={14} color="background" />
-      <Text variant="caption" color="background" style={styles.fill}>
+      <Text variant="caption" color="background" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.fill}>
         {t('common.offline')}
       </Text>
     </Row>
@@ -73,23 +75,38 @@ export function Screen({ children, ...headerProps }: ScreenHeaderProps & { child
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = use(HasTabBarContext) ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
       <OfflineBanner />
       <ScreenHeader {...headerProps} />
-      {children}
+      <SetFooterHeightContext value={setFooterHeight}>
+        <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
+      </SetFooterHeightContext>
     </View>
   );
 }
 
-/** The last child of a Screen: its actions, which stay above the keyboard. */
-export function ScreenFooter({ children }: { children: ReactNode }) {
+interface ScreenFooterProps {
+  children: ReactNode;
+  /** For a footer under a searchable list: above the keyboard, it would hide the matches. */
+  staysBehindKeyboard?: boolean;
+}
+
+/** The last child of a Screen: its actions, which rise with the keyboard. */
+export function ScreenFooter({ children, staysBehindKeyboard = false }: ScreenFooterProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const setFooterHeight = use(SetFooterHeightContext);
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <Column inset gap="sm" style={styles.footer}>
-        {children}
+    <KeyboardStickyView enabled={!staysBehindKeyboard} offset={{ opened: insets.bottom }}>
+      <Column
+        inset
+        gap="sm"
+        style={styles.footer}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        <IsFixedAreaContext value={true}>{children}</IsFixedAreaContext>
       </Column>
     </KeyboardStickyView>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRace } from '@/api/races';
 import { useSubmitSave } from '@/api/saves';
 import type { JerseyKey, RaceDetail, Selection, Stage } from '@/api/schema.generated';
+import { DiscardDialog, useDiscardGuard } from '@/features/common/DiscardGuard';
 import { goBack } from '@/features/common/navigation';
 import { FallbackScreen, UnavailableScreen } from '@/features/common/QueryFallback';
 import { Screen, ScreenFooter } from '@/features/common/Screen';
@@ -31,14 +32,17 @@ function JerseyRiderForm({
   const { choices } = getJerseyState(race, useQueuedSaves());
   const [rider, setRider] = useState(choices[jersey]);
   const submitSave = useSubmitSave(firstStage.deadline);
+  const guard = useDiscardGuard(rider !== undefined && rider.id !== choices[jersey]?.id);
 
   function saveRider(selection: Selection) {
     submitSave.mutate(
       { kind: 'jerseys', raceId: race.id, choices: { ...choices, [jersey]: selection } },
       {
         onSuccess(outcome) {
+          if (outcome === 'rejected') return;
           if (outcome === 'saved') playSuccessHaptic();
-          if (outcome !== 'rejected') goBack();
+          guard.allowExit();
+          goBack();
         },
       },
     );
@@ -57,9 +61,10 @@ function JerseyRiderForm({
         onSelect={setRider}
         hasShortlist={false}
       />
-      <ScreenFooter>
+      <ScreenFooter staysBehindKeyboard>
         <SaveButton selection={rider} isSaving={submitSave.isPending} onSave={saveRider} />
       </ScreenFooter>
+      <DiscardDialog guard={guard} message={t('pick.unsaved', { name: rider?.name })} />
     </Screen>
   );
 }

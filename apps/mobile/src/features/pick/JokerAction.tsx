@@ -47,7 +47,10 @@ export function JokerAction({ race, stage }: { race: RaceDetail; stage: Stage })
         onClose={closeSheet}
         label={t('pick.joker.label')}
         title={t(`pick.joker.titles.${status}`)}
-        message={t(`pick.joker.messages.${status}`, { number: stageNumber })}
+        message={t(`pick.joker.messages.${status}`, {
+          number: stageNumber,
+          context: stageNumber === 0 ? 'prologue' : undefined,
+        })}
       >
         <Column inset gap="sm">
           {status === 'spent' ? (

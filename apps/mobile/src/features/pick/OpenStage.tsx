@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubmitSave } from '@/api/saves';
 import type { RaceDetail, Selection, Stage } from '@/api/schema.generated';
+import { DiscardDialog, useDiscardGuard } from '@/features/common/DiscardGuard';
 import { Screen, ScreenFooter } from '@/features/common/Screen';
 import { useRaceText } from '@/features/races/useRaceText';
 import { TokenAction } from '@/features/tokens/TokenAction';
@@ -9,6 +10,7 @@ import { getPickState } from '@/game/saves';
 import { formatStageTowns } from '@/game/stages';
 import { useQueuedSaves } from '@/stores/saveQueue';
 import { getServerTime } from '@/stores/serverClock';
+import { MAX_LABEL_SCALE } from '@/theme';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { Column, Row } from '@/ui/Layout';
 import { SegmentedTabs } from '@/ui/SegmentedTabs';
@@ -27,6 +29,7 @@ export function OpenStage({ race, stage }: { race: RaceDetail; stage: Stage }) {
   const [kind, setKind] = useState(pickState.selection?.kind ?? 'rider');
   const [draft, setDraft] = useState<Selection>();
   const submitSave = useSubmitSave(stage.deadline);
+  const guard = useDiscardGuard(draft !== undefined && draft.id !== pickState.selection?.id);
   const isSettled = !draft && (pickState.status === 'saved' || pickState.status === 'queued');
 
   async function savePick(selection: Selection) {
@@ -48,7 +51,7 @@ export function OpenStage({ race, stage }: { race: RaceDetail; stage: Stage }) {
         <Text role="heading" variant="title">
           {t('pick.title')}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
           {[formatStageTowns(stage), describeTerrain(stage)].filter(Boolean).join(' · ')}
         </Text>
       </Column>
@@ -66,7 +69,7 @@ export function OpenStage({ race, stage }: { race: RaceDetail; stage: Stage }) {
         selectedId={(draft ?? pickState.selection)?.id}
         onSelect={setDraft}
       />
-      <ScreenFooter>
+      <ScreenFooter staysBehindKeyboard>
         {!draft && <IneligibleWarning pickState={pickState} />}
         <Row>
           <JokerAction race={race} stage={stage} />
@@ -83,6 +86,7 @@ export function OpenStage({ race, stage }: { race: RaceDetail; stage: Stage }) {
           />
         )}
       </ScreenFooter>
+      <DiscardDialog guard={guard} message={t('pick.unsaved', { name: draft?.name })} />
     </Screen>
   );
 }

@@ -40,9 +40,15 @@ export function PickSummary({
           <Text variant="bodyStrong">{selection.name}</Text>
           <SaveStatus status={status} />
         </Row>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {selection.kind === 'team' ? t('pick.teamPick') : selection.team.name}
-        </Text>
+        {status === 'queued' && isOpen ? (
+          <Text variant="caption" color="textSecondary">
+            {t('pick.queuedHint')}
+          </Text>
+        ) : (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {selection.kind === 'team' ? t('pick.teamPick') : selection.team.name}
+          </Text>
+        )}
       </Column>
     </Row>
   );

@@ -17,6 +17,11 @@ export const common = {
   unavailable: 'Road closed',
   crashTitle: 'Mechanical problem',
   crashMessage: 'The app hit an unexpected error. Your saved picks are safe.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here isn’t saved yet.',
+    confirm: 'Discard',
+  },
   tabs: {
     home: 'Home',
     races: 'Races',

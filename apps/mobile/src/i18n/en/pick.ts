@@ -34,6 +34,9 @@ export const pick = {
   cancelledTitle: 'Stage cancelled',
   cancelledMessage: 'It scores nothing for anyone. Jokers and tokens played on it were returned.',
   deadlinePassed: 'Deadline passed, pick not saved',
+  signInToSend: 'Your session has ended. Sign in again to send your pick.',
+  queuedHint: 'Open Dossard online before picks close.',
+  unsaved: 'You chose {{name}}, but haven’t saved that pick.',
   joker: {
     name: 'Joker',
     label: 'Joker · one per race',
@@ -49,7 +52,9 @@ export const pick = {
         'This stage will cost you 0 points in every ranking. You can move the joker until picks close.',
       onThisStage: 'This stage will cost you 0 points. You can take the joker back until picks close.',
       movable: 'Your joker is on stage {{number}}. If you move it here, that stage counts again.',
+      movable_prologue: 'Your joker is on the prologue. If you move it here, the prologue counts again.',
       spent: 'You played it on stage {{number}}, which is closed. You get a new one for the next race.',
+      spent_prologue: 'You played it on the prologue, which is closed. You get a new one for the next race.',
     },
     actions: {
       available: 'Play my joker',

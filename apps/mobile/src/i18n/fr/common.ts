@@ -17,6 +17,11 @@ export const common = {
   unavailable: 'Route barrée',
   crashTitle: 'Incident mécanique',
   crashMessage: 'L’appli a rencontré une erreur inattendue. Tes pronos enregistrés sont intacts.',
+  discard: {
+    title: 'Quitter sans enregistrer ?',
+    message: 'Ce que tu as saisi ici n’est pas encore enregistré.',
+    confirm: 'Quitter',
+  },
   tabs: {
     home: 'Accueil',
     races: 'Courses',

@@ -34,6 +34,9 @@ export const pick = {
   cancelledTitle: 'Étape annulée',
   cancelledMessage: 'Elle ne compte pour personne. Les jokers et jetons joués ont été rendus.',
   deadlinePassed: 'Délai dépassé, prono non enregistré',
+  signInToSend: 'Ta session a expiré. Reconnecte-toi pour envoyer ton prono.',
+  queuedHint: 'Ouvre Dossard en ligne avant la clôture.',
+  unsaved: 'Tu as choisi {{name}}, sans valider ce prono.',
   joker: {
     name: 'Joker',
     label: 'Joker · un par course',
@@ -49,8 +52,12 @@ export const pick = {
         'Cette étape te coûtera 0 point dans tous les classements. Tu peux déplacer le joker jusqu’à la clôture.',
       onThisStage: 'Cette étape te coûtera 0 point. Tu peux reprendre le joker jusqu’à la clôture.',
       movable: 'Ton joker est sur l’étape {{number}}. Si tu le déplaces ici, elle comptera de nouveau.',
+      movable_prologue:
+        'Ton joker est sur le prologue. Si tu le déplaces ici, le prologue comptera de nouveau.',
       spent:
         'Tu l’as joué sur l’étape {{number}}, qui est close. Tu en auras un nouveau à la prochaine course.',
+      spent_prologue:
+        'Tu l’as joué sur le prologue, qui est clos. Tu en auras un nouveau à la prochaine course.',
     },
     actions: {
       available: 'Jouer mon joker',
