@@ -9,6 +9,9 @@ import type { paths } from './schema.generated';
 /** Increment it when a persisted response changes shape: the older cache is then discarded. */
 const CACHE_FORMAT_VERSION = 1;
 
+/** Each start renews a restored query's time in memory, so past races would otherwise pile up. */
+const MAX_QUERY_AGE_MS = 30 * 24 * 3_600_000;
+
 /** Long lists are left out: Android cannot read back an AsyncStorage value over 2 MB. */
 const PERSISTED_PATHS: (keyof paths)[] = [
   '/me',
@@ -30,6 +33,10 @@ function isPersisted({ queryKey, state }: Pick<Query, 'queryKey' | 'state'>): bo
   return state.data !== undefined && PERSISTED_PATHS.some((path) => path === queryKey[1]);
 }
 
+function shouldDehydrateQuery(query: Pick<Query, 'queryKey' | 'state'>): boolean {
+  return isPersisted(query) && Date.now() - query.state.dataUpdatedAt < MAX_QUERY_AGE_MS;
+}
+
 function getPersistOptions() {
   return { queryClient, persister, buster: `${CACHE_FORMAT_VERSION}:${getSession()?.userId}` };
 }
@@ -40,11 +47,13 @@ export async function persistQueryCache(): Promise<() => void> {
     console.warn('The stored query cache is unreadable and was discarded', error);
   });
   await queryClient.invalidateQueries();
-  return queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if ((type !== 'updated' && type !== 'removed') || !isPersisted(query)) return;
+  return queryClient.getQueryCache().subscribe((event) => {
+    const hasDataChanged =
+      event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+    if (!hasDataChanged || !isPersisted(event.query)) return;
     void persistQueryClientSave({
       ...getPersistOptions(),
-      dehydrateOptions: { shouldDehydrateQuery: isPersisted },
+      dehydrateOptions: { shouldDehydrateQuery },
     });
   });
 }

@@ -26,9 +26,10 @@ export function monitorConnection(): () => void {
     if (isConnected === false) onlineManager.setOnline(false);
     else probeIfOffline();
   });
-  const appStateSubscription = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    probeIfOffline();
+  });
   const probeTimer = setInterval(probeIfOffline, PROBE_INTERVAL_MS);
   return () => {
     unsubscribeFromNetwork();

@@ -4,7 +4,8 @@ import { isSaveStored, type Save } from '@/game/saves';
 import { useSaveQueueStore } from '@/stores/saveQueue';
 import { api, fetchClient } from './client';
 import { queryClient } from './queryClient';
-import type { NotificationPreferences, RaceDetail } from './schema.generated';
+import { getCachedRace } from './races';
+import type { NotificationPreferences } from './schema.generated';
 
 /** Each response holds all the preferences, so the changes share a scope and are sent in order. */
 const PREFERENCE_MUTATION_OPTIONS = {
@@ -48,8 +49,7 @@ export function keepDeviceRegistered(notifications: Notifications): () => void {
 }
 
 function isConfirmed(save: Save): boolean {
-  const { queryKey } = api.queryOptions('get', '/races/{id}', { params: { path: { id: save.raceId } } });
-  const race = queryClient.getQueryData<RaceDetail>(queryKey);
+  const race = getCachedRace(save.raceId);
   return race !== undefined && isSaveStored(save, race);
 }
 

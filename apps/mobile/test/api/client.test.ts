@@ -7,7 +7,7 @@ import { api, fetchClient } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { getServerTime } from '@/stores/serverClock';
 import { getSession, setSession } from '@/stores/session';
-import { createProfile } from '../support/factories';
+import { createHome, createProfile } from '../support/factories';
 import { failConnection, respondWithError, setResponses, withholdResponse } from '../support/fakeApi';
 
 describe('client', () => {
@@ -113,6 +113,17 @@ describe('persisted cache', () => {
     await restartAs('user-1');
 
     expect(queryClient.getQueryData(profileOptions.queryKey)).toMatchObject({ pseudo: 'Lucie_R' });
+  });
+
+  it('drops data that is 30 days old', async () => {
+    await storeProfileOnDevice();
+    const { queryKey } = api.queryOptions('get', '/home');
+    queryClient.setQueryData(queryKey, createHome(), { updatedAt: Date.now() - 30 * 24 * 3_600_000 });
+    await jest.advanceTimersByTimeAsync(PERSIST_DELAY_MS);
+
+    await restartAs('user-1');
+
+    expect(queryClient.getQueryData(queryKey)).toBeUndefined();
   });
 
   it('is erased from the device on sign-out', async () => {

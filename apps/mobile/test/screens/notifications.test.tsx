@@ -3,10 +3,11 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { submitSave } from '@/api/saves';
+import { HomeScreen } from '@/features/home/HomeScreen';
 import { PermissionBanner } from '@/features/notifications/PermissionBanner';
 import { PermissionPrompt } from '@/features/notifications/PermissionPrompt';
 import { useNotifications } from '@/features/notifications/useNotifications';
-import { createPick, createRace, createRider, createStage } from '../support/factories';
+import { createHome, createPick, createRace, createRider, createStage } from '../support/factories';
 import { createFakeNotifications } from '../support/fakeAdapters';
 import { listRequests, respondWithError, setResponses } from '../support/fakeApi';
 import { advanceTime, pressButton, renderScreen } from '../support/render';
@@ -169,6 +170,32 @@ describe('receiving', () => {
     await advanceTime();
 
     expect(router.navigate.mock.calls).toEqual(expected);
+  });
+
+  it('closes an open sheet on a tap', async () => {
+    const { subscribeToTaps } = await renderNotifications({ permission: 'requestable' });
+    await savePick();
+    const [handleTap] = subscribeToTaps.mock.lastCall;
+
+    act(() => handleTap('/leagues/league-2?tab=chat'));
+
+    expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+  });
+
+  it("refreshes the screen when a race's notification arrives in the foreground", async () => {
+    const { notifications } = await renderScreen(
+      <>
+        <NotificationHost />
+        <HomeScreen />
+      </>,
+      { [TOKEN_ROUTE]: undefined, 'GET /home': createHome() },
+    );
+    const [handleArrival] = notifications.setForegroundFilter.mock.lastCall;
+
+    handleArrival('/races/race-1/stages/stage-1/result');
+    await advanceTime();
+
+    expect(listRequests('GET /home')).toHaveLength(2);
   });
 
   it('hides only the notifications of the chat that is on screen', async () => {

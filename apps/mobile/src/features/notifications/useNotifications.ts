@@ -1,18 +1,17 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { keepDeviceRegistered } from '@/api/notifications';
-import { queryClient } from '@/api/queryClient';
+import { invalidateRaces } from '@/api/races';
 import { useAdapters } from '@/device/adapters';
-import { NOTIFICATION_CATEGORIES } from '@/game/notifications';
 import { isAppPath, isRouteOnScreen } from '@/game/links';
+import { NOTIFICATION_CATEGORIES } from '@/game/notifications';
 import { useNotificationPermission } from './permission';
 
-function openTappedRoute(route: unknown): void {
-  if (!isAppPath(route)) return;
-  // The notification reports a change that the cache may not hold yet.
-  void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
-  router.navigate(route);
+/** A race's notification reports a change that the cache may not hold yet. The chat has its socket for that. */
+function invalidateSubject(route: string): void {
+  if (route.startsWith('/races/')) void invalidateRaces();
 }
 
 /** Receives the signed-in player's notifications. */
@@ -20,6 +19,7 @@ export function useNotifications(): void {
   const { t } = useTranslation();
   const { notifications } = useAdapters();
   const { permission } = useNotificationPermission();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   const pathname = usePathname();
   const params = useGlobalSearchParams();
 
@@ -33,13 +33,24 @@ export function useNotifications(): void {
     if (permission === 'granted') return keepDeviceRegistered(notifications);
   }, [notifications, permission]);
 
-  useEffect(() => notifications.subscribeToTaps(openTappedRoute), [notifications]);
+  useEffect(
+    () =>
+      notifications.subscribeToTaps((route) => {
+        if (!isAppPath(route)) return;
+        invalidateSubject(route);
+        dismissSheets();
+        router.navigate(route);
+      }),
+    [notifications, dismissSheets],
+  );
 
   useEffect(
     () =>
-      notifications.setForegroundFilter(
-        (route) => !isAppPath(route) || !isRouteOnScreen(route, pathname, params),
-      ),
+      notifications.setForegroundFilter((route) => {
+        if (!isAppPath(route)) return true;
+        invalidateSubject(route);
+        return !isRouteOnScreen(route, pathname, params);
+      }),
     [notifications, pathname, params],
   );
 }

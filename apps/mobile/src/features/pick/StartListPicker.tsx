@@ -3,17 +3,11 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { refetchActiveQueries } from '@/api/queryClient';
-import { useStartList } from '@/api/races';
+import { useTeamOptions } from '@/api/races';
 import type { Selection, Stage } from '@/api/schema.generated';
 import { useFormGuide } from '@/api/statistics';
 import { QueryFallback } from '@/features/common/QueryFallback';
-import {
-  getItemKey,
-  groupByTeam,
-  listShortlistItems,
-  type PickerItem,
-  searchStartList,
-} from '@/game/startList';
+import { getItemKey, listShortlistItems, type PickerItem, searchStartList } from '@/game/startList';
 import { spacing } from '@/theme';
 import { Button } from '@/ui/Button';
 import { playSelectionHaptic } from '@/ui/haptics';
@@ -45,8 +39,8 @@ export function StartListPicker({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const listRef = useRef<FlashListRef<PickerItem>>(null);
-  const startListQuery = useStartList(stage.raceId);
-  const teams = startListQuery.data && groupByTeam(startListQuery.data);
+  const teamsQuery = useTeamOptions(stage.raceId);
+  const teams = teamsQuery.data;
   // Optional: the list neither waits for the form guide nor reports its failure.
   const formGuide = useFormGuide(stage.id).data;
   const placingsByRider = formGuide?.placingsByRider ?? {};
@@ -107,7 +101,7 @@ export function StartListPicker({
           }
         />
       ) : (
-        <QueryFallback query={startListQuery} />
+        <QueryFallback query={teamsQuery} />
       )}
     </Column>
   );
