@@ -1,6 +1,14 @@
 import { disconnectFromApi, openTab, pressButton } from '../support/pages.ts';
 import { test } from './fixtures.ts';
 
+/** Answers GET `path` with `changeBody` applied to the real response. */
+function changeResponse(page, api, path, changeBody) {
+  return page.route(`${api.url}${path}`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: changeBody(await response.json()) });
+  });
+}
+
 test('tabs', async ({ demo, openApp, captureScreen, texts }) => {
   const page = await openApp(demo.player);
   await captureScreen(page, 'home');
@@ -21,6 +29,10 @@ test('stage pick', async ({ api, demo: { player, race }, openApp, captureScreen,
   await page.getByRole('searchbox').fill('visma');
   await page.getByRole('radio').first().click();
   await captureScreen(page, 'pick-search');
+  await pressButton(page, texts.common.back);
+  await captureScreen(page, 'pick-unsaved');
+  await pressButton(page, texts.common.cancel);
+  await page.getByRole('alertdialog').waitFor({ state: 'detached' });
   await disconnectFromApi(page, api);
   await page.getByRole('button').last().click();
   await page.getByText(texts.pick.statuses.queued).last().waitFor();
@@ -52,6 +64,72 @@ test('jerseys', async ({ demo: { player, races }, openApp, captureScreen }) => {
     );
     await captureScreen(await openApp(player, `/races/${race.id}/jerseys`), `jerseys-${status}`);
     await captureScreen(await openApp(player, `/races/${race.id}/jerseys/kom`), `jersey-rider-${status}`);
+  }
+});
+
+test('cancelled stage', async ({ api, demo: { player, race }, openApp, captureScreen, texts }) => {
+  const { id } = race.stages.findLast(({ status }) => status === 'scored');
+  const page = await openApp(player, '/how-to-play');
+  await changeResponse(page, api, '/home', (home) => ({ ...home, races: [] }));
+  await changeResponse(page, api, `/races/${race.id}`, () => ({
+    ...race,
+    stages: race.stages.map((stage) =>
+      stage.id === id ? { ...stage, status: 'cancelled', playerPoints: null } : stage,
+    ),
+  }));
+  await page.goto(`/races/${race.id}`);
+  await captureScreen(page, 'race-detail-cancelled');
+  await page.getByRole('button', { name: texts.races.cancelled }).click();
+  await captureScreen(page, 'pick-cancelled');
+});
+
+test('empty calendar', async ({ api, demo, openApp, captureScreen, texts }) => {
+  const page = await openApp(demo.player, '/how-to-play');
+  await changeResponse(page, api, '/home', () => ({ races: [], leagues: [] }));
+  await changeResponse(page, api, '/races', () => ({ races: [], currentRaceId: null }));
+  await page.goto('/');
+  for (const tab of ['home', 'races', 'ranking', 'profile']) {
+    await openTab(page, texts.common.tabs[tab]);
+    await captureScreen(page, `${tab}-empty`);
+  }
+});
+
+test('upcoming races only', async ({ api, demo: { player, races }, openApp, captureScreen }) => {
+  const upcomingRaces = await Promise.all(
+    races
+      .filter(({ status }) => status === 'upcoming')
+      .map(({ id }) => player.callApi('GET', `/races/${id}`)),
+  );
+  const page = await openApp(player, '/how-to-play');
+  await changeResponse(page, api, '/home', () => ({ races: upcomingRaces, leagues: [] }));
+  await page.goto('/');
+  await captureScreen(page, 'home-upcoming');
+});
+
+test('long pseudos and a million players', async ({ api, demo, openApp, captureScreen, texts }) => {
+  const pseudo = 'Maximilienne_Ventoux';
+  const ownEntry = { ...demo.race.ownEntry, pseudo, rank: 1_000_000, totalPoints: 1130, movement: -254_310 };
+  const page = await openApp(demo.player, '/how-to-play');
+  await changeResponse(page, api, '/home', (home) => ({ ...home, races: [{ ...demo.race, ownEntry }] }));
+  await changeResponse(page, api, '/me', (profile) => ({ ...profile, pseudo }));
+  await changeResponse(page, api, '/races/*/statistics', (statistics) => ({
+    ...statistics,
+    ownEntry,
+    playerCount: 1_000_000,
+  }));
+  await changeResponse(page, api, '/rankings*', (ranking) => ({
+    ...ranking,
+    entries: ranking.entries
+      .filter(({ userId }) => userId !== ownEntry.userId)
+      .map((entry) => ({ ...entry, pseudo, movement: entry.movement * 1111 })),
+    ownEntry,
+    playerCount: 1_000_000,
+  }));
+  await page.goto('/');
+  await page.getByText(texts.home.rank, { exact: true }).scrollIntoViewIfNeeded();
+  for (const tab of ['home', 'ranking', 'profile']) {
+    await openTab(page, texts.common.tabs[tab]);
+    await captureScreen(page, `${tab}-long`);
   }
 });
 

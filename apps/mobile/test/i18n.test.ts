@@ -49,6 +49,7 @@ it('formats a calendar date in French', () => {
 it.each([
   ['SI', 'fr', 'Slovénie'],
   ['US', 'en', 'United States'],
+  ['GB', 'en', 'Great Britain'],
   ['ZZ', 'en', 'ZZ'],
 ])('names the country %s in %s as %s', (countryCode, locale, expected) => {
   expect(getCountryName(countryCode, locale)).toBe(expected);

@@ -7,8 +7,8 @@ const NAMES: Record<Locale, Record<string, string | string[]>> = {
   fr: french.countries,
 };
 
-/** Returns a country's everyday name. Where the data lists several, the first is the formal one. */
+/** Returns a country's everyday name: the shortest of its names that is not an abbreviation. */
 export function getCountryName(countryCode: string, locale: Locale): string {
-  const [formalName, everydayName] = [NAMES[locale][countryCode] ?? []].flat();
-  return everydayName ?? formalName ?? countryCode;
+  const names = [NAMES[locale][countryCode] ?? []].flat().filter((name) => name !== name.toUpperCase());
+  return names.sort((a, b) => a.length - b.length)[0] ?? countryCode;
 }

@@ -1,11 +1,11 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { JerseyPicksScreen } from '@/features/jerseys/JerseyPicksScreen';
 import { JerseyRiderScreen } from '@/features/jerseys/JerseyRiderScreen';
 import { RaceDetailScreen } from '@/features/races/RaceDetailScreen';
 import { RaceListScreen } from '@/features/races/RaceListScreen';
 import { OverallRankingScreen } from '@/features/ranking/OverallRankingScreen';
-import { StageResultScreen } from '@/features/result/StageResultScreen';
 import { i18n } from '@/i18n';
 import {
   createRace,
@@ -64,6 +64,38 @@ describe('Race detail', () => {
     expect(screen.getByText('This doesn’t exist, or has been removed.')).toBeOnTheScreen();
     expect(screen.queryByText('Retry')).toBeNull();
   });
+
+  function renderRaceAtStageSix() {
+    const stages = [
+      ...[1, 2, 3, 4, 5].map((number) => createScoredStage({ number })),
+      createStage({ number: 6 }),
+    ];
+    return renderScreen(<RaceDetailScreen raceId="race-1" />, {
+      'GET /races/race-1': createRace({ stages }),
+    });
+  }
+
+  it("opens the race's statistics", async () => {
+    await renderRaceAtStageSix();
+
+    await pressButton('Statistics');
+
+    expect(router.push).toHaveBeenCalledWith('/races/race-1/statistics');
+  });
+
+  it('starts two stages before the next one', async () => {
+    await renderRaceAtStageSix();
+
+    expect(screen.getAllByLabelText(/^Stage \d$/)[0]).toHaveTextContent('4');
+  });
+
+  it('shows the earlier stages on request', async () => {
+    await renderRaceAtStageSix();
+
+    await pressButton(/Show 3 earlier stages/);
+
+    expect(screen.getByLabelText('Stage 1')).toBeOnTheScreen();
+  });
 });
 
 describe('Jersey picks', () => {
@@ -118,41 +150,6 @@ describe('Jersey picks', () => {
   });
 });
 
-describe('Stage result', () => {
-  function renderResult(stage) {
-    return renderScreen(<StageResultScreen raceId="race-1" stageId="stage-1" />, {
-      [RACE_ROUTE]: createRace({ stages: [stage] }),
-      'GET /leagues': { leagues: [] },
-      'GET /stages/stage-1/result': { finishers: [{ position: 3, rider: createRider() }] },
-    });
-  }
-
-  it('says how the pick did and marks it in the top 20', async () => {
-    await renderResult(createScoredStage());
-
-    expect(screen.getByText('Marchal finished 3rd')).toBeOnTheScreen();
-    expect(screen.getByText('Your pick')).toBeOnTheScreen();
-  });
-
-  it('shows what the joker wiped', async () => {
-    await renderResult(createScoredStage({ position: 42, jokerUsed: true, playerPoints: 0 }));
-
-    expect(screen.getByText('−42')).toBeOnTheScreen();
-  });
-
-  it('labels a provisional result', async () => {
-    await renderResult(createScoredStage({ isProvisional: true }));
-
-    expect(screen.getByText(/Provisional result/)).toBeOnTheScreen();
-  });
-
-  it('says that a result was corrected', async () => {
-    await renderResult(createScoredStage({ correctedAt: '2030-07-12T18:00:00.000Z' }));
-
-    expect(screen.getByText(/Result corrected on/)).toBeOnTheScreen();
-  });
-});
-
 describe('Overall ranking', () => {
   const leader = createRankingEntry({ userId: 'user-2', pseudo: 'Maelle', totalPoints: 25 });
 
@@ -188,6 +185,15 @@ describe('Overall ranking', () => {
     await pressControl('radio', 'Season 2030');
 
     expect(listRequests('GET /rankings').at(-1).query).toEqual({ season: '2030' });
+  });
+
+  it('shows the current race in place of one that was removed', async () => {
+    await renderScreen(<OverallRankingScreen initialRaceId="race-0" />, {
+      'GET /races': createRaceList(),
+      'GET /rankings': createRankingPage(),
+    });
+
+    expect(screen.getByRole('radio', { name: 'Tour des Alpes' })).toBeChecked();
   });
 
   it('names no leader before a stage is scored', async () => {

@@ -155,12 +155,12 @@ describe('account deletion', () => {
   });
 
   it('stays signed in and shows the error when it fails', async () => {
-    await renderSettings({ 'DELETE /account': failConnection });
+    await renderSettings({ 'DELETE /account': respondWithError(500, 'internal_error') });
 
     await pressButton('Delete my account');
     await pressButton('Delete for good');
 
-    expect(screen.getByText(/Can’t reach Dossard/)).toBeOnTheScreen();
+    expect(screen.getByText(/Something went wrong on our side/)).toBeOnTheScreen();
     expect(getSession()).not.toBeNull();
   });
 });

@@ -125,7 +125,7 @@ const useStyles = createThemedStyles((colors) => ({
   languages: { flexDirection: 'row', marginRight: spacing.md },
   heading: { paddingVertical: spacing.md },
   invite: { paddingBottom: spacing.lg },
-  footnote: { paddingTop: spacing.lg },
+  footnote: { paddingTop: spacing.lg, paddingHorizontal: spacing.page },
   links: { rowGap: 0 },
   artwork: {
     marginBottom: spacing.xl,

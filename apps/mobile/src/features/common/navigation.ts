@@ -8,12 +8,16 @@ export function goBack(): void {
 }
 
 export function openRace(raceId: string): void {
+  // From a screen above the tabs, navigating would stack a second tab bar on it.
+  if (router.canDismiss()) router.dismissAll();
   router.navigate(`/races/${raceId}`, { withAnchor: true });
 }
 
+export function getStagePath({ id, raceId }: Pick<Stage, 'id' | 'raceId'>, screen: 'pick' | 'result') {
+  return `/races/${raceId}/stages/${id}/${screen}` as const;
+}
+
 /** Opens a scored stage's result, and any other stage's pick. */
-export function openStage({ id, raceId, status }: Pick<Stage, 'id' | 'raceId' | 'status'>): void {
-  router.push(
-    status === 'scored' ? `/races/${raceId}/stages/${id}/result` : `/races/${raceId}/stages/${id}/pick`,
-  );
+export function openStage(stage: Pick<Stage, 'id' | 'raceId' | 'status'>): void {
+  router.push(getStagePath(stage, stage.status === 'scored' ? 'result' : 'pick'));
 }

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { refetchActiveQueries } from '@/api/queryClient';
 import type { Stage } from '@/api/schema.generated';
+import { getStagePath } from '@/features/common/navigation';
 import { Screen } from '@/features/common/Screen';
 import { useRaceText } from '@/features/races/useRaceText';
 import { StageStatistics } from '@/features/statistics/StageStatistics';
@@ -29,23 +31,20 @@ function StageCard({ stage }: { stage: Stage }) {
       <StageProfile type={stage.type} stageNumber={stage.number} height={72} />
       {stage.status !== 'cancelled' && <PickSummary pickState={pickState} isOpen={false} />}
       {stage.status === 'scored' && (
-        <Button
-          label={t('pick.seeResult')}
-          onPress={() => router.replace(`/races/${stage.raceId}/stages/${stage.id}/result`)}
-        />
+        <Button label={t('pick.seeResult')} onPress={() => router.replace(getStagePath(stage, 'result'))} />
       )}
     </Card>
   );
 }
 
 /** Stage pick after the deadline: read-only, with the picks of the player's leagues. */
-export function ClosedStage({ stage, onRefresh }: { stage: Stage; onRefresh: () => Promise<unknown> }) {
+export function ClosedStage({ stage }: { stage: Stage }) {
   const { t } = useTranslation();
   const { getStageHeading } = useRaceText();
   return (
     <Screen label={getStageHeading(stage)}>
       {stage.status === 'cancelled' ? (
-        <ScrollContent onRefresh={onRefresh}>
+        <ScrollContent onRefresh={refetchActiveQueries}>
           <PageTitle title={t('pick.cancelledTitle')} subtitle={t('pick.cancelledMessage')} />
           <StageCard stage={stage} />
         </ScrollContent>

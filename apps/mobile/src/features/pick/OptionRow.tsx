@@ -41,7 +41,7 @@ export function OptionRow({
   function describeOption(): string {
     if (option.kind === 'team') {
       const count = option.riders.filter((rider) => isEligible(rider.selection, stageNumber)).length;
-      return `${selection.team.code} · ${t('pick.riderCount', { count })}`;
+      return t('pick.riderCount', { count });
     }
     if (option.contender) return describeRecord(option.contender);
     return describeAffiliation(selection.team.code, option.nationality);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { RaceDetail, Stage } from '@/api/schema.generated';
-import { goBack } from '@/features/common/navigation';
+import { getStagePath, goBack } from '@/features/common/navigation';
 import { useRaceText } from '@/features/races/useRaceText';
 import { findNextUnpickedStage, getPickState } from '@/game/saves';
 import { useQueuedSaves } from '@/stores/saveQueue';
@@ -33,7 +33,7 @@ export function PickConfirmation({ race, stage }: { race: RaceDetail; stage: Sta
       {nextStage ? (
         <Button
           label={t('pick.next', { stage: getStageName(nextStage.number) })}
-          onPress={() => router.replace(`/races/${race.id}/stages/${nextStage.id}/pick`)}
+          onPress={() => router.replace(getStagePath(nextStage, 'pick'))}
         />
       ) : (
         <Button label={t('common.done')} onPress={goBack} />

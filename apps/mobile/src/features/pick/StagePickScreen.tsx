@@ -1,4 +1,3 @@
-import { refetchActiveQueries } from '@/api/queryClient';
 import { useRace } from '@/api/races';
 import { FallbackScreen, UnavailableScreen } from '@/features/common/QueryFallback';
 import { isStageOpen } from '@/game/stages';
@@ -15,5 +14,5 @@ export function StagePickScreen({ raceId, stageId }: { raceId: string; stageId: 
   const stage = race.stages.find(({ id }) => id === stageId);
   if (!stage) return <UnavailableScreen />;
   if (isStageOpen(stage, time)) return <OpenStage key={stageId} race={race} stage={stage} />;
-  return <ClosedStage stage={stage} onRefresh={refetchActiveQueries} />;
+  return <ClosedStage stage={stage} />;
 }

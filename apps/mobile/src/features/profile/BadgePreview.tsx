@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBadges } from '@/api/badges';
 import { BadgeGrid } from '@/features/badges/BadgeGrid';
-import { SectionFallback } from '@/features/statistics/SectionFallback';
+import { SectionFallback } from '@/features/common/SectionFallback';
 import { selectPreviewBadges, splitBadges } from '@/game/badges';
 import { Icon } from '@/ui/Icon';
 import { SectionHeader, StatusLabel } from '@/ui/Labels';

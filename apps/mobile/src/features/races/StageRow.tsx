@@ -4,13 +4,12 @@ import { openStage } from '@/features/common/navigation';
 import { getPickState } from '@/game/saves';
 import { useFormat } from '@/i18n/useFormat';
 import { useQueuedSaves } from '@/stores/saveQueue';
-import { createThemedStyles, spacing } from '@/theme';
 import { StatusLabel } from '@/ui/Labels';
 import { Column, Row } from '@/ui/Layout';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
-import { StageThumbnail } from './StageThumbnail';
-import { useRaceText } from './useRaceText';
+import { StageSummary } from './StageSummary';
+import { StageValue } from './StageValue';
 
 interface StageRowProps {
   stage: Stage;
@@ -41,20 +40,15 @@ function PickCaption({ stage, isOpen }: Omit<StageRowProps, 'isNext'>) {
 function StageOutcome({ stage, isOpen, isNext }: StageRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const styles = useStyles();
   const { playerPoints, deadline } = stage;
 
   if (playerPoints !== null) {
-    const isExactWinner = stage.pick?.basePoints === 1;
     return (
-      <Text
-        variant="number"
-        aria-label={t('common.points', { count: playerPoints })}
-        color={isExactWinner ? 'textOnAccent' : 'textPrimary'}
-        style={isExactWinner && styles.exactWinner}
-      >
-        {playerPoints}
-      </Text>
+      <StageValue
+        value={String(playerPoints)}
+        label={t('common.points', { count: playerPoints })}
+        isWin={stage.pick?.basePoints === 1}
+      />
     );
   }
   if (stage.status === 'cancelled') return <StatusLabel label={t('races.cancelled')} />;
@@ -79,27 +73,15 @@ function StageOutcome({ stage, isOpen, isNext }: StageRowProps) {
 
 export function StageRow({ stage, isOpen, isNext }: StageRowProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const { getStageTitle, describeTerrain } = useRaceText();
-  const details = `${formatDate(stage.date, 'weekdayDay')} · ${describeTerrain(stage)}`;
   return (
     <ListRow isHighlighted={isNext} onPress={() => openStage(stage)}>
-      <StageThumbnail stage={stage} />
-      <Column fill>
-        <Text variant="subheading">{getStageTitle(stage)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {details}
-        </Text>
+      <StageSummary stage={stage} dateStyle="weekdayDay">
         <Row wrap>
           {stage.status !== 'cancelled' && <PickCaption stage={stage} isOpen={isOpen} />}
           {stage.jokerUsed && <StatusLabel icon="star" color="accentText" label={t('pick.joker.name')} />}
         </Row>
-      </Column>
+      </StageSummary>
       <StageOutcome stage={stage} isOpen={isOpen} isNext={isNext} />
     </ListRow>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  exactWinner: { paddingHorizontal: spacing.sm, paddingVertical: 2, backgroundColor: colors.accent },
-}));

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/useFormat';
 import { Icon } from '@/ui/Icon';
 import { Reveal } from '@/ui/Reveal';
 import { Text } from '@/ui/Text';
-import { StyleSheet, View } from 'react-native';
 
 /** Returns "up 3 places", or an empty string for no movement. */
 export function useMovementText(movement: number): string {

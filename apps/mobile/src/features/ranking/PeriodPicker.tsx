@@ -22,7 +22,8 @@ export interface PeriodChoice {
 export function usePeriodChoice(initialRaceId?: string): PeriodChoice | undefined {
   const { data } = useRaces();
   const [{ raceId, isSeason }, setChoice] = useState({ raceId: initialRaceId, isSeason: false });
-  const race = data?.races.find(({ id }) => id === (raceId ?? data.currentRaceId));
+  const race =
+    data?.races.find(({ id }) => id === raceId) ?? data?.races.find(({ id }) => id === data.currentRaceId);
   if (!race) return undefined;
   return {
     race,

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { LeagueStageResult, Stage } from '@/api/schema.generated';
+import { getStagePath } from '@/features/common/navigation';
 import { PickDistribution } from '@/features/statistics/PickDistribution';
+import { selectTopAndOwn } from '@/game/topEntries';
 import { SectionHeader } from '@/ui/Labels';
 import { MenuRow } from '@/ui/ListRow';
-
-const TOP_SELECTION_COUNT = 5;
 
 interface LeagueDistributionProps {
   stage: Stage;
@@ -13,12 +13,10 @@ interface LeagueDistributionProps {
 }
 
 /** The league's most popular picks and the player's own, with a link to all of them. */
-export function LeagueDistribution({ stage: { id, raceId, pick }, distribution }: LeagueDistributionProps) {
+export function LeagueDistribution({ stage, distribution }: LeagueDistributionProps) {
   const { t } = useTranslation();
-  const ownSelectionId = pick?.selection.id;
-  const entries = distribution.filter(
-    ({ selection }, index) => index < TOP_SELECTION_COUNT || selection.id === ownSelectionId,
-  );
+  const ownSelectionId = stage.pick?.selection.id;
+  const entries = selectTopAndOwn(distribution, ({ selection }) => selection.id === ownSelectionId);
   const totalPickCount = distribution.reduce((sum, { pickCount }) => sum + pickCount, 0);
   return (
     <>
@@ -26,11 +24,11 @@ export function LeagueDistribution({ stage: { id, raceId, pick }, distribution }
         label={t('leagues.stage.distribution')}
         detail={t('statistics.pickCount', { count: totalPickCount })}
       />
-      <PickDistribution entries={entries} ownSelectionId={ownSelectionId} raceId={raceId} />
+      <PickDistribution entries={entries} ownSelectionId={ownSelectionId} raceId={stage.raceId} />
       <MenuRow
         icon="users"
         title={t('leagues.stage.seePicks')}
-        onPress={() => router.push(`/races/${raceId}/stages/${id}/pick`)}
+        onPress={() => router.push(getStagePath(stage, 'pick'))}
       />
     </>
   );

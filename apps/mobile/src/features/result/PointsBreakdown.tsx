@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useLeagues } from '@/api/leagues';
 import { useLeagueStageResult } from '@/api/leagueScores';
 import type { LeagueProfile, Stage } from '@/api/schema.generated';
+import { RetryBanner } from '@/features/common/SectionFallback';
 import { listLeagueScoreLines, listOverallScoreLines } from '@/game/scoreLines';
 import { useSelectedLeague } from '@/stores/selectedLeague';
-import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { LabelRow } from '@/ui/Labels';
 import { Column } from '@/ui/Layout';
-import { Banner } from '@/ui/Messages';
 import { Text } from '@/ui/Text';
 import { LeagueDistribution } from './LeagueDistribution';
 import { LeagueSelect } from './LeagueSelect';
@@ -37,20 +36,10 @@ function LeagueBreakdown({ stage, leagues, league }: LeagueBreakdownProps) {
   const score = breakdown?.score;
 
   if (!score && !resultQuery.isPending) {
-    const retryButton = (
-      <IconButton icon="refresh-cw" label={t('common.retry')} onPress={() => void resultQuery.refetch()} />
-    );
     return (
       <Column gap="sm">
         <OverallBreakdown stage={stage} />
-        <Column inset>
-          <Banner
-            icon="alert-circle"
-            color="textSecondary"
-            message={t('leagues.stage.loadFailed', { name: league.name })}
-            trailing={retryButton}
-          />
-        </Column>
+        <RetryBanner query={resultQuery} message={t('leagues.stage.loadFailed', { name: league.name })} />
       </Column>
     );
   }

@@ -20,10 +20,8 @@ export function useResultText({ id, pick }: Stage, category: Category) {
     return t('statistics.stage.percentile', { percentile, averagePoints });
   }
 
-  const headline = t(getHeadlineKey(pick), { name: pick?.selection.shortName, position });
   return {
-    // The sentence can start with a particle, as in "van der Poel".
-    headline: headline.charAt(0).toUpperCase() + headline.slice(1),
+    headline: t(getHeadlineKey(pick), { name: pick?.selection.shortName, position }),
     comparison: describeComparison(),
   };
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RiderResult, RiderStatistics, StageTypeSummary } from '@/api/schema.generated';
+import { StageValue } from '@/features/races/StageValue';
 import { useRaceText } from '@/features/races/useRaceText';
 import { KeyFigure } from '@/features/statistics/KeyFigure';
-import { ScoredStageRow, StageValue } from '@/features/statistics/ScoredStageRow';
+import { ScoredStageRow } from '@/features/statistics/ScoredStageRow';
 import { useStatisticFormat } from '@/features/statistics/useStatisticFormat';
 import { StageProfile } from '@/ui/artwork/StageProfile';
 import { Button } from '@/ui/Button';

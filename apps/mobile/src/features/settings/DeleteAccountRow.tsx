@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDeleteAccount } from '@/api/auth';
 import { useIsOnline } from '@/api/connection';
-import { useErrorMessage } from '@/features/common/useErrorMessage';
+import { MutationDialog } from '@/features/common/MutationDialog';
 import { spacing } from '@/theme';
-import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { MenuRow } from '@/ui/ListRow';
 import { SwitchRow } from '@/ui/SwitchRow';
 
@@ -15,12 +14,6 @@ export function DeleteAccountRow() {
   const [isConfirming, setIsConfirming] = useState(false);
   const [shouldEraseMessages, setShouldEraseMessages] = useState(false);
   const deleteAccount = useDeleteAccount();
-  const error = useErrorMessage(deleteAccount.error);
-
-  function openDialog() {
-    deleteAccount.reset();
-    setIsConfirming(true);
-  }
 
   return (
     <>
@@ -30,16 +23,15 @@ export function DeleteAccountRow() {
         titleColor="danger"
         subtitle={isOnline ? undefined : t('common.needsConnection')}
         disabled={!isOnline}
-        onPress={openDialog}
+        onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
+      <MutationDialog
         isOpen={isConfirming}
         title={t('account.deletion.title')}
         message={t('account.deletion.message')}
         confirmLabel={t('account.deletion.confirm')}
         isDestructive
-        isLoading={deleteAccount.isPending}
-        error={error}
+        mutation={deleteAccount}
         onConfirm={() =>
           deleteAccount.mutate({
             params: { query: { messages: shouldEraseMessages ? 'erase' : 'anonymize' } },
@@ -55,7 +47,7 @@ export function DeleteAccountRow() {
             onValueChange={setShouldEraseMessages}
           />
         </View>
-      </ConfirmDialog>
+      </MutationDialog>
     </>
   );
 }

@@ -6,7 +6,9 @@ import { useHonours } from '@/api/statistics';
 import { QueryFallback } from '@/features/common/QueryFallback';
 import { RemoteAvatar } from '@/features/common/RemoteAvatar';
 import { useOwnUserId } from '@/features/members/useOwnUserId';
+import { StageValue } from '@/features/races/StageValue';
 import { useRaceText } from '@/features/races/useRaceText';
+import { selectTopAndOwn } from '@/game/topEntries';
 import { Jersey } from '@/ui/artwork/Jersey';
 import { Card } from '@/ui/Card';
 import { LabelRow, SectionHeader } from '@/ui/Labels';
@@ -18,10 +20,8 @@ import { Footnote } from './Footnote';
 import { KeyFigure } from './KeyFigure';
 import { openHeadToHead } from './navigation';
 import { RaceScopedScreen } from './RaceScopedScreen';
-import { ScoredStageRow, StageValue } from './ScoredStageRow';
+import { ScoredStageRow } from './ScoredStageRow';
 import { UnscoredRace } from './UnscoredRace';
-
-const COLLAPSED_LEADER_COUNT = 5;
 
 function Leaders({
   leaders,
@@ -31,9 +31,7 @@ function Leaders({
   const { t } = useTranslation();
   const ownId = useOwnUserId();
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownLeaders = leaders.filter(
-    ({ userId }, index) => isExpanded || index < COLLAPSED_LEADER_COUNT || userId === ownId,
-  );
+  const shownLeaders = isExpanded ? leaders : selectTopAndOwn(leaders, ({ userId }) => userId === ownId);
   if (leaders.length === 0) return null;
   return (
     <>

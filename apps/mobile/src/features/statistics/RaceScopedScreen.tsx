@@ -30,9 +30,6 @@ function NoRace() {
   const { t } = useTranslation();
   const racesQuery = useRaces();
   if (!racesQuery.data) return <QueryFallback query={racesQuery} />;
-  // The calendar has races, so a link named one that does not exist.
-  if (racesQuery.data.currentRaceId !== null)
-    return <EmptyState title={t('common.unavailable')} message={t('errors.not_found')} />;
   return (
     <EmptyState title={t('statistics.noRaceTitle')} message={t('statistics.noRaceMessage')}>
       <HowToPlayButton />

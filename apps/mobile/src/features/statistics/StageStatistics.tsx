@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Stage, StageStatistics as Statistics } from '@/api/schema.generated';
 import { useStageStatistics } from '@/api/statistics';
+import { SectionFallback } from '@/features/common/SectionFallback';
+import { selectTopAndOwn } from '@/game/topEntries';
 import { Figure, FigureRow } from '@/ui/Figures';
 import { SectionHeader } from '@/ui/Labels';
 import { Column } from '@/ui/Layout';
 import { TextLink } from '@/ui/TextLink';
 import { Footnote } from './Footnote';
 import { PickDistribution } from './PickDistribution';
-import { SectionFallback } from './SectionFallback';
 import { useStatisticFormat } from './useStatisticFormat';
-
-const COLLAPSED_ENTRY_COUNT = 5;
 
 function StageFigures({ stage, statistics }: { stage: Stage; statistics: Statistics }) {
   const { t } = useTranslation();
@@ -22,9 +21,9 @@ function StageFigures({ stage, statistics }: { stage: Stage; statistics: Statist
   if (distribution.length === 0) return <Footnote text={t('statistics.stage.noPicks')} />;
 
   const ownSelectionId = stage.pick?.selection.id;
-  const entries = distribution.filter(
-    ({ selection }, index) => isExpanded || index < COLLAPSED_ENTRY_COUNT || selection.id === ownSelectionId,
-  );
+  const entries = isExpanded
+    ? distribution
+    : selectTopAndOwn(distribution, ({ selection }) => selection.id === ownSelectionId);
   return (
     <Column gap="xs">
       {averagePoints !== null && (

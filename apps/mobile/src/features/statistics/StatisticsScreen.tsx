@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ComparedStage, Race, RaceStatistics } from '@/api/schema.generated';
 import { useRaceStatistics } from '@/api/statistics';
 import { QueryFallback } from '@/features/common/QueryFallback';
+import { StageValue } from '@/features/races/StageValue';
 import { IconButton } from '@/ui/Button';
 import { Figure, FigureRow } from '@/ui/Figures';
 import { Icon } from '@/ui/Icon';
@@ -15,7 +16,7 @@ import { KeyFigure } from './KeyFigure';
 import { PickDistribution } from './PickDistribution';
 import { PointsCard } from './PointsCard';
 import { RaceScopedScreen } from './RaceScopedScreen';
-import { ScoredStageRow, StageValue } from './ScoredStageRow';
+import { ScoredStageRow } from './ScoredStageRow';
 import { useStatisticFormat } from './useStatisticFormat';
 
 function openRiderSearch(): void {

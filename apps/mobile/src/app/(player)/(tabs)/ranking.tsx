@@ -1,7 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { OverallRankingScreen } from '@/features/ranking/OverallRankingScreen';
 
 export default function OverallRankingRoute() {
   const { raceId } = useLocalSearchParams<{ raceId?: string }>();
-  return <OverallRankingScreen key={raceId} initialRaceId={raceId} />;
+  // The tab stays mounted, and a second link to the same race must also replace the chosen period.
+  const key = useIsFocused() ? raceId : undefined;
+  return <OverallRankingScreen key={key} initialRaceId={raceId} />;
 }

@@ -11,20 +11,25 @@ interface SectionFallbackProps {
   height: number;
 }
 
-/** As QueryFallback, for one section of a screen that stays usable without it. */
-export function SectionFallback({ query, height }: SectionFallbackProps) {
+export function RetryBanner({ query, message }: Pick<SectionFallbackProps, 'query'> & { message: string }) {
   const { t } = useTranslation();
-  if (!query.error) return <Skeleton cardHeight={height} rowCount={0} />;
   return (
     <Column inset>
       <Banner
         icon="alert-circle"
         color="textSecondary"
-        message={t(`errors.${getErrorCode(query.error)}`)}
+        message={message}
         trailing={
           <IconButton icon="refresh-cw" label={t('common.retry')} onPress={() => void query.refetch()} />
         }
       />
     </Column>
   );
+}
+
+/** As QueryFallback, for one section of a screen that stays usable without it. */
+export function SectionFallback({ query, height }: SectionFallbackProps) {
+  const { t } = useTranslation();
+  if (!query.error) return <Skeleton cardHeight={height} rowCount={0} />;
+  return <RetryBanner query={query} message={t(`errors.${getErrorCode(query.error)}`)} />;
 }
