@@ -110,20 +110,33 @@ describe.each(['private', 'partner'])('a %s league', (type) => {
     expect([pointsBefore, await getOwnLeaguePoints(lateMember, league, race)]).toEqual([8, 10]);
   });
 
-  it('gives the median of the jersey points to a member who joins after the finish', async () => {
-    const { league, race, stage, rider, riders, anna, chloe } = await createLeagueWithRace(context, {
-      type,
-      jerseys: ['gc'],
+  describe('with a member who joins after the finish', () => {
+    /** Nobody has a stage pick. Anna picked the jersey's winner, and Boris picked nobody. */
+    async function createFinishedRace() {
+      const fixture = await createLeagueWithRace(context, { type, jerseys: ['gc'] });
+      const { league, race, stage, rider, riders, anna, chloe } = fixture;
+      await leaveLeague(chloe, league);
+      await anna.put(`/races/${race.id}/jersey-picks`).send({ gc: rider.id }).expect(assertSuccess);
+      await scoreStage(context, stage, riders);
+      await enterJerseyWinners(context, race, { gc: rider.id });
+      const lateMember = await signInPlayer(context);
+      await joinLeague(lateMember, league);
+      return { ...fixture, lateMember };
+    }
+
+    it('gives them the median of the jersey points', async () => {
+      const { league, race, lateMember } = await createFinishedRace();
+
+      expect(await getOwnLeaguePoints(lateMember, league, race)).toBe(60);
     });
-    await leaveLeague(chloe, league);
-    await anna.put(`/races/${race.id}/jersey-picks`).send({ gc: rider.id }).expect(assertSuccess);
-    await scoreStage(context, stage, riders);
-    await enterJerseyWinners(context, race, { gc: rider.id });
-    const lateMember = await signInPlayer(context);
 
-    await joinLeague(lateMember, league);
+    it('keeps that median after a correction', async () => {
+      const { league, race, stage, riders, lateMember } = await createFinishedRace();
 
-    expect(await getOwnLeaguePoints(lateMember, league, race)).toBe(60);
+      await scoreStage(context, stage, riders.toReversed());
+
+      expect(await getOwnLeaguePoints(lateMember, league, race)).toBe(60);
+    });
   });
 
   it('gives a rejoined member the higher of the median and their own points', async () => {

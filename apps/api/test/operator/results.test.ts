@@ -115,6 +115,13 @@ describe('a result that omits a rider', () => {
     ]);
   });
 
+  it('is incomplete with 49 riders placed and a non-finisher', async () => {
+    const { operator, stage } = await createLockedStage(51);
+    const csv = ['position,bib', ...listBibs(49).map((bib) => `${bib},${bib}`), 'DNF,50'].join('\n');
+
+    expect(getRefusal(await sendResult(operator, stage, { csv }))).toEqual([422, 'result_incomplete']);
+  });
+
   it('is complete with 50 riders placed', async () => {
     const { operator, stage } = await createLockedStage(51);
 
