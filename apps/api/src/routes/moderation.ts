@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { defineRoute } from '../http/defineRoute.ts';
 import { publicPlayerSchema } from '../schemas/accounts.ts';
 import { pageQuerySchema } from '../schemas/common.ts';
