@@ -4,6 +4,7 @@ import { saveJerseyPicks } from '../../src/services/jerseyPicks.ts';
 import { setJoker } from '../../src/services/jokers.ts';
 import { savePick } from '../../src/services/picks.ts';
 import { getItem, type Random } from '../random.ts';
+import type { DemoRider } from './peloton.ts';
 import type { DemoEvent, DemoRace, DemoSeason, DemoStage } from './season.ts';
 import { drawJerseyRiders } from './simulation.ts';
 
@@ -31,7 +32,7 @@ function getScriptedPick({ positions, teamPickStageNumber }: RaceScript, stage: 
   return stage.number === teamPickStageNumber ? { teamId } : { riderId };
 }
 
-function drawPick({ favorites }: DemoStage, random: Random): PickInput | null {
+export function drawPick(favorites: DemoRider[], random: Random): PickInput | null {
   if (!random.isDrawn(PICK_PROBABILITY)) return null;
   const { riderId, teamId } = random.pickItem(favorites.slice(0, STAGE_CONTENDER_COUNT), 2.5);
   return random.isDrawn(TEAM_PICK_PROBABILITY) ? { teamId } : { riderId };
@@ -54,7 +55,7 @@ function listRaceEvents(
       jerseyRiders: drawJerseyRiders(firstStage.favorites, JERSEY_CONTENDER_COUNT, random),
       jokerStageNumber: isScripted ? script.jokerStageNumber : drawJokerStageNumber(race, random),
       picks: race.stages.map((stage) =>
-        isScripted ? getScriptedPick(script, stage) : drawPick(stage, random),
+        isScripted ? getScriptedPick(script, stage) : drawPick(stage.favorites, random),
       ),
     };
   });

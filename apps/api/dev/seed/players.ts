@@ -7,7 +7,7 @@ import { signInVerifiedEmail } from '../../src/services/signIn.ts';
 import { TEST_LOGINS } from '../testLogins.ts';
 import type { DemoSeason } from './season.ts';
 
-const PSEUDOS = `
+export const DEMO_PSEUDOS = `
   Théo_B Camille Gruppetto Inès_V Hugo73 Margaux FlammeRouge Yanis Chloé_D Baroudeur Antoine_L Salomé
   Pieter_VDB Noémie Bidon_Collé Romain38 Giulia Tom_H Échappée Karim Elsa_M Lanterne Mathis Sofie_K
   Grand_Plateau Jules_P Anaïs Pavé59 Marco_T Léonie Chasse_Patate Oscar Manon_F Ventoux84 Iker Zoé_C
@@ -39,7 +39,7 @@ export async function createPlayers(context: Context): Promise<Pick<DemoSeason, 
     player: await createPlayer(context, TEST_LOGINS.player),
   };
   const players = Object.values(logins);
-  for (const pseudo of PSEUDOS) {
+  for (const pseudo of DEMO_PSEUDOS) {
     players.push(await createPlayer(context, { email: `${foldText(pseudo)}@dossard.test`, pseudo }));
   }
   return { players, logins };

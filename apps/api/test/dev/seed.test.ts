@@ -4,7 +4,7 @@ import { isSeedNeeded, resetData } from '../../dev/seed/index.ts';
 import { createContext } from '../../src/dependencies.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { runJobs } from '../support/jobs.ts';
-import { signInAccount, signInPlayer } from '../support/players.ts';
+import { signInAccount, signInPlayer, signInPlayers } from '../support/players.ts';
 import { createRace } from '../support/races.ts';
 
 const SEED_TIMEOUT_MS = 180_000;
@@ -26,7 +26,9 @@ it('seeds a finished race, two live ones and two upcoming ones', { timeout: SEED
 
 it('seeds again after an interrupted seed', async () => {
   await context.pool.query('alter table races add constraint always_fails check (false)');
-  onTestFinished(() => context.pool.query('alter table races drop constraint always_fails'));
+  onTestFinished(() =>
+    context.pool.query('alter table races drop constraint always_fails; drop schema seed_in_progress'),
+  );
 
   await expect(resetData(context, true)).rejects.toThrow('insert into "races"');
 
@@ -46,4 +48,15 @@ it('finishes a race by scoring its last stage', async () => {
   await runJobs(context);
 
   expect((await operator.get(`/races/${race.id}`)).body.status).toBe('finished');
+});
+
+it("gives the demo's players a pick before it scores the next stage", async () => {
+  const { race, operator } = await createRace(context);
+  await signInPlayers(context, ['Camille', 'Margaux']);
+
+  await scoreNextStage(createContext(context), race.id);
+  await runJobs(context);
+
+  const { entries } = (await operator.get(`/rankings?raceId=${race.id}`)).body;
+  expect(entries[0].totalPoints).toBeLessThan(50);
 });
