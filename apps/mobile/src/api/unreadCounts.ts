@@ -7,6 +7,9 @@ import type { League } from './schema.generated';
 /** Bounds the rate of requests in a busy chat. The server holds a notification back for longer than this. */
 const READ_MARKER_DELAY_MS = 500;
 
+const LEAGUE_PATH = '/leagues/{id}';
+const LEAGUE_LIST_PATHS = ['/home', '/leagues'];
+
 /** The sequence number waiting to be sent, by league id. */
 const pendingMarkers = new Map<string, number>();
 
@@ -26,13 +29,27 @@ export function updateUnreadCount(leagueId: string, update: (unreadCount: number
     return league.id === leagueId ? { ...league, unreadCount: update(league.unreadCount) } : league;
   }
 
-  patchQueries(['get', '/leagues/{id}', { params: { path: { id: leagueId } } }], patchLeague);
-  for (const path of ['/home', '/leagues']) {
+  patchQueries(['get', LEAGUE_PATH, { params: { path: { id: leagueId } } }], patchLeague);
+  for (const path of LEAGUE_LIST_PATHS) {
     patchQueries<{ leagues: League[] }>(['get', path], (data) => ({
       ...data,
       leagues: data.leagues.map(patchLeague),
     }));
   }
+}
+
+/** A response in flight may have been computed before the marker moved, so the count is cleared again after it. */
+async function clearUnreadCount(leagueId: string): Promise<void> {
+  updateUnreadCount(leagueId, () => 0);
+  await Promise.all(
+    [LEAGUE_PATH, ...LEAGUE_LIST_PATHS].map((path) =>
+      queryClient.refetchQueries(
+        { queryKey: ['get', path], fetchStatus: 'fetching' },
+        { cancelRefetch: false },
+      ),
+    ),
+  );
+  updateUnreadCount(leagueId, () => 0);
 }
 
 async function sendReadMarker(leagueId: string): Promise<void> {
@@ -44,7 +61,7 @@ async function sendReadMarker(leagueId: string): Promise<void> {
       params: { path: { id: leagueId } },
       body: { sequenceNumber },
     });
-    updateUnreadCount(leagueId, () => 0);
+    await clearUnreadCount(leagueId);
   } catch (error) {
     console.warn(`The read marker of league ${leagueId} was not stored; its messages stay unread`, error);
   }

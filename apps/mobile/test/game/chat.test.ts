@@ -1,11 +1,14 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { catchUpHistory, storeLiveEvent } from '@/api/chatHistory';
+import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
+import { markChatRead } from '@/api/unreadCounts';
 import { addChanges, applyLiveEvent } from '@/game/chatHistory';
 import { getMessagePermissions, getRelativeDay, listChatRows } from '@/game/chatRows';
 import { splitLinks } from '@/game/messageLinks';
 import { createMessage, OTHER_AUTHOR, OWN_AUTHOR } from '../support/chatFactories';
 import { setResponses } from '../support/fakeApi';
+import { createLeague } from '../support/leagueFactories';
 
 function createHistory(messages, olderCursor = null) {
   return { messages, olderCursor, revision: 10 };
@@ -92,6 +95,21 @@ describe('history', () => {
 
     expect(listCachedTexts()).toEqual(['New']);
   });
+});
+
+it('clears an unread count whose response arrives after the read marker', async () => {
+  const leagues = [createLeague({ unreadCount: 1 })];
+  setResponses({
+    'GET /leagues': () => new Promise((resolve) => setTimeout(resolve, 1000, { leagues })),
+    'PUT /leagues/league-1/read-marker': undefined,
+  });
+  const options = api.queryOptions('get', '/leagues');
+  void queryClient.prefetchQuery(options);
+
+  markChatRead('league-1', 1);
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(queryClient.getQueryData(options.queryKey).leagues[0].unreadCount).toBe(0);
 });
 
 describe('rows', () => {

@@ -83,8 +83,8 @@ export function LeagueScreen({ leagueId, tab }: { leagueId: string; tab?: string
 
   function selectTab(value: LeagueTab) {
     router.setParams({ tab: value });
-    // These tabs reload their list on opening, and the header's member count must agree with it.
-    if (value === 'ranking' || value === 'members') void leagueQuery.refetch();
+    // A tab reloads its content on opening, and the header's member count must agree with it.
+    void leagueQuery.refetch();
   }
 
   if (!leagueQuery.data || ACCESS_ERROR_CODES.includes(getErrorCode(leagueQuery.error)))
