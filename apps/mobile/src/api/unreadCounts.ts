@@ -41,14 +41,10 @@ export function updateUnreadCount(leagueId: string, update: (unreadCount: number
 /** A response in flight may have been computed before the marker moved, so the count is cleared again after it. */
 async function clearUnreadCount(leagueId: string): Promise<void> {
   updateUnreadCount(leagueId, () => 0);
-  await Promise.all(
-    [LEAGUE_PATH, ...LEAGUE_LIST_PATHS].map((path) =>
-      queryClient.refetchQueries(
-        { queryKey: ['get', path], fetchStatus: 'fetching' },
-        { cancelRefetch: false },
-      ),
-    ),
+  const queries = [LEAGUE_PATH, ...LEAGUE_LIST_PATHS].flatMap((path) =>
+    queryClient.getQueryCache().findAll({ queryKey: ['get', path] }),
   );
+  await Promise.allSettled(queries.flatMap(({ promise }) => promise ?? []));
   updateUnreadCount(leagueId, () => 0);
 }
 

@@ -51,6 +51,12 @@ describe('league detail', () => {
     expect(screen.queryByText('Settings')).toBeNull();
   });
 
+  it('tells a screen reader what the count on the Chat tab means', async () => {
+    await renderLeague('ranking', { unreadCount: 4 });
+
+    expect(screen.getByRole('tab', { name: 'Chat, 4 unread messages' })).toBeOnTheScreen();
+  });
+
   it('loads the season ranking', async () => {
     await renderLeague('ranking');
 

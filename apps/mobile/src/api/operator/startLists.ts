@@ -2,7 +2,7 @@ import { api, fetchClient } from '../client';
 import type { paths, StartEntry } from '../schema.generated';
 import { createIdParams, PREVIEW_OPTIONS, useOperatorMutation } from './requests';
 
-export type StartListInput =
+type StartListInput =
   paths['/operator/races/{id}/start-list']['put']['requestBody']['content']['application/json'];
 
 export function useStartListPreview(raceId: string, body: StartListInput) {

@@ -52,10 +52,15 @@ function LeagueDetail({ league, tab, onSelectTab }: LeagueDetailProps) {
   const tabs = listLeagueTabs(league);
   const selectedTab = tabs.find((value) => value === tab) ?? 'ranking';
 
-  function getTabLabel(value: LeagueTab): string {
+  function describeTab(value: LeagueTab) {
     const label = t(`leagues.tabs.${value}`);
-    const hasUnread = value === 'chat' && selectedTab !== 'chat' && league.unreadCount > 0;
-    return hasUnread ? `${label}·${formatUnreadCount(league.unreadCount)}` : label;
+    const count = value === 'chat' && selectedTab !== 'chat' ? league.unreadCount : 0;
+    if (count === 0) return { value, label };
+    return {
+      value,
+      label: `${label}·${formatUnreadCount(count)}`,
+      accessibilityLabel: `${label}, ${t('leagues.unread', { count })}`,
+    };
   }
 
   return (
@@ -64,11 +69,7 @@ function LeagueDetail({ league, tab, onSelectTab }: LeagueDetailProps) {
       action={<IconButton icon="share" label={t('leagues.invite.share')} onPress={shareInvite} />}
     >
       <LeagueTitle league={league} />
-      <SegmentedTabs
-        tabs={tabs.map((value) => ({ value, label: getTabLabel(value) }))}
-        selectedValue={selectedTab}
-        onSelect={onSelectTab}
-      />
+      <SegmentedTabs tabs={tabs.map(describeTab)} selectedValue={selectedTab} onSelect={onSelectTab} />
       {selectedTab === 'ranking' && <LeagueRanking league={league} />}
       {selectedTab === 'chat' && <LeagueChat league={league} />}
       {selectedTab === 'members' && <MemberList league={league} />}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useLeague } from '@/api/leagues';
 import type { LeagueMember } from '@/api/schema.generated';
 import { goBack } from '@/features/common/navigation';
@@ -18,11 +19,16 @@ function OwnerPicker({ leagueId }: { leagueId: string }) {
   const [newOwner, setNewOwner] = useState<LeagueMember>();
   const [isConfirming, setIsConfirming] = useState(false);
 
+  function selectMember(member: LeagueMember) {
+    Keyboard.dismiss();
+    setNewOwner(member);
+  }
+
   function renderMember(member: LeagueMember) {
     const summary = <MemberSummary member={member} />;
     if (member.role === 'owner') return <ListRow>{summary}</ListRow>;
     return (
-      <RadioRow isSelected={member.userId === newOwner?.userId} onPress={() => setNewOwner(member)}>
+      <RadioRow isSelected={member.userId === newOwner?.userId} onPress={() => selectMember(member)}>
         {summary}
       </RadioRow>
     );
@@ -31,7 +37,7 @@ function OwnerPicker({ leagueId }: { leagueId: string }) {
   return (
     <>
       <MemberSearch leagueId={leagueId} renderMember={renderMember} />
-      <ScreenFooter>
+      <ScreenFooter staysBehindKeyboard>
         <Button
           label={
             newOwner ? t('leagues.transfer.submit', { name: newOwner.pseudo }) : t('leagues.transfer.choose')

@@ -1,9 +1,16 @@
-import type { StartListInput } from '@/api/operator/startLists';
+import type { StartListPreview } from '@/api/schema.generated';
 import { getLine, splitLines } from './pastedText';
 
-export type RiderChoice = NonNullable<StartListInput['riderChoices']>[number];
+export interface RiderChoice {
+  lineNumber: number;
+  /** Null for a new rider. */
+  riderId: string | null;
+}
 
-export interface StartListDraft extends Pick<StartListInput, 'csv' | 'nameOrder'> {
+export interface StartListDraft {
+  csv: string;
+  /** Undefined leaves it to the server's detection. */
+  nameOrder: StartListPreview['nameOrder'] | undefined;
   /** Oldest first. A choice refers to its line by text, so it survives edits to the other lines. */
   choices: { line: string; riderId: RiderChoice['riderId'] }[];
 }

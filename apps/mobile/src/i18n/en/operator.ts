@@ -41,11 +41,6 @@ export const operator = {
     noMatch: 'Nothing matches',
     moreMatches: 'Type a name to find more.',
   },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you entered here isn’t saved yet.',
-    confirm: 'Discard',
-  },
   actions: {
     closePicks: {
       label: 'Close picks now',

@@ -41,11 +41,6 @@ export const operator = {
     noMatch: 'Aucun résultat',
     moreMatches: 'Saisis un nom pour en trouver d’autres.',
   },
-  discard: {
-    title: 'Abandonner tes modifications ?',
-    message: 'Ce que tu as saisi ici n’est pas encore enregistré.',
-    confirm: 'Abandonner',
-  },
   actions: {
     closePicks: {
       label: 'Clôturer les pronos',

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStartList } from '@/api/races';
+import { useTeamOptions } from '@/api/races';
 import type { Selection } from '@/api/schema.generated';
 import { QueryFallback } from '@/features/common/QueryFallback';
 import { NoSearchMatch } from '@/features/leagues/NoSearchMatch';
-import { groupByTeam, searchStartList } from '@/game/startList';
+import { searchStartList } from '@/game/startList';
 import { SectionHeader } from '@/ui/Labels';
 import { Column } from '@/ui/Layout';
 import { List } from '@/ui/Scrollables';
@@ -20,8 +20,8 @@ interface RiderListProps {
 /** A race's riders by team, under a search field. It fills the rest of its screen. */
 export function RiderList({ raceId, renderRider, search, onSearch }: RiderListProps) {
   const { t } = useTranslation();
-  const startListQuery = useStartList(raceId);
-  const teams = startListQuery.data && groupByTeam(startListQuery.data);
+  const startListQuery = useTeamOptions(raceId);
+  const teams = startListQuery.data;
   return (
     <Column fill>
       <ListSearch placeholder={t('pick.search')} value={search} onChangeText={onSearch} />

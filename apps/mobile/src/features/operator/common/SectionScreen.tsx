@@ -24,7 +24,7 @@ export function SectionScreen({ label, title, createLabel, createHref, children 
     <Screen label={label ?? t('operator.title')}>
       <PageTitle title={title} />
       <Column fill>{children}</Column>
-      <ScreenFooter>
+      <ScreenFooter staysBehindKeyboard>
         <Button icon="plus" label={createLabel} onPress={() => router.push(createHref)} />
       </ScreenFooter>
     </Screen>

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useStartList } from '@/api/races';
+import { useStartList, useTeamOptions } from '@/api/races';
 import type { Selection } from '@/api/schema.generated';
 import { SelectionBib } from '@/features/pick/SelectionBib';
-import { groupByTeam } from '@/game/startList';
 import { LocalChoiceSearch } from './ChoiceSearch';
 
 /** Returns a race's riders or teams, or undefined until the start list is loaded. */
 export function useSelections(raceId: string, kind: Selection['kind'] = 'rider'): Selection[] | undefined {
-  const startList = useStartList(raceId).data;
-  if (!startList) return undefined;
-  const teams = groupByTeam(startList);
+  const teams = useTeamOptions(raceId).data;
+  if (!teams) return undefined;
   return (kind === 'team' ? teams : teams.flatMap(({ riders }) => riders)).map(({ selection }) => selection);
 }
 

@@ -9,7 +9,6 @@ import { Sheet } from '@/ui/Sheet';
 interface IdentitySheetProps {
   sheet: ModalItem<StartListRow>;
   category: Category;
-  /** `riderId` is null for a new rider. */
   onChoose: (choice: RiderChoice) => void;
 }
 

@@ -134,7 +134,7 @@ export function ResultEntry(props: ResultEntryProps) {
           </Column>
         </ScrollContent>
       )}
-      <ScreenFooter>
+      <ScreenFooter staysBehindKeyboard={draft.mode === 'tap'}>
         {lineFixes.length > 0 && (
           <Text variant="caption" color="accentText">
             {t('operator.result.fixResetWarning')}

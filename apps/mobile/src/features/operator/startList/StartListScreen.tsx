@@ -71,7 +71,7 @@ function StartListContent({ race, startList: { entries } }: LoadedRace) {
           renderRider={(rider) => <EntryRow race={race} rider={rider} />}
         />
       )}
-      <ScreenFooter>
+      <ScreenFooter staysBehindKeyboard>
         <Button
           variant={isEmpty ? 'primary' : 'secondary'}
           label={t(isEmpty ? 'operator.startListImport.title' : 'operator.startList.importAgain')}
