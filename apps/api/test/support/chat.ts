@@ -12,7 +12,7 @@ const WAIT_OPTIONS = { timeout: 10_000, interval: 5 };
 /** Slow enough for one player to stay within the rate limit. */
 const POST_INTERVAL_MS = 2500;
 
-export function waitUntil(isMet) {
+function waitUntil(isMet) {
   return vi.waitUntil(isMet, WAIT_OPTIONS);
 }
 

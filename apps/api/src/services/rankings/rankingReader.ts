@@ -1,4 +1,4 @@
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import { type Database, equalsAny } from '../../db/client.ts';
 import { entryBlocks, rankBlocks, type RankingRow, rankings } from '../../db/schema/scores.ts';
 import type { RankingEntry } from '../../schemas/rankings.ts';
@@ -60,7 +60,9 @@ export async function listRankedPlayers(
     .from(entryBlocks)
     .where(
       and(
-        eq(entryBlocks.rankingId, rankingId),
+        // The subquery hides the id from the planner. A new id is absent from its statistics, so it would
+        // expect one row, and read all of the ranking's blocks instead of looking up the requested ones.
+        eq(entryBlocks.rankingId, sql`(select ${rankingId}::integer)`),
         equalsAny(
           blockIndex,
           playerKeys.map((playerKey) => Math.floor(playerKey / BLOCK_SIZE)),
