@@ -60,7 +60,7 @@ test('long content and failures', async ({ api, locale, openApp, captureScreen, 
   await captureScreen(page, 'chat-failed');
 });
 
-test('loading, error and offline', async ({ api, demo: { player }, openApp, captureScreen, texts }) => {
+test('loading, error and offline', async ({ demo: { player }, openApp, captureScreen, texts }) => {
   const { leagues } = await player.callApi('GET', '/leagues');
   const page = await openApp(player, '/how-to-play');
   const setReachable = await interceptSockets(page);

@@ -7,6 +7,7 @@ import {
   removeOutgoingMessages,
   setIsSending,
   setOutgoingError,
+  useChatOutboxStore,
 } from '@/stores/chatOutbox';
 import { storeLiveEvent } from './chatHistory';
 import { emitChatEvent } from './chatSocket';
@@ -33,6 +34,13 @@ export function sendMessage(leagueId: string, text: string): void {
   const message = { id: randomUUID(), leagueId, text };
   addOutgoingMessage(message);
   void deliverMessage(message);
+}
+
+/** A message that the server refused waits for the player's Retry instead. */
+export function resendUnacknowledgedMessages(): void {
+  for (const message of useChatOutboxStore.getState().messages) {
+    if (message.errorCode === 'unreachable') void deliverMessage(message);
+  }
 }
 
 /** `expectedReaction` is what to show while the request is in flight. */

@@ -1,7 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 import { addOutgoingMessage } from '@/stores/chatOutbox';
 import { OWN_AUTHOR } from '../support/chatFactories';
 import { listRequests, respondWithError, setResponses } from '../support/fakeApi';
@@ -75,6 +75,20 @@ describe('reading', () => {
     await chat.renderChat();
 
     expect(await waitForText('First')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['does not scroll to the end when the list resizes during a drag', ['scrollBeginDrag'], 0],
+    ['scrolls to the end when the list resizes after a drag', ['scrollBeginDrag', 'scrollEndDrag'], 1],
+  ])('%s', async (_title, dragEvents, expectedScrollCount) => {
+    chat.postMessage({ text: 'Allez' });
+    await chat.renderChat();
+    for (const eventName of dragEvents) fireEvent(screen.getByText('Allez'), eventName);
+    ScrollView.prototype.scrollToEnd.mockClear();
+
+    fireEvent(screen.getByText('Allez'), 'contentSizeChange');
+
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(expectedScrollCount);
   });
 
   it('opens a link in the in-app browser', async () => {
@@ -200,6 +214,20 @@ describe('connection', () => {
     await waitUntil(() => !screen.queryByText('Sending…'));
 
     expect(screen.getByLabelText(/You, .*Back/)).toBeOnTheScreen();
+  });
+
+  it('resends a message that a switch to another app interrupted', async () => {
+    await chat.renderChat();
+    chat.ignoreNextEvent();
+    await sendText('Attack!');
+    await waitUntil(() => chat.receivedEvents.includes('message'));
+    act(() => focusManager.setFocused(false));
+    await waitForText(/Not sent/);
+
+    act(() => focusManager.setFocused(true));
+    await waitUntil(() => screen.queryByLabelText(/You, .*Attack!/));
+
+    expect(screen.getAllByText('Attack!')).toHaveLength(1);
   });
 
   it('explains a ban that happens while the chat is open', async () => {

@@ -15,6 +15,7 @@ export async function startChatStandIn() {
   const receivedEvents = [];
   let revision = 0;
   let nextErrorCode;
+  let ignoredEventIndex;
 
   function postMessage(fields) {
     const message = createMessage({ sequenceNumber: (revision += 1), ...fields });
@@ -52,7 +53,9 @@ export async function startChatStandIn() {
     socket.onAny((name, payload, acknowledge) => {
       const code = nextErrorCode;
       nextErrorCode = undefined;
+      const isIgnored = receivedEvents.length === ignoredEventIndex;
       receivedEvents.push(name);
+      if (isIgnored) return;
       const result = code
         ? { ok: false, error: { code, message: code } }
         : { ok: true, message: handlers[name](payload) };
@@ -89,6 +92,7 @@ export async function startChatStandIn() {
     deleteMessage,
     broadcastEvent: (name, payload) => room.emit(name, payload),
     refuseNextEvent: (errorCode) => void (nextErrorCode = errorCode),
+    ignoreNextEvent: () => void (ignoredEventIndex = receivedEvents.length),
     dropConnections: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),
     stop: () => io.close(),
   };

@@ -16,6 +16,7 @@ export function useAutoScroll(newestNumber: number | undefined, lastOutgoingId: 
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const isFollowingRef = useRef(true);
   const isInitializedRef = useRef(false);
+  const isDraggingRef = useRef(false);
   const previousOffsetRef = useRef(0);
   /** The newest sequence number when the player scrolled up; undefined while the list follows its end. */
   const [lastSeenNumber, setLastSeenNumber] = useState<number>();
@@ -33,8 +34,13 @@ export function useAutoScroll(newestNumber: number | undefined, lastOutgoingId: 
     }, INITIAL_SCROLL_DURATION_MS);
   }
 
+  /** A drag itself resizes the list, as it closes the keyboard and has new rows measured. */
   function handleResize() {
-    if (isFollowingRef.current) scrollToEnd();
+    if (isFollowingRef.current && !isDraggingRef.current) scrollToEnd();
+  }
+
+  function setIsDragging(isDragging: boolean) {
+    isDraggingRef.current = isDragging;
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
@@ -57,6 +63,8 @@ export function useAutoScroll(newestNumber: number | undefined, lastOutgoingId: 
       ref: listRef,
       onLoad: handleLoad,
       onScroll: handleScroll,
+      onScrollBeginDrag: () => setIsDragging(true),
+      onScrollEndDrag: () => setIsDragging(false),
       onLayout: handleResize,
       onContentSizeChange: handleResize,
     },

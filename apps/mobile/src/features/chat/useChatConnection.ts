@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { invalidateHistory, storeLiveEvent } from '@/api/chatHistory';
+import { resendUnacknowledgedMessages } from '@/api/chatMessages';
 import { type ChatSocket, emitChatEvent, openChatSocket, useChatStatus } from '@/api/chatSocket';
 import { useHome } from '@/api/home';
 import { refreshLeagueLists } from '@/api/leagues';
@@ -13,6 +14,7 @@ function refreshLeagues(): void {
 }
 
 function handleServerEvents(socket: ChatSocket): void {
+  socket.on('connect', resendUnacknowledgedMessages);
   socket.on('message', (payload) => {
     storeLiveEvent({ name: 'message', payload });
     if (payload.author?.userId !== getSession()?.userId)
