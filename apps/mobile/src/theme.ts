@@ -93,6 +93,7 @@ export type TextVariant = keyof typeof textVariants;
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32 };
 export const radius = { control: 2, sheet: 16 };
 export const MIN_TOUCH_SIZE = 44;
+export const HEADER_HEIGHT = 56;
 export const MAX_LABEL_SCALE = 1.3;
 export const MOTION_DURATION_MS = 200;
 

@@ -1,5 +1,5 @@
 /** A narrower column has no room for a two-digit label. */
-const MIN_LABELLED_COLUMN_WIDTH = 17;
+const MIN_LABELLED_COLUMN_WIDTH = 18;
 const MAX_BAR_WIDTH = 28;
 const BAR_WIDTH_RATIO = 0.72;
 const AXIS_WIDTH = 18;

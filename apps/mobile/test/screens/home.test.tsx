@@ -76,6 +76,12 @@ describe('Home', () => {
     expect(screen.getByText('164')).toBeOnTheScreen();
   });
 
+  it('explains the total of a player who arrives mid-race', async () => {
+    await renderHome(createRace({ stages: [createScoredStage({ pick: null, playerPoints: 50 })] }));
+
+    expect(screen.getByText(/Each missed stage counts 50 points/)).toBeOnTheScreen();
+  });
+
   it('opens the last result', async () => {
     await renderHome(createRace({ stages: [createScoredStage()] }));
 

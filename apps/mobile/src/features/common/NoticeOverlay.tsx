@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissNotice, useNoticeStore } from '@/stores/notices';
-import { spacing } from '@/theme';
+import { HEADER_HEIGHT } from '@/theme';
 import { IconButton } from '@/ui/Button';
 import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 import { Column } from '@/ui/Layout';
@@ -12,6 +12,7 @@ import { Reveal } from '@/ui/Reveal';
 
 const SUCCESS_DURATION_MS = 3000;
 
+/** Shows the notice under the screen's header, whose buttons stay usable. */
 export function NoticeOverlay() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -29,7 +30,7 @@ export function NoticeOverlay() {
   if (!notice) return null;
   const isError = notice.tone === 'error';
   return (
-    <Column inset role="alert" style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+    <Column inset role="alert" style={[styles.overlay, { top: insets.top + HEADER_HEIGHT }]}>
       <Reveal key={notice.message} offsetY={-8}>
         <Banner
           message={notice.message}

@@ -5,7 +5,14 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/api/connection';
 import { useSessionStore } from '@/stores/session';
-import { createThemedStyles, MAX_LABEL_SCALE, MIN_TOUCH_SIZE, spacing, useIsNarrowScreen } from '@/theme';
+import {
+  createThemedStyles,
+  HEADER_HEIGHT,
+  MAX_LABEL_SCALE,
+  MIN_TOUCH_SIZE,
+  spacing,
+  useIsNarrowScreen,
+} from '@/theme';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Layout';
@@ -116,7 +123,12 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   offlineBanner: { paddingVertical: spacing.sm, backgroundColor: colors.textPrimary },
-  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
+  header: {
+    minHeight: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+  },
   rootHeader: { paddingLeft: spacing.page },
   narrowLabel: { letterSpacing: 0.4 },
   action: { minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end' },

@@ -8,6 +8,8 @@ import { findLastScoredStage } from '@/game/stages';
 import { useFormat } from '@/i18n/useFormat';
 import { Figure, FigureRow } from '@/ui/Figures';
 import { Icon } from '@/ui/Icon';
+import { Column } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
 
 /** The player's rank, total and last result in a race. It renders nothing before the first result. */
 export function Standing({ race }: { race: RaceDetail }) {
@@ -17,21 +19,35 @@ export function Standing({ race }: { race: RaceDetail }) {
   const { rank, totalPoints, movement } = race.ownEntry;
   const lastStage = findLastScoredStage(race.stages);
   if (!lastStage || rank === null) return null;
+  const hasPlayed = race.stages.some(({ status, pick }) => status === 'scored' && pick !== null);
   return (
-    <FigureRow>
-      <Figure
-        value={formatNumber(rank)}
-        label={t('home.rank')}
-        trailing={<Movement key={rank} movement={movement} />}
-        onPress={() => router.navigate({ pathname: '/ranking', params: { raceId: race.id } })}
-      />
-      <Figure value={formatNumber(totalPoints)} label={t('home.points')} onPress={() => openRace(race.id)} />
-      <Figure
-        value={String(lastStage.playerPoints)}
-        label={getStageName(lastStage.number)}
-        trailing={<Icon name="chevron-right" size={12} color="textSecondary" />}
-        onPress={() => openStage(lastStage)}
-      />
-    </FigureRow>
+    <>
+      <FigureRow>
+        <Figure
+          value={formatNumber(rank)}
+          label={t('home.rank')}
+          trailing={<Movement key={rank} movement={movement} />}
+          onPress={() => router.navigate({ pathname: '/ranking', params: { raceId: race.id } })}
+        />
+        <Figure
+          value={formatNumber(totalPoints)}
+          label={t('home.points')}
+          onPress={() => openRace(race.id)}
+        />
+        <Figure
+          value={String(lastStage.playerPoints)}
+          label={getStageName(lastStage.number)}
+          trailing={<Icon name="chevron-right" size={12} color="textSecondary" />}
+          onPress={() => openStage(lastStage)}
+        />
+      </FigureRow>
+      {!hasPlayed && (
+        <Column inset>
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('home.lateStart')}
+          </Text>
+        </Column>
+      )}
+    </>
   );
 }

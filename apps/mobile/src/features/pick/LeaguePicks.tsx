@@ -54,6 +54,7 @@ function MemberPicks({ stage, league, children, footer }: LeaguePicksProps & { l
       renderItem={({ item }) => (
         <MemberPickRow
           memberPick={item}
+          raceId={stage.raceId}
           onPress={() => openMember(league.id, item.member.userId, stage.raceId)}
         />
       )}

@@ -14,23 +14,19 @@ import { EmptyState } from '@/ui/Messages';
 import { List } from '@/ui/Scrollables';
 import { SegmentedTabs } from '@/ui/SegmentedTabs';
 import { RaceSummary } from './RaceSummary';
-
-const CATEGORIES: Category[] = ['men', 'women'];
+import { useCategoryOptions } from './useCategoryOptions';
 
 export function RaceListScreen() {
   const { t } = useTranslation();
   const [category, setCategory] = useState<Category>('men');
+  const categoryOptions = useCategoryOptions();
   const racesQuery = useRaces();
   const otherCategory = category === 'men' ? 'women' : 'men';
 
   return (
     <Screen isRoot label={t('races.label')}>
       <PageTitle title={t('races.title')} />
-      <SegmentedTabs
-        tabs={CATEGORIES.map((value) => ({ value, label: t(`races.categories.${value}`) }))}
-        selectedValue={category}
-        onSelect={setCategory}
-      />
+      <SegmentedTabs tabs={categoryOptions} selectedValue={category} onSelect={setCategory} />
       {racesQuery.data ? (
         <List
           data={sortByRelevance(racesQuery.data.races.filter((race) => race.category === category))}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import type { Selection } from '@/api/schema.generated';
 import { openRider } from '@/features/statistics/navigation';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
@@ -8,8 +8,15 @@ import { Touchable } from '@/ui/Touchable';
 
 const MARK_SIZE = 14;
 
+interface BibLinkProps {
+  rider: Selection;
+  raceId: string;
+  /** The edge to measure from, for a bib that does not start its row. */
+  position?: Pick<ViewStyle, 'left' | 'right'>;
+}
+
 /** Covers the bib of the row before it and opens the rider. Inside a selectable row, a screen reader could not reach it. */
-export function BibLink({ rider, raceId }: { rider: Selection; raceId: string }) {
+export function BibLink({ rider, raceId, position = { left: 0 } }: BibLinkProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -17,7 +24,7 @@ export function BibLink({ rider, raceId }: { rider: Selection; raceId: string })
       role="link"
       aria-label={t('statistics.rider.open', { name: rider.name })}
       onPress={() => openRider(rider.id, raceId)}
-      style={styles.link}
+      style={[styles.link, position]}
     >
       <View style={styles.mark}>
         <Icon name="info" size={MARK_SIZE} color="info" />
@@ -27,7 +34,7 @@ export function BibLink({ rider, raceId }: { rider: Selection; raceId: string })
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  link: { position: 'absolute', top: 0, bottom: 0, left: 0, width: spacing.page + MIN_TOUCH_SIZE },
+  link: { position: 'absolute', top: 0, bottom: 0, width: spacing.page + MIN_TOUCH_SIZE },
   mark: {
     alignSelf: 'flex-start',
     marginLeft: spacing.page - MARK_SIZE / 2 - 2,

@@ -5,6 +5,8 @@ export const home = {
   changePick: 'Change my pick',
   rank: 'Rank',
   points: 'Points',
+  lateStart:
+    'Each missed stage counts {{MAX_STAGE_POINTS}} points. Join a league and you start mid-pack, on its median.',
   upcoming: 'Coming up',
   openRace: 'See the race',
   noOpenStage: 'All picks are closed. The last results are on their way.',

@@ -5,6 +5,8 @@ export const home = {
   changePick: 'Changer mon prono',
   rank: 'Rang',
   points: 'Points',
+  lateStart:
+    'Chaque étape manquée compte {{MAX_STAGE_POINTS}} points. En rejoignant une ligue, tu pars dans le peloton, à sa médiane.',
   upcoming: 'Prochainement',
   openRace: 'Voir la course',
   noOpenStage: 'Tous les pronos sont clos. Les derniers résultats arrivent.',
