@@ -62,7 +62,7 @@ test('a saved pick leads on to the next stage without one', async ({ api, openAp
 });
 
 test('a jersey pick is found by a search without accents and stored', async ({ api, openApp }) => {
-  const { race } = await createRace(api, { jerseys: ['gc', 'kom'] });
+  await createRace(api, { jerseys: ['gc', 'kom'] });
   const player = await api.createPlayer('Anna');
   const page = await openApp(player);
 

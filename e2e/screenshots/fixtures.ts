@@ -22,13 +22,15 @@ export const test = appTest.extend({
   texts: ({ locale }, use) => use(locale === 'fr-FR' ? fr : en),
 
   /** `captureScreen(page, name)` waits for loading to end, saves a picture and scans the page with axe. */
-  async captureScreen({ colorScheme, locale }, use) {
+  async captureScreen({ colorScheme, locale, texts }, use) {
     await use(async (page, name, { isLoading = false } = {}) => {
       await page
         .getByRole(isLoading ? 'progressbar' : 'heading')
         .first()
         .waitFor();
       if (!isLoading) await expect(page.getByRole('progressbar')).toHaveCount(0);
+      // The error boundary catches a failed render, so the page reports no error.
+      await expect(page.getByText(texts.common.crashTitle)).toHaveCount(0);
       expect.soft(await listSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${locale.slice(0, 2)}-${colorScheme}/${name}.png` });
     });

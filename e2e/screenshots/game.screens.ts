@@ -27,7 +27,7 @@ test('stage pick', async ({ api, demo: { player, race }, openApp, captureScreen,
   const page = await openApp(player, `/races/${race.id}/stages/${stage.id}/pick`);
   await captureScreen(page, 'pick-saved');
   await page.getByRole('searchbox').fill('visma');
-  await page.getByRole('radio').first().click();
+  await page.getByRole('radio', { name: 'Sepp Kuss' }).click();
   await captureScreen(page, 'pick-search');
   await pressButton(page, texts.common.back);
   await captureScreen(page, 'pick-unsaved');
@@ -104,6 +104,12 @@ test('upcoming races only', async ({ api, demo: { player, races }, openApp, capt
   await changeResponse(page, api, '/home', () => ({ races: upcomingRaces, leagues: [] }));
   await page.goto('/');
   await captureScreen(page, 'home-upcoming');
+});
+
+test('a player who arrives mid-race', async ({ api, openApp, captureScreen, texts }) => {
+  const page = await openApp(await api.createPlayer('Latecomer'));
+  await page.getByText(texts.leagues.mine).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-new-player');
 });
 
 test('long pseudos and a million players', async ({ api, demo, openApp, captureScreen, texts }) => {

@@ -50,6 +50,8 @@ export const test = baseTest.extend({
       await page.goto(path);
       return page;
     });
+    const pages = contexts.flatMap((context) => context.pages());
+    await Promise.all(pages.map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
     await Promise.all(contexts.map((context) => context.close()));
     if (uncaughtErrors.length > 0) throw uncaughtErrors[0];
   },

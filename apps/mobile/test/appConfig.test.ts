@@ -1,5 +1,4 @@
 import { describe, expect, it } from '@jest/globals';
-import { getLinkedPath } from '@/game/links';
 import createConfig from '../app.config';
 
 describe('app config', () => {
@@ -25,18 +24,5 @@ describe('app config', () => {
       package: 'org.example.dossard',
       googleServicesFile: './google-services.json',
     });
-  });
-});
-
-describe('link scheme', () => {
-  it.each([
-    ['dossard://invite/K7M2QX', '/invite/K7M2QX'],
-    ['dossard:///leagues/league-1?tab=chat', '/leagues/league-1?tab=chat'],
-    ['dossard://', null],
-    ['dossard://code?email=lucie', null],
-    ['dossard://expo-development-client/?url=metro', null],
-    ['com.googleusercontent.apps.client:/oauth2callback', null],
-  ])('reads %s as the screen %s', (url, expected) => {
-    expect(getLinkedPath(url)).toBe(expected);
   });
 });

@@ -26,13 +26,14 @@ export function NextStageCard({ race, stage, isMain }: NextStageCardProps) {
   const { t } = useTranslation();
   const { getStageName, getStageTitle } = useRaceText();
   const pickState = getPickState(stage, useQueuedSaves());
+  const unbreakableStageName = getStageName(stage.number).replace(' ', '\u00a0');
   const profileHeight = isMain && stage.type === 'mountain' ? 104 : 64;
   return (
     <Card isMain={isMain}>
       <Touchable accessibilityHint={t('home.openRace')} onPress={() => openRace(race.id)}>
         <Column gap="xs">
           <LabelRow
-            label={t('home.stageLabel', { race: race.name, stage: getStageName(stage.number) })}
+            label={t('home.stageLabel', { race: race.name, stage: unbreakableStageName })}
             detail={t('races.distance', { distance: stage.distanceKm })}
           />
           <Text variant={isMain ? 'title' : 'heading'}>{getStageTitle(stage)}</Text>

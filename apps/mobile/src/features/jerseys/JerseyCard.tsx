@@ -37,6 +37,7 @@ export function JerseyCard({ race, isOpen }: { race: RaceDetail; isOpen: boolean
                 color={choices[jersey] ? 'textPrimary' : 'textSecondary'}
                 align="center"
                 numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {choices[jersey]?.shortName ?? t(`races.jerseys.names.${jersey}`)}
               </Text>

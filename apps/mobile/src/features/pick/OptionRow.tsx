@@ -11,8 +11,8 @@ import { Column, Row } from '@/ui/Layout';
 import { ListRow, RadioRow, RowText } from '@/ui/ListRow';
 import { SelectionBib } from './SelectionBib';
 
-/** On a narrower screen, or with larger text, the form goes under the name. */
-const MIN_INLINE_FORM_WIDTH = 350;
+/** On a narrower screen, or with larger text, the form or the abandon goes under the name. */
+const MIN_INLINE_DETAIL_WIDTH = 350;
 
 interface OptionRowProps {
   option: RiderOption | TeamOption;
@@ -35,8 +35,8 @@ export function OptionRow({
   const { describeAffiliation, describeRecord } = useRiderText();
   const { width, fontScale } = useWindowDimensions();
   const { selection } = option;
-  const recentForm = recentPlacings && <RecentForm placings={recentPlacings} />;
-  const isFormInline = width / fontScale >= MIN_INLINE_FORM_WIDTH;
+  const isOut = !isEligible(selection, stageNumber);
+  const isDetailInline = width / fontScale >= MIN_INLINE_DETAIL_WIDTH;
 
   function describeOption(): string {
     if (option.kind === 'team') {
@@ -47,25 +47,31 @@ export function OptionRow({
     return describeAffiliation(selection.team.code, option.nationality);
   }
 
+  const detail = isOut ? (
+    <StatusLabel color="danger" label={t('pick.out', { number: selection.abandonedAtStage })} />
+  ) : (
+    recentPlacings && <RecentForm placings={recentPlacings} />
+  );
+  const content = (
+    <>
+      <SelectionBib selection={selection} />
+      <Column fill>
+        <Row>
+          <RowText isStruckOut={isOut} title={selection.name} subtitle={describeOption()} />
+        </Row>
+        {!isDetailInline && detail}
+      </Column>
+      {isDetailInline && detail}
+    </>
+  );
   return (
     <View>
-      {isEligible(selection, stageNumber) ? (
-        <RadioRow isSelected={isSelected} onPress={() => onSelect(selection)}>
-          <SelectionBib selection={selection} />
-          <Column fill>
-            <Row>
-              <RowText title={selection.name} subtitle={describeOption()} />
-            </Row>
-            {!isFormInline && recentForm}
-          </Column>
-          {isFormInline && recentForm}
-        </RadioRow>
+      {isOut ? (
+        <ListRow>{content}</ListRow>
       ) : (
-        <ListRow>
-          <SelectionBib selection={selection} />
-          <RowText isStruckOut title={selection.name} subtitle={describeOption()} />
-          <StatusLabel color="danger" label={t('pick.out', { number: selection.abandonedAtStage })} />
-        </ListRow>
+        <RadioRow isSelected={isSelected} onPress={() => onSelect(selection)}>
+          {content}
+        </RadioRow>
       )}
       {option.kind === 'rider' && <BibLink rider={selection} raceId={raceId} />}
     </View>

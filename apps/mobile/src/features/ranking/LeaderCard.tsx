@@ -7,6 +7,9 @@ import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
+/** A longer pseudo does not fit a 320-point screen as a heading. */
+const MAX_HEADING_LENGTH = 12;
+
 interface LeaderCardProps {
   leader: RankingEntry;
   jerseyColor: JerseyColor;
@@ -29,7 +32,11 @@ export function LeaderCard({ leader, jerseyColor, onPress }: LeaderCardProps) {
           <Text variant="label" color="accentText">
             {t('ranking.leader')}
           </Text>
-          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant={leader.pseudo.length > MAX_HEADING_LENGTH ? 'bodyStrong' : 'heading'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {leader.pseudo}
           </Text>
           <Text variant="caption" color="textSecondary">

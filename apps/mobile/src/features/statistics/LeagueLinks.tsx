@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/ui/ListRow';
 import { type LeagueTarget, openHeadToHead, openHonours } from './navigation';
 
-interface LeagueLinkProps extends LeagueTarget {
+interface HonoursRowProps extends LeagueTarget {
   /** Called before navigating, so that a sheet can close. */
   onOpen?: () => void;
 }
 
-export function HonoursRow({ onOpen, ...target }: LeagueLinkProps) {
+export function HonoursRow({ onOpen, ...target }: HonoursRowProps) {
   const { t } = useTranslation();
   function openScreen() {
     onOpen?.();
@@ -23,18 +23,14 @@ export function HonoursRow({ onOpen, ...target }: LeagueLinkProps) {
   );
 }
 
-export function HeadToHeadRow({ onOpen, ...target }: LeagueLinkProps & { userId: string }) {
+export function HeadToHeadRow(target: LeagueTarget & { userId: string }) {
   const { t } = useTranslation();
-  function openScreen() {
-    onOpen?.();
-    openHeadToHead(target);
-  }
   return (
     <MenuRow
       icon="activity"
       title={t('statistics.headToHead.title')}
       subtitle={t('statistics.headToHead.hint')}
-      onPress={openScreen}
+      onPress={() => openHeadToHead(target)}
     />
   );
 }

@@ -35,7 +35,7 @@ export const pick = {
   cancelledMessage: 'Elle ne compte pour personne. Les jokers et jetons joués ont été rendus.',
   deadlinePassed: 'Délai dépassé, prono non enregistré',
   signInToSend: 'Ta session a expiré. Reconnecte-toi pour envoyer ton prono.',
-  queuedHint: 'Ouvre Dossard en ligne avant la clôture.',
+  queuedHint: 'Reviens en ligne avant la clôture.',
   unsaved: 'Tu as choisi {{name}}, sans valider ce prono.',
   joker: {
     name: 'Joker',
