@@ -11,7 +11,7 @@ import { Card } from '@/ui/Card';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { Column } from '@/ui/Layout';
 import { useAnnouncement } from '@/ui/Messages';
-import { Reveal } from '@/ui/Reveal';
+import { FadeIn } from '@/ui/FadeIn';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { BadgeMedal } from './BadgeMedal';
@@ -46,7 +46,7 @@ function CelebrationCard({ codes }: { codes: BadgeCode[] }) {
   if (isDismissed || !firstCode) return null;
   return (
     <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
-      <Reveal offsetY={-24}>
+      <FadeIn offsetY={-24}>
         <Card style={styles.card}>
           <Touchable onPress={openBadges} style={styles.link}>
             <BadgeMedal isUnlocked code={firstCode} size={60} />
@@ -71,7 +71,7 @@ function CelebrationCard({ codes }: { codes: BadgeCode[] }) {
             onPress={() => setIsDismissed(true)}
           />
         </Card>
-      </Reveal>
+      </FadeIn>
     </View>
   );
 }

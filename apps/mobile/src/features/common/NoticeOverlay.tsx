@@ -8,7 +8,7 @@ import { IconButton } from '@/ui/Button';
 import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 import { Column } from '@/ui/Layout';
 import { Banner, useAnnouncement } from '@/ui/Messages';
-import { Reveal } from '@/ui/Reveal';
+import { FadeIn } from '@/ui/FadeIn';
 
 const SUCCESS_DURATION_MS = 3000;
 
@@ -31,14 +31,14 @@ export function NoticeOverlay() {
   const isError = notice.tone === 'error';
   return (
     <Column inset role="alert" style={[styles.overlay, { top: insets.top + HEADER_HEIGHT }]}>
-      <Reveal key={notice.message} offsetY={-8}>
+      <FadeIn key={notice.message} offsetY={-8}>
         <Banner
           message={notice.message}
           icon={isError ? 'alert-circle' : 'check'}
           color={isError ? 'danger' : 'success'}
           trailing={<IconButton icon="x" label={t('common.close')} onPress={dismissNotice} />}
         />
-      </Reveal>
+      </FadeIn>
     </Column>
   );
 }

@@ -15,7 +15,7 @@ import { JerseyGroup } from '@/ui/artwork/JerseyGroup';
 import { Button } from '@/ui/Button';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { Banner, EmptyState } from '@/ui/Messages';
-import { Reveal } from '@/ui/Reveal';
+import { FadeIn } from '@/ui/FadeIn';
 import { ScrollContent } from '@/ui/Scrollables';
 import { Skeleton } from '@/ui/Skeleton';
 import { TextLink } from '@/ui/TextLink';
@@ -55,13 +55,13 @@ function Invite({ code, preview }: { code: string; preview: LeaguePreview }) {
   return (
     <Screen label={t('leagues.invite.label')}>
       <ScrollContent>
-        <Reveal key={status}>
+        <FadeIn key={status}>
           <EmptyState
             title={refusal ? t('common.unavailable') : t(`leagues.invite.titles.${status}`)}
             message={refusal ? undefined : t(`leagues.invite.messages.${status}`)}
             artwork={<JerseyGroup />}
           />
-        </Reveal>
+        </FadeIn>
         <LeagueCard isMain league={joinLeague.data ?? preview}>
           {refusal && <Banner icon="slash" color="danger" message={t(`errors.${refusal}`)} />}
         </LeagueCard>

@@ -9,7 +9,7 @@ import { useDeadlineClock } from '@/stores/serverClock';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Layout';
 import { useAnnouncement } from '@/ui/Messages';
-import { Reveal } from '@/ui/Reveal';
+import { FadeIn } from '@/ui/FadeIn';
 import { PickSummary } from './PickSummary';
 
 /** Shows the stage's pick and offers the next stage that has none. */
@@ -27,9 +27,9 @@ export function PickConfirmation({ race, stage }: { race: RaceDetail; stage: Sta
 
   return (
     <Column gap="sm">
-      <Reveal key={pickState.status}>
+      <FadeIn key={pickState.status}>
         <PickSummary pickState={pickState} isOpen />
-      </Reveal>
+      </FadeIn>
       {nextStage ? (
         <Button
           label={t('pick.next', { stage: getStageName(nextStage.number) })}

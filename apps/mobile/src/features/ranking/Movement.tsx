@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/useFormat';
 import { Icon } from '@/ui/Icon';
-import { Reveal } from '@/ui/Reveal';
+import { FadeIn } from '@/ui/FadeIn';
 import { Text } from '@/ui/Text';
 
 /** Returns "up 3 places", or an empty string for no movement. */
@@ -19,14 +19,14 @@ export function Movement({ movement }: { movement: number }) {
   if (movement === 0) return null;
   const color = movement > 0 ? 'success' : 'danger';
   return (
-    <Reveal offsetY={Math.sign(movement) * 8}>
+    <FadeIn offsetY={Math.sign(movement) * 8}>
       <View accessible role="img" aria-label={label} style={styles.row}>
         <Icon name={movement > 0 ? 'arrow-up' : 'arrow-down'} size={12} color={color} />
         <Text variant="smallNumber" color={color}>
           {formatNumber(Math.abs(movement))}
         </Text>
       </View>
-    </Reveal>
+    </FadeIn>
   );
 }
 

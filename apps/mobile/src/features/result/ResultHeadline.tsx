@@ -5,7 +5,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { textVariants } from '@/theme';
 import { Column } from '@/ui/Layout';
 import { Banner } from '@/ui/Messages';
-import { Reveal } from '@/ui/Reveal';
+import { FadeIn } from '@/ui/FadeIn';
 import { Text } from '@/ui/Text';
 import { useResultText } from './useResultText';
 
@@ -16,7 +16,7 @@ export function ResultHeadline({ stage, category }: { stage: Stage; category: Ca
   const { playerPoints, correctedAt } = stage;
   return (
     <Column inset gap="md">
-      <Reveal offsetY={16}>
+      <FadeIn offsetY={16}>
         <Text
           variant="score"
           color="accentText"
@@ -31,7 +31,7 @@ export function ResultHeadline({ stage, category }: { stage: Stage; category: Ca
         <Text variant="caption" color="textSecondary" align="center" style={styles.comparison}>
           {comparison}
         </Text>
-      </Reveal>
+      </FadeIn>
       {stage.isProvisional && <Banner message={t('result.provisional')} />}
       {correctedAt !== null && (
         <Banner

@@ -15,7 +15,7 @@ import { playSuccessHaptic } from '@/ui/haptics';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Layout';
 import { EmptyState, useAnnouncement } from '@/ui/Messages';
-import { Reveal } from '@/ui/Reveal';
+import { FadeIn } from '@/ui/FadeIn';
 import { ScrollContent } from '@/ui/Scrollables';
 import { Text } from '@/ui/Text';
 import { Note } from './Notes';
@@ -64,13 +64,13 @@ export function PublicationScreen({ race, label }: { race: Race; label: string }
   return (
     <Screen label={label}>
       <ScrollContent>
-        <Reveal key={state}>
+        <FadeIn key={state}>
           <EmptyState
             title={title}
             message={t(`operator.scoring.messages.${state}`)}
             artwork={<Jersey color={race.jerseyColors.gc} size={96} />}
           />
-        </Reveal>
+        </FadeIn>
         <Column gap="md">
           {failedAt ? (
             <ScoringFailure race={race} failedAt={failedAt} />
