@@ -15,7 +15,7 @@ import { type ColorName, createThemedStyles, radius, spacing } from '@/theme';
 import { LabelRow, PageTitle } from './Labels';
 import { Column } from './Layout';
 
-const MAX_HEIGHT_RATIO = 0.88;
+const MAX_HEIGHT_RATIO = 0.94;
 
 export const InSheetContext = createContext(false);
 

@@ -39,6 +39,18 @@ describe('profile', () => {
     expect(screen.getByRole('button', { name: 'Choose a stage' })).toBeOnTheScreen();
   });
 
+  it('shows one error when nothing can be loaded', async () => {
+    const outage = respondWithError(503, 'service_unavailable');
+
+    await renderWithRace(<ProfileScreen />, {
+      'GET /me': outage,
+      'GET /races': outage,
+      'GET /me/badges': outage,
+    });
+
+    expect(screen.getAllByText(/Dossard is unavailable/)).toHaveLength(1);
+  });
+
   it('loads a failed section again on Retry', async () => {
     await renderWithRace(<ProfileScreen />, { [STATISTICS_ROUTE]: respondWithError(500, 'internal_error') });
     setResponses({ [STATISTICS_ROUTE]: createRaceStatistics() });

@@ -86,7 +86,10 @@ function RaceScores({
             trailing={<Movement movement={entry.movement} />}
           />
           <Figure value={formatNumber(entry.totalPoints)} label={t('home.points')} />
-          <Figure value={formatNumber(entry.exactWinnerCount)} label={t('leagues.score.winners')} />
+          <Figure
+            value={formatNumber(entry.exactWinnerCount)}
+            label={t('ranking.winners', { count: entry.exactWinnerCount })}
+          />
         </FigureRow>
         {lateSource && (
           <Column inset>

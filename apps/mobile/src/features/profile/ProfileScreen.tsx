@@ -5,6 +5,7 @@ import { refetchActiveQueries } from '@/api/queryClient';
 import { useRaces } from '@/api/races';
 import type { Race } from '@/api/schema.generated';
 import { useRaceStatistics } from '@/api/statistics';
+import { QueryFallback } from '@/features/common/QueryFallback';
 import { RemoteAvatar } from '@/features/common/RemoteAvatar';
 import { Screen } from '@/features/common/Screen';
 import { SectionFallback } from '@/features/common/SectionFallback';
@@ -16,6 +17,7 @@ import { SectionHeader } from '@/ui/Labels';
 import { Column, Row } from '@/ui/Layout';
 import { MenuRow } from '@/ui/ListRow';
 import { ScrollContent } from '@/ui/Scrollables';
+import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { BadgePreview } from './BadgePreview';
 
@@ -93,11 +95,31 @@ function ProfileMenu() {
   );
 }
 
-export function ProfileScreen() {
-  const { t } = useTranslation();
+function PlayerRecord() {
   const racesQuery = useRaces();
   const calendar = racesQuery.data;
-  const race = calendar?.races.find(({ id }) => id === calendar.currentRaceId);
+  if (!calendar) {
+    return (
+      <QueryFallback
+        query={racesQuery}
+        skeleton={<Skeleton hasTitle cardHeight={CHART_CARD_HEIGHT} rowCount={4} />}
+      />
+    );
+  }
+  const race = calendar.races.find(({ id }) => id === calendar.currentRaceId);
+  return (
+    <>
+      <Column gap="lg">
+        <Identity race={race} />
+        {race ? <RacePoints race={race} /> : <EmptyPointsCard />}
+      </Column>
+      <BadgePreview />
+    </>
+  );
+}
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
   const settingsButton = (
     <IconButton
       icon="settings"
@@ -108,12 +130,7 @@ export function ProfileScreen() {
   return (
     <Screen isRoot label={t('common.tabs.profile')} action={settingsButton}>
       <ScrollContent onRefresh={refetchActiveQueries}>
-        <Column gap="lg">
-          <Identity race={race} />
-          {!calendar && <SectionFallback query={racesQuery} height={CHART_CARD_HEIGHT} />}
-          {calendar && (race ? <RacePoints race={race} /> : <EmptyPointsCard />)}
-        </Column>
-        <BadgePreview />
+        <PlayerRecord />
         <ProfileMenu />
       </ScrollContent>
     </Screen>

@@ -42,7 +42,7 @@ export function RankingRow({ entry, leaderPoints, isOwn, onPress }: RankingRowPr
       </Text>
       {!isWideRank && <RemoteAvatar name={entry.pseudo} imagePath={entry.avatarUrl} />}
       <View style={styles.player}>
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
           {name}
         </Text>
         <Movement movement={movement} />

@@ -66,7 +66,10 @@ function OwnRecord({ race, statistics }: { race: Race; statistics: RaceStatistic
       <FigureRow>
         <Figure value={formatValue(ownEntry.rank)} label={t('statistics.race.rank')} />
         <Figure value={formatValue(ownEntry.totalPoints)} label={t('races.points')} />
-        <Figure value={formatValue(ownEntry.exactWinnerCount)} label={t('statistics.race.winners')} />
+        <Figure
+          value={formatValue(ownEntry.exactWinnerCount)}
+          label={t('ranking.winners', { count: ownEntry.exactWinnerCount })}
+        />
       </FigureRow>
     </Column>
   );

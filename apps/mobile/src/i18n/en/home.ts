@@ -6,7 +6,7 @@ export const home = {
   rank: 'Rank',
   points: 'Points',
   lateStart:
-    'Each missed stage counts {{MAX_STAGE_POINTS}} points. Join a league and you start mid-pack, on its median.',
+    'Each missed stage counts {{MAX_STAGE_POINTS}} points. In a league, the stages before you join count its median instead.',
   upcoming: 'Coming up',
   openRace: 'See the race',
   noOpenStage: 'All picks are closed. The last results are on their way.',

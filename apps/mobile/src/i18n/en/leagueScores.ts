@@ -10,7 +10,6 @@ export const leagueScores = {
     beforeJoining: 'Before joining',
     awaiting: 'Awaiting result',
     jerseyTotal: 'Jersey points',
-    winners: 'Winners',
     sources: {
       median: 'Stages scored before a member joined count the league median.',
       rejoined:

@@ -5,6 +5,8 @@ export const ranking = {
   season: 'Season {{year}}',
   chooseRace: 'Choose a race',
   leader: 'Leader',
+  winners_one: 'Winner',
+  winners_other: 'Winners',
   exactWinners_one: '{{count}} exact winner',
   exactWinners_other: '{{count}} exact winners',
   afterStage: 'After stage {{number}}',

@@ -33,7 +33,6 @@ export const statistics = {
     ownAverage: 'Your points per pick',
     overallAverage: 'All players average {{averagePoints, number}}',
     rank: 'Rank',
-    winners: 'Winners',
     bestStage: 'Your best stage',
     stageSummary: 'Average {{average}} · {{share}} had the winner',
     mostPicked: 'Most picked riders',

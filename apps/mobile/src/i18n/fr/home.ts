@@ -6,7 +6,7 @@ export const home = {
   rank: 'Rang',
   points: 'Points',
   lateStart:
-    'Chaque étape manquée compte {{MAX_STAGE_POINTS}} points. En rejoignant une ligue, tu pars dans le peloton, à sa médiane.',
+    'Chaque étape manquée compte {{MAX_STAGE_POINTS}} points. En ligue, celles d’avant ton arrivée valent sa médiane.',
   upcoming: 'Prochainement',
   openRace: 'Voir la course',
   noOpenStage: 'Tous les pronos sont clos. Les derniers résultats arrivent.',

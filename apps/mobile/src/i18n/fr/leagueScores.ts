@@ -10,7 +10,6 @@ export const leagueScores = {
     beforeJoining: 'Avant l’inscription',
     awaiting: 'Résultat à venir',
     jerseyTotal: 'Points des maillots',
-    winners: 'Vainqueurs',
     sources: {
       median: 'Les étapes comptées avant l’arrivée d’un membre valent la médiane de la ligue.',
       rejoined:

@@ -5,6 +5,8 @@ export const ranking = {
   season: 'Saison {{year}}',
   chooseRace: 'Choisis une course',
   leader: 'En tête',
+  winners_one: 'Vainqueur',
+  winners_other: 'Vainqueurs',
   exactWinners_one: '{{count}} vainqueur trouvé',
   exactWinners_other: '{{count}} vainqueurs trouvés',
   afterStage: 'Après l’étape {{number}}',

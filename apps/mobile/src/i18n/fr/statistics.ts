@@ -34,7 +34,6 @@ export const statistics = {
     ownAverage: 'Tes points par prono',
     overallAverage: 'Moyenne de tous les joueurs : {{averagePoints, number}}',
     rank: 'Rang',
-    winners: 'Vainqueurs',
     bestStage: 'Ta meilleure étape',
     stageSummary: 'Moy. {{average}} · {{share}} ont vu juste',
     mostPicked: 'Coureurs les plus choisis',
