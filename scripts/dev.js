@@ -2,6 +2,9 @@ import process from 'node:process';
 import concurrently from 'concurrently';
 
 const env = {
+  // Dossard uses no Expo service, so its CLI need not reach one to start.
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
   EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? `http://localhost:${process.env.PORT ?? 4000}`,
 };
 
