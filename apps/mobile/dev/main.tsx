@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { Root } from '@/Root';
 import { previewAdapters } from './previewAdapters';
 import { previewApiUrl } from './previewApiUrl';
@@ -13,11 +13,15 @@ document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: c
 
 function Preview() {
   return (
-    <>
+    <View style={styles.phone}>
       <Root adapters={previewAdapters} apiUrl={previewApiUrl} />
       <TestLogins />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  phone: { flex: 1, width: '100%', maxWidth: 430, marginHorizontal: 'auto' },
+});
 
 registerRootComponent(Preview);
