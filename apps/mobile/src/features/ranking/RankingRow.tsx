@@ -10,6 +10,7 @@ import { Movement, useMovementText } from './Movement';
 
 /** From this rank on, the number needs the avatar's room on a small phone. */
 const FIRST_WIDE_RANK = 1000;
+const MAX_FULL_SIZE_PSEUDO_LENGTH = 16;
 
 interface RankingRowProps {
   entry: RankingEntry;
@@ -42,7 +43,12 @@ export function RankingRow({ entry, leaderPoints, isOwn, onPress }: RankingRowPr
       </Text>
       {!isWideRank && <RemoteAvatar name={entry.pseudo} imagePath={entry.avatarUrl} />}
       <View style={styles.player}>
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        <Text
+          variant={name.length > MAX_FULL_SIZE_PSEUDO_LENGTH ? 'captionStrong' : 'bodyStrong'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.name}
+        >
           {name}
         </Text>
         <Movement movement={movement} />
