@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useToggleReaction } from '@/api/chatMessages';
-import { getErrorCode } from '@/api/errors';
 import type { ChatMessage, League, ReactionEmoji } from '@/api/schema.generated';
 import { QueryFallback } from '@/features/common/QueryFallback';
+import { showErrorNotice } from '@/features/common/showErrorNotice';
 import { type ChatHistory, getReaction, replaceReaction, toggleReaction } from '@/game/chatHistory';
-import { showNotice } from '@/stores/notices';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { ChatSkeleton, PlaceholderArea } from './ChatPlaceholders';
 import { Composer } from './Composer';
@@ -17,7 +15,6 @@ import { useLiveHistory } from './useLiveHistory';
 import { useMessageAnnouncement } from './useMessageAnnouncement';
 
 function Conversation({ league, history }: { league: League; history: ChatHistory }) {
-  const { t } = useTranslation();
   const reactionMutation = useToggleReaction();
   const [selectedMessage, setSelectedMessage] = useState<ChatMessage>();
   const [overlay, setOverlay] = useState<MessageOverlay>();
@@ -35,7 +32,7 @@ function Conversation({ league, history }: { league: League; history: ChatHistor
     playSelectionHaptic();
     reactionMutation.mutate(
       { messageId: message.id, expectedReaction: toggleReaction(getReaction(message, emoji)) },
-      { onError: (error) => showNotice('error', t(`errors.${getErrorCode(error)}`)) },
+      { onError: showErrorNotice },
     );
   }
 

@@ -1,11 +1,10 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { getErrorCode } from '@/api/errors';
 import type { PublicPlayer } from '@/api/schema.generated';
 import { PagedList, type PagedQuery } from '@/features/common/PagedList';
 import { QueryFallback } from '@/features/common/QueryFallback';
 import { RemoteAvatar } from '@/features/common/RemoteAvatar';
+import { showErrorNotice } from '@/features/common/showErrorNotice';
 import { showNotice } from '@/stores/notices';
 import { Chip } from '@/ui/Chip';
 import { Row } from '@/ui/Layout';
@@ -30,13 +29,12 @@ export function RestrictedPlayerList<Player extends PublicPlayer>({
   getSuccessMessage,
   emptyState,
 }: RestrictedPlayerListProps<Player>) {
-  const { t } = useTranslation();
   if (!query.data) return <QueryFallback query={query} />;
 
   function liftRestriction({ userId, pseudo }: Player) {
     mutation.mutate(userId, {
       onSuccess: () => showNotice('success', getSuccessMessage(pseudo)),
-      onError: (error) => showNotice('error', t(`errors.${getErrorCode(error)}`)),
+      onError: showErrorNotice,
     });
   }
 

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/api/connection';
-import { getErrorCode } from '@/api/errors';
-import { showNotice } from '@/stores/notices';
+import { showErrorNotice } from '@/features/common/showErrorNotice';
 import { SwitchRow } from '@/ui/SwitchRow';
 
 interface PreferenceSwitchProps {
@@ -14,14 +12,13 @@ interface PreferenceSwitchProps {
 
 /** A switch whose value is on the server. It moves at once, and moves back if the save fails. */
 export function PreferenceSwitch({ title, subtitle, storedValue, saveValue }: PreferenceSwitchProps) {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [pendingChange, setPendingChange] = useState<{ value: boolean }>();
 
   async function changeValue(value: boolean) {
     const change = { value };
     setPendingChange(change);
-    await saveValue(value).catch((error: unknown) => showNotice('error', t(`errors.${getErrorCode(error)}`)));
+    await saveValue(value).catch(showErrorNotice);
     setPendingChange((latestChange) => (latestChange === change ? undefined : latestChange));
   }
 
