@@ -8,6 +8,8 @@ export const RESULT_EDITIONS = ['official', 'provisional', 'updated'] as const;
 const REMINDER_TOLERANCE_MS = 5 * MINUTE_MS;
 
 const MAX_PREVIEW_LENGTH = 140;
+/** `toLocaleString` builds a formatter whenever the language changes, which would cost more than the rest of a push. */
+const NUMBER_FORMATS = { en: new Intl.NumberFormat('en'), fr: new Intl.NumberFormat('fr') };
 const ENGLISH_ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });
 const ENGLISH_ORDINAL_SUFFIXES: Record<string, string> = { one: 'st', two: 'nd', few: 'rd' };
 
@@ -16,7 +18,7 @@ const en = {
   formatStage: (number: number) => `Stage ${number}`,
   formatPoints: (points: number) => `${points} ${points === 1 ? 'point' : 'points'}`,
   formatRank: (rank: number) =>
-    rank.toLocaleString('en') + (ENGLISH_ORDINAL_SUFFIXES[ENGLISH_ORDINAL_RULES.select(rank)] ?? 'th'),
+    NUMBER_FORMATS.en.format(rank) + (ENGLISH_ORDINAL_SUFFIXES[ENGLISH_ORDINAL_RULES.select(rank)] ?? 'th'),
   colon: ': ',
   jerseys: 'Jerseys',
   newMessages: 'new messages',
@@ -31,7 +33,7 @@ const fr: typeof en = {
   formatStage: (number) => `Étape ${number}`,
   formatPoints: (points) => `${points} ${points <= 1 ? 'point' : 'points'}`,
   // The ordinal agrees with "place", which avoids the player's gender.
-  formatRank: (rank) => `la ${rank.toLocaleString('fr')}${rank === 1 ? 're' : 'e'} place`,
+  formatRank: (rank) => `la ${NUMBER_FORMATS.fr.format(rank)}${rank === 1 ? 're' : 'e'} place`,
   colon: '\u00a0: ',
   jerseys: 'Maillots',
   newMessages: 'nouveaux messages',

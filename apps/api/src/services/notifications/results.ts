@@ -32,20 +32,18 @@ async function loadStagePoints(tx: Database, stage: StageRow, playerKeys: number
       and(eq(selectionScores.stageId, stage.id), eq(selectionScores.selectionId, pickSelectionId)),
     )
     .where(and(equalsAny(picks.playerKey, playerKeys), eq(picks.stageId, stage.id)));
+  // With a condition on the stage, PostgreSQL would scan that stage's jokers for every batch.
   const jokerRows = await tx
-    .select({ playerKey: jokers.playerKey })
+    .select({ playerKey: jokers.playerKey, stageId: jokers.stageId })
     .from(jokers)
-    .where(
-      and(
-        equalsAny(jokers.playerKey, playerKeys),
-        eq(jokers.raceId, stage.raceId),
-        eq(jokers.stageId, stage.id),
-      ),
-    );
+    .where(and(equalsAny(jokers.playerKey, playerKeys), eq(jokers.raceId, stage.raceId)));
   const basePointsByKey = new Map(pickRows.map(({ playerKey, points }) => [playerKey, points]));
-  const keysWithJoker = new Set(jokerRows.map(({ playerKey }) => playerKey));
+  const jokerStageByKey = new Map(jokerRows.map(({ playerKey, stageId }) => [playerKey, stageId]));
   return (playerKey: number) =>
-    calculateStagePoints(basePointsByKey.get(playerKey) ?? MAX_STAGE_POINTS, keysWithJoker.has(playerKey));
+    calculateStagePoints(
+      basePointsByKey.get(playerKey) ?? MAX_STAGE_POINTS,
+      jokerStageByKey.get(playerKey) === stage.id,
+    );
 }
 
 async function loadStandings(tx: Database, race: RaceRow, stage: StageRow, playerKeys: number[]) {
