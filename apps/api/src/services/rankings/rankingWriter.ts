@@ -1,5 +1,4 @@
-import { and, eq } from 'drizzle-orm';
-import { insertRows } from '../../db/bulkInsert.ts';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { entryBlocks, rankBlocks, type RankingRow, rankings } from '../../db/schema/scores.ts';
 import { requireRow } from '../../errors/requestError.ts';
@@ -10,48 +9,67 @@ import { BLOCK_SIZE, matchLeague, matchScope } from './scope.ts';
 
 export type RankingHeader = Omit<RankingRow, 'id' | 'entryCount' | 'lastPlayerKey'>;
 
-function buildRankBlocks(rankingId: number, playerKeys: Int32Array, ranks: Int32Array) {
-  const keysByRank = new Int32Array(playerKeys.length);
-  ranks.forEach((rank, index) => {
-    keysByRank[rank - 1] = playerKeys[index] ?? 0;
-  });
-  return Array.from({ length: Math.ceil(playerKeys.length / BLOCK_SIZE) }, (_, blockIndex) => ({
-    rankingId,
-    blockIndex,
-    playerKeys: keysByRank.subarray(blockIndex * BLOCK_SIZE, (blockIndex + 1) * BLOCK_SIZE),
-  }));
-}
-
-/** Splits ascending `playerKeys` into the index ranges whose keys share a block. */
-function listBlockRanges(playerKeys: Int32Array) {
-  const ranges: { blockIndex: number; start: number; end: number }[] = [];
-  playerKeys.forEach((playerKey, index) => {
-    const blockIndex = Math.floor(playerKey / BLOCK_SIZE);
+/** Splits the ascending `sortKeys` into the byte ranges whose keys share a block. */
+function listBlockRanges(sortKeys: Int32Array) {
+  const elementSize = sortKeys.BYTES_PER_ELEMENT;
+  const ranges: { blockIndex: number; start: number; length: number }[] = [];
+  sortKeys.forEach((sortKey, index) => {
+    const blockIndex = Math.floor(sortKey / BLOCK_SIZE);
     const lastRange = ranges.at(-1);
-    if (lastRange?.blockIndex === blockIndex) lastRange.end = index + 1;
-    else ranges.push({ blockIndex, start: index, end: index + 1 });
+    if (lastRange?.blockIndex === blockIndex) lastRange.length += elementSize;
+    else ranges.push({ blockIndex, start: index * elementSize, length: elementSize });
   });
   return ranges;
 }
 
-function buildEntryBlocks(
+/**
+ * `columns` are the table's array columns, in its order, each parallel to `sortKeys`. PostgreSQL cuts them
+ * into blocks, because the driver sends a whole array as binary but a list of blocks as text.
+ */
+async function insertBlocks(
+  tx: Database,
+  table: typeof rankBlocks | typeof entryBlocks,
+  rankingId: number,
+  sortKeys: Int32Array,
+  columns: (Int32Array | null)[],
+): Promise<void> {
+  const slices = columns.map((values) => sql`substr(${sql.param(values)}::bytea, start + 1, length)`);
+  await tx.insert(table).select(sql`
+    select ${rankingId}::integer, "blockIndex", ${sql.join(slices, sql`, `)}
+    from json_to_recordset(${JSON.stringify(listBlockRanges(sortKeys))})
+      as ranges ("blockIndex" int, start int, length int)`);
+}
+
+function insertRankBlocks(
+  tx: Database,
+  rankingId: number,
+  playerKeys: Int32Array,
+  ranks: Int32Array,
+): Promise<void> {
+  const keysByRank = new Int32Array(playerKeys.length);
+  ranks.forEach((rank, index) => {
+    keysByRank[rank - 1] = playerKeys[index] ?? 0;
+  });
+  const rankIndexes = keysByRank.map((_, index) => index);
+  return insertBlocks(tx, rankBlocks, rankingId, rankIndexes, [keysByRank]);
+}
+
+function insertEntryBlocks(
+  tx: Database,
   rankingId: number,
   playerKeys: Int32Array,
   ranks: Int32Array,
   { current, previous }: Standings,
-) {
-  const previousRanks = previous && calculateRanks(previous);
-  return listBlockRanges(playerKeys).map(({ blockIndex, start, end }) => ({
-    rankingId,
-    blockIndex,
-    playerKeys: playerKeys.subarray(start, end),
-    ranks: ranks.subarray(start, end),
-    points: current.points.subarray(start, end),
-    exactWinnerCounts: current.exactWinnerCounts.subarray(start, end),
-    previousRanks: previousRanks?.subarray(start, end) ?? null,
-    previousPoints: previous?.points.subarray(start, end) ?? null,
-    previousExactWinnerCounts: previous?.exactWinnerCounts.subarray(start, end) ?? null,
-  }));
+): Promise<void> {
+  return insertBlocks(tx, entryBlocks, rankingId, playerKeys, [
+    playerKeys,
+    ranks,
+    current.points,
+    current.exactWinnerCounts,
+    previous && calculateRanks(previous),
+    previous && previous.points,
+    previous && previous.exactWinnerCounts,
+  ]);
 }
 
 /** Ranks `standings` and replaces the stored ranking of the same scope. */
@@ -75,6 +93,6 @@ export async function storeRanking(
     .returning({ id: rankings.id });
   const { id } = requireRow(rows, 'Ranking');
   const ranks = calculateRanks(standings.current);
-  await insertRows(tx, rankBlocks, buildRankBlocks(id, playerKeys, ranks));
-  await insertRows(tx, entryBlocks, buildEntryBlocks(id, playerKeys, ranks, standings));
+  await insertRankBlocks(tx, id, playerKeys, ranks);
+  await insertEntryBlocks(tx, id, playerKeys, ranks, standings);
 }

@@ -1,5 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { insertRows } from '../../db/bulkInsert.ts';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { type Database, equalsAny } from '../../db/client.ts';
 import { type RaceRow, stages, startEntries } from '../../db/schema/races.ts';
 import { jerseyWinners, stagePublications, stageResults } from '../../db/schema/results.ts';
@@ -30,25 +29,23 @@ export interface RaceOutcome {
   jerseyWinners: { jersey: Jersey; riderId: string }[];
 }
 
-async function storeSelectionScores(tx: Database, raceId: string, stageId: string): Promise<void> {
-  const rows = await tx
-    .select({
-      riderId: stageResults.riderId,
-      position: stageResults.position,
-      status: stageResults.status,
-      teamId: startEntries.teamId,
-    })
+async function replaceSelectionScores(tx: Database, raceId: string, stageIds: string[]): Promise<void> {
+  const results = await tx
+    .select({ ...getTableColumns(stageResults), teamId: startEntries.teamId })
     .from(stageResults)
     .innerJoin(
       startEntries,
       and(eq(startEntries.raceId, raceId), eq(startEntries.riderId, stageResults.riderId)),
     )
-    .where(eq(stageResults.stageId, stageId));
-  await insertRows(
-    tx,
-    selectionScores,
-    scoreSelections(rows).map((score) => ({ stageId, ...score })),
+    .where(equalsAny(stageResults.stageId, stageIds));
+  const scores = stageIds.flatMap((stageId) =>
+    scoreSelections(results.filter((row) => row.stageId === stageId)).map((score) => ({ stageId, ...score })),
   );
+  await tx.delete(selectionScores).where(equalsAny(selectionScores.stageId, stageIds));
+  // Drizzle's `values` is slow to build one parameter for each cell of thousands of rows.
+  await tx.insert(selectionScores).select(sql`
+    select * from json_to_recordset(${JSON.stringify(scores)})
+      as scores ("stageId" uuid, "selectionId" uuid, position int, status result_status, points int)`);
 }
 
 /** Turns the published results into points per selection, and updates the stage and race statuses. */
@@ -58,16 +55,14 @@ export async function storeRaceOutcome(tx: Database, race: RaceRow): Promise<voi
     .from(stages)
     .leftJoin(stagePublications, eq(stagePublications.stageId, stages.id))
     .where(eq(stages.raceId, race.id));
-  await tx.delete(selectionScores).where(
-    equalsAny(
-      selectionScores.stageId,
-      raceStages.map(({ id }) => id),
-    ),
+  await replaceSelectionScores(
+    tx,
+    race.id,
+    raceStages.map(({ id }) => id),
   );
-  for (const stage of raceStages.filter(({ publishedAt }) => publishedAt !== null)) {
-    await storeSelectionScores(tx, race.id, stage.id);
-    if (stage.status !== 'scored')
-      await tx.update(stages).set({ status: 'scored' }).where(eq(stages.id, stage.id));
+  for (const { id, status, publishedAt } of raceStages) {
+    if (publishedAt !== null && status !== 'scored')
+      await tx.update(stages).set({ status: 'scored' }).where(eq(stages.id, id));
   }
 
   const winners = await tx
