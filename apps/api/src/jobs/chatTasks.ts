@@ -1,13 +1,13 @@
 import { messageNotification, notifyMessagesJob, notifyOfMessages } from '../services/chat/notifications.ts';
-import { postRecapBatch, postRecapBatchJob } from '../services/chat/recapBatches.ts';
 import { planRecaps } from '../services/chat/recapPlans.ts';
+import { writeRecaps, writeRecapsJob } from '../services/chat/recapWriter.ts';
 import { deliverBatch } from '../services/notifications/delivery.ts';
-import { postRecapsJob } from '../services/scoring/followUpJobs.ts';
+import { planRecapsJob } from '../services/scoring/followUpJobs.ts';
 import { defineTask, type Task } from './defineTask.ts';
 
 export const recapTasks: Task[] = [
-  defineTask(postRecapsJob, (context, { raceId }) => planRecaps(context, raceId)),
-  defineTask(postRecapBatchJob, postRecapBatch),
+  defineTask(planRecapsJob, (context, { raceId }) => planRecaps(context, raceId)),
+  defineTask(writeRecapsJob, writeRecaps),
 ];
 
 export const chatNotificationTasks: Task[] = [

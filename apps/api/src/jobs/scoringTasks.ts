@@ -1,5 +1,11 @@
-import { rebuildRace, scoreRace } from '../services/scoring/scoreRace.ts';
-import { enqueueOutdatedRaces, rebuildRaceJob, scoreRaceJob } from '../services/scoring/scoringRequests.ts';
+import {
+  rebuildRace,
+  rebuildRaceJob,
+  rebuildSeason,
+  rebuildSeasonJob,
+} from '../services/rankings/rebuilds.ts';
+import { scoreRace } from '../services/scoring/scoreRace.ts';
+import { enqueueOutdatedRaces, scoreRaceJob } from '../services/scoring/scoringRequests.ts';
 import { defineScheduledTask, defineTask, EVERY_MINUTE } from './defineTask.ts';
 
 export const scoringTasks = [
@@ -9,4 +15,5 @@ export const scoringTasks = [
 
 export const rebuildTasks = [
   defineTask(rebuildRaceJob, (context, { raceId }) => rebuildRace(context, raceId)),
+  defineTask(rebuildSeasonJob, (context, { season }) => rebuildSeason(context, season)),
 ];

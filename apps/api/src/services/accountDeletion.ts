@@ -9,7 +9,7 @@ import { revokeAppleTokenJob } from './appleTokens.ts';
 import { anonymizeMessages } from './chat/erasure.ts';
 import { deleteImage } from './images.ts';
 import { removePlayerFromLeagues } from './leagues/accountRemoval.ts';
-import { requestRebuild } from './scoring/scoringRequests.ts';
+import { requestRebuild } from './rankings/rebuilds.ts';
 import { consumeSignInCode } from './signInCodes.ts';
 
 interface DeletionOptions {
@@ -37,8 +37,7 @@ export async function deleteAccount(
     if (playerKey !== null) {
       await removePlayerFromLeagues(tx, now, { id: userId, playerKey });
       await anonymizeMessages(tx, playerKey, shouldEraseMessages);
-      const raceIds = (await tx.select({ id: races.id }).from(races)).map(({ id }) => id);
-      await requestRebuild(tx, raceIds);
+      await requestRebuild(tx, await tx.select({ id: races.id, year: races.year }).from(races));
     }
     await unlinkIdentities(tx, userId);
     if (email !== null) await tx.delete(signInCodes).where(eq(signInCodes.email, email));

@@ -1,10 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { enqueueJob } from '../../src/db/jobQueue.ts';
-import { postRecapsJob } from '../../src/services/scoring/followUpJobs.ts';
+import { scoreLeagueBatch } from '../../src/services/leagues/batchScores.ts';
+import { planRecapsJob } from '../../src/services/scoring/followUpJobs.ts';
+import { loadOverallScores } from '../../src/services/scoring/overallScores.ts';
 import { getChanges, getHistory, joinChat } from '../support/chat.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { runJobs } from '../support/jobs.ts';
-import { createLeagueWithRace, createPrivateLeague, spendMalus } from '../support/leagues.ts';
+import { createLeagueWithRace, createPrivateLeague, joinLeague, spendMalus } from '../support/leagues.ts';
+import { signInPlayer } from '../support/players.ts';
 import { cancelStage, pickRider, scoreStage } from '../support/races.ts';
 
 const context = setUpTestContext();
@@ -127,7 +130,7 @@ describe('recaps', () => {
     const { league, race, stage, riders, anna } = await createLeagueWithRace(context);
     await scoreStage(context, stage, riders);
 
-    await enqueueJob(context.db, postRecapsJob, { raceId: race.id });
+    await enqueueJob(context.db, planRecapsJob, { raceId: race.id });
     await runJobs(context);
 
     expect((await getHistory(anna, league)).revision).toBe(1);
@@ -141,6 +144,17 @@ describe('recaps', () => {
     await scoreStage(context, stage, borisWinningOrder, { reason: 'Relegation' });
 
     expect((await getHistory(anna, newLeague)).entries).toEqual([]);
+  });
+
+  it('leaves out a member who signed up after the scores were loaded', async () => {
+    const { league, race, stage, riders } = await createLeagueWithRace(context);
+    await scoreStage(context, stage, riders);
+    const overallScores = await loadOverallScores(context.db, race);
+    await joinLeague(await signInPlayer(context), league);
+
+    const { value } = await scoreLeagueBatch(context.db, [league.id], overallScores).next();
+
+    expect(value.roster.playerKeys).toHaveLength(3);
   });
 
   it('reaches every league when they span several batches', async () => {

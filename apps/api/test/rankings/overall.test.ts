@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { setUpTestContext } from '../support/context.ts';
+import { runJobs } from '../support/jobs.ts';
 import { signInAccount, signInPlayer, signInPlayers } from '../support/players.ts';
 import { createOpenStage, createRace, pickRider, scoreStage } from '../support/races.ts';
 
@@ -152,6 +153,47 @@ describe('a player who signs up after a scored stage', () => {
     await playRace([anna], [[4]]);
 
     expect(await listColumn(anna, { season: 2030 }, 'totalPoints')).toEqual(['Anna 54', 'Operator 100']);
+  });
+});
+
+describe.each(['race', 'season'])('the %s ranking after an account deletion', (period) => {
+  /** Anna leads throughout, and Chloe passes Boris on the second stage. */
+  async function playTwoStages() {
+    const [anna, boris, chloe] = await signInPlayers(context, ['Anna', 'Boris', 'Chloe']);
+    const race = await playRace(
+      [anna, boris, chloe],
+      [
+        [1, 2, 3],
+        [1, 9, 1],
+      ],
+    );
+    return { anna, boris, query: period === 'race' ? { raceId: race.id } : { season: 2030 } };
+  }
+
+  async function deleteAccount(player) {
+    await player.delete('/account').expect(204);
+    await runJobs(context);
+  }
+
+  it("keeps the other players' totals, exact winners and movement", async () => {
+    const { anna, boris, query } = await playTwoStages();
+
+    await deleteAccount(anna);
+
+    expect((await getRanking(boris, query)).entries).toMatchObject([
+      { pseudo: 'Chloe', rank: 1, totalPoints: 4, exactWinnerCount: 1, movement: 1 },
+      { pseudo: 'Boris', rank: 2, totalPoints: 11, exactWinnerCount: 0, movement: -1 },
+      { pseudo: 'Operator', rank: 3, totalPoints: 100, exactWinnerCount: 0, movement: 0 },
+    ]);
+  });
+
+  it('keeps a player who signed up after the last stage in last place', async () => {
+    const { anna, query } = await playTwoStages();
+    const newPlayer = await signInPlayer(context);
+
+    await deleteAccount(anna);
+
+    expect((await getRanking(newPlayer, query)).ownEntry).toMatchObject({ rank: 4, totalPoints: 100, movement: 0 });
   });
 });
 

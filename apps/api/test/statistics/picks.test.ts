@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { setUpTestContext } from '../support/context.ts';
-import { runScheduledTasks } from '../support/jobs.ts';
+import { runJobs, runScheduledTasks } from '../support/jobs.ts';
 import { signInPlayers } from '../support/players.ts';
 import {
   assertSuccess,
@@ -40,6 +40,15 @@ describe('stage statistics', () => {
     await scoreStage(context, fixture.stage, fixture.riders);
     return fixture;
   }
+
+  it("drops a deleted account's pick after the rebuild", async () => {
+    const { anna, boris, stage } = await createScoredStage();
+
+    await boris.delete('/account').expect(204);
+    await runJobs(context);
+
+    expect((await getStatistics(anna, stage)).pickCount).toBe(3);
+  });
 
   it('reveals nothing while the stage is open', async () => {
     const { anna, stage } = await createPickedStage();

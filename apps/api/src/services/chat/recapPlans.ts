@@ -11,7 +11,7 @@ import type { Selection } from '../../schemas/startLists.ts';
 import { findRaceRow } from '../races.ts';
 import { loadRaceOutcome, type RaceOutcome } from '../scoring/raceOutcome.ts';
 import { loadSelections } from '../startLists.ts';
-import { postRecapBatchJob } from './recapBatches.ts';
+import { writeRecapsJob } from './recapWriter.ts';
 
 /** A recap names the leader, so it depends on the earlier stages too, and the last one on the jerseys. */
 function hashResults(outcome: RaceOutcome, stageIndex: number, winnerNames: string[]): string {
@@ -78,7 +78,6 @@ export function planRecaps({ db }: Context, raceId: string): Promise<void> {
     const race = await findRaceRow(tx, raceId);
     if (!race) return;
     const stageIds = await updateStageRecaps(tx, await loadRaceOutcome(tx, race));
-    if (stageIds.length > 0)
-      await enqueueJob(tx, postRecapBatchJob, { raceId, stageIds, afterLeagueId: null });
+    if (stageIds.length > 0) await enqueueJob(tx, writeRecapsJob, { raceId, stageIds });
   });
 }

@@ -1,26 +1,30 @@
+import { and, lte } from 'drizzle-orm';
 import { type Database, equalsAny } from '../../db/client.ts';
-import { tokens } from '../../db/schema/leagues.ts';
+import { memberships, tokens } from '../../db/schema/leagues.ts';
 import type { LeagueRaceScores } from '../../rules/leagueScoring.ts';
-import { createRoster } from '../rankings/roster.ts';
-import type { RaceOutcome } from '../scoring/raceOutcome.ts';
-import { loadRaceScores } from '../scoring/raceScores.ts';
+import { extractMemberScores, type OverallScores } from '../scoring/overallScores.ts';
 import { type LeagueRoster, loadLeagueRosters } from './leagueRoster.ts';
 import { listTokenGroups, scoreWithTokens } from './leagueScores.ts';
-import { extractMemberScores } from './partnerRankings.ts';
 
-/** Scores one race in many leagues, with as many queries as for one. `tx` must be a snapshot. */
-export async function scoreLeagueBatch(
+/**
+ * Scores one race in many leagues, with as many queries as for one. It omits the members who signed up
+ * after `overallScores` was loaded. `tx` must be a snapshot.
+ */
+export async function* scoreLeagueBatch(
   tx: Database,
   leagueIds: string[],
-  outcome: RaceOutcome,
-): Promise<{ roster: LeagueRoster; scores: LeagueRaceScores }[]> {
-  const rosters = await loadLeagueRosters(tx, leagueIds);
-  const batchRoster = createRoster([...new Set(rosters.flatMap(({ playerKeys }) => [...playerKeys]))]);
-  const batchScores = await loadRaceScores(tx, batchRoster, outcome);
+  overallScores: OverallScores,
+): AsyncGenerator<{ roster: LeagueRoster; scores: LeagueRaceScores }> {
+  const { outcome } = overallScores;
+  const lastPlayerKey = overallScores.roster.playerKeys.at(-1) ?? 0;
+  const rosters = await loadLeagueRosters(
+    tx,
+    and(equalsAny(memberships.leagueId, leagueIds), lte(memberships.playerKey, lastPlayerKey)),
+  );
   const tokenGroups = await listTokenGroups(tx, outcome.raceId, equalsAny(tokens.leagueId, leagueIds));
-  return rosters.map((roster) => {
+  for (const roster of rosters) {
     const leagueTokenGroups = tokenGroups.filter(({ leagueId }) => leagueId === roster.leagueId);
-    const baseScores = extractMemberScores(batchScores, batchRoster, roster);
-    return { roster, scores: scoreWithTokens(leagueTokenGroups, roster, outcome, baseScores) };
-  });
+    const memberScores = extractMemberScores(overallScores, roster);
+    yield { roster, scores: scoreWithTokens(leagueTokenGroups, roster, outcome, memberScores) };
+  }
 }

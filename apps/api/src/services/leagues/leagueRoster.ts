@@ -1,5 +1,5 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-import { type Database, equalsAny } from '../../db/client.ts';
+import type { Database } from '../../db/client.ts';
 import { memberships } from '../../db/schema/leagues.ts';
 import type { MemberHistory } from '../../rules/leagueScoring.ts';
 import { createRoster, type Roster } from '../rankings/roster.ts';
@@ -53,12 +53,12 @@ export async function loadLeagueRoster(
   return { ...createLeagueRoster(leagueId, row), hasAllMembers: condition === undefined };
 }
 
-/** Returns the rosters of many leagues with one query. A league without members is absent. */
-export async function loadLeagueRosters(db: Database, leagueIds: string[]): Promise<LeagueRoster[]> {
+/** Returns the members that match `condition`, as one roster for each league that has any. */
+export async function loadLeagueRosters(db: Database, condition: SQL | undefined): Promise<LeagueRoster[]> {
   const rows = await db
     .select({ leagueId: memberships.leagueId, ...rosterColumns })
     .from(memberships)
-    .where(equalsAny(memberships.leagueId, leagueIds))
+    .where(condition)
     .groupBy(memberships.leagueId);
   return rows.map((row) => createLeagueRoster(row.leagueId, row));
 }

@@ -2,19 +2,13 @@ import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { type Database, equalsAny } from '../../db/client.ts';
 import { type LeagueRow, memberships, partnerRaceSummaries, tokens } from '../../db/schema/leagues.ts';
 import { type LeagueRaceScores, type RaceMedians, scoreLeagueRace } from '../../rules/leagueScoring.ts';
-import type { StageScores } from '../../rules/ranking.ts';
-import type { RaceOutcome, ScoredStage } from '../scoring/raceOutcome.ts';
+import type { MemberScores } from '../scoring/overallScores.ts';
+import type { RaceOutcome } from '../scoring/raceOutcome.ts';
 import { loadRaceScores } from '../scoring/raceScores.ts';
 import { type LeagueRoster, loadLeagueRoster } from './leagueRoster.ts';
 
 /** A league without a summary is newer than the race's last scoring run, so no member has own points in it. */
 const EMPTY_MEDIANS: RaceMedians = { byStage: {}, jerseys: 0 };
-
-/** What each member of a roster scored in a race, before tokens. */
-export interface BaseScores {
-  stages: (ScoredStage & StageScores)[];
-  jerseyPoints: Uint8Array | null;
-}
 
 interface TokenGroup {
   leagueId: string;
@@ -45,7 +39,7 @@ export function scoreWithTokens(
   tokenGroups: TokenGroup[],
   roster: LeagueRoster,
   { finishedAt }: RaceOutcome,
-  baseScores: BaseScores,
+  memberScores: MemberScores,
   storedMedians?: RaceMedians,
 ): LeagueRaceScores {
   function countTokens(stageId: string, kind: string): Uint8Array {
@@ -58,24 +52,27 @@ export function scoreWithTokens(
     return counts;
   }
 
-  const stages = baseScores.stages.map((stage) => ({
-    ...stage,
-    bonusCounts: countTokens(stage.id, 'bonus'),
-    malusCounts: countTokens(stage.id, 'malus'),
+  const stages = memberScores.stages.map(({ id, firstPublishedAt, basePoints, jokerFlags }) => ({
+    id,
+    firstPublishedAt,
+    basePoints,
+    jokerFlags,
+    bonusCounts: countTokens(id, 'bonus'),
+    malusCounts: countTokens(id, 'malus'),
   }));
   return scoreLeagueRace(
     roster,
-    { stages, finishedAt, jerseyPoints: baseScores.jerseyPoints },
+    { stages, finishedAt, jerseyPoints: memberScores.jerseyPoints },
     storedMedians,
   );
 }
 
-/** Applies a league's tokens and medians to `baseScores`. A partial `roster` needs `storedMedians`. */
+/** Applies a league's tokens and medians to `memberScores`. A partial `roster` needs `storedMedians`. */
 export async function applyLeagueRules(
   db: Database,
   roster: LeagueRoster,
   outcome: RaceOutcome,
-  baseScores: BaseScores,
+  memberScores: MemberScores,
   storedMedians?: RaceMedians,
 ): Promise<LeagueRaceScores> {
   const condition = and(
@@ -83,7 +80,7 @@ export async function applyLeagueRules(
     roster.hasAllMembers ? undefined : equalsAny(tokens.targetKey, [...roster.playerKeys]),
   );
   const tokenGroups = await listTokenGroups(db, outcome.raceId, condition);
-  return scoreWithTokens(tokenGroups, roster, outcome, baseScores, storedMedians);
+  return scoreWithTokens(tokenGroups, roster, outcome, memberScores, storedMedians);
 }
 
 async function loadStoredMedians(db: Database, leagueId: string, raceId: string): Promise<RaceMedians> {

@@ -5,14 +5,14 @@ import { races } from '../../db/schema/races.ts';
 import { calculateLeagueStandings, getRaceMedians } from '../../rules/leagueScoring.ts';
 import { findRaceRow } from '../races.ts';
 import { storeRanking } from '../rankings/rankingWriter.ts';
-import type { Roster } from '../rankings/roster.ts';
 import type { Period } from '../rankings/scope.ts';
 import { storeSeasonRanking } from '../rankings/seasonRanking.ts';
+import { extractMemberScores, type MemberScores, type OverallScores } from '../scoring/overallScores.ts';
 import { createRaceRankingHeader, loadRaceOutcome, type RaceOutcome } from '../scoring/raceOutcome.ts';
-import { loadRaceScores, type RaceScores } from '../scoring/raceScores.ts';
+import { loadRaceScores } from '../scoring/raceScores.ts';
 import { storePartnerHonours } from '../statistics/partnerHonours.ts';
 import { type LeagueRoster, loadLeagueRoster } from './leagueRoster.ts';
-import { applyLeagueRules, type BaseScores } from './leagueScores.ts';
+import { applyLeagueRules } from './leagueScores.ts';
 import { listScoredRaces, matchPeriod } from './periodOutcomes.ts';
 import { storeMissingPickCounts, storePickCounts } from './pickCounts.ts';
 
@@ -34,10 +34,10 @@ async function storeLeagueRace(
   tx: Database,
   roster: LeagueRoster,
   outcome: RaceOutcome,
-  baseScores: BaseScores,
+  memberScores: MemberScores,
 ): Promise<void> {
   const { leagueId, lastJoinNumber } = roster;
-  const scores = await applyLeagueRules(tx, roster, outcome, baseScores);
+  const scores = await applyLeagueRules(tx, roster, outcome, memberScores);
   const standings = calculateLeagueStandings(roster.playerKeys.length, [scores]);
   await storeRanking(tx, createRaceRankingHeader(outcome, leagueId), roster, standings);
   await storePartnerHonours(tx, roster, outcome.raceId, scores);
@@ -62,34 +62,9 @@ async function storeLeagueSeason(tx: Database, roster: LeagueRoster, season: num
   await storeSeasonRanking(tx, season, leagueId, rankedRoster);
 }
 
-export function extractMemberScores(
-  scores: RaceScores,
-  overallRoster: Roster,
-  { playerKeys }: Roster,
-): BaseScores {
-  const overallIndexes = playerKeys.map((playerKey) => overallRoster.findIndex(playerKey));
-
-  function extractValues(values: Uint8Array): Uint8Array {
-    return new Uint8Array(overallIndexes.map((index) => values[index] ?? 0));
-  }
-
-  return {
-    stages: scores.stages.map((stage) => ({
-      ...stage,
-      basePoints: extractValues(stage.basePoints),
-      jokerFlags: extractValues(stage.jokerFlags),
-    })),
-    jerseyPoints: scores.jerseyPoints && extractValues(scores.jerseyPoints),
-  };
-}
-
-/** Stores every partner league's race and season rankings from the `scores` of all players. */
-export async function storePartnerRankings(
-  tx: Database,
-  outcome: RaceOutcome,
-  overallRoster: Roster,
-  scores: RaceScores,
-): Promise<void> {
+/** Stores every partner league's race and season rankings. */
+export async function storePartnerRankings(tx: Database, overallScores: OverallScores): Promise<void> {
+  const { outcome } = overallScores;
   // A change of members rebuilds only the scored races, so a ranking of any other race would go stale.
   const [scoredRace] = await listScoredRaces(tx, eq(races.id, outcome.raceId));
   if (!scoredRace) return;
@@ -98,7 +73,7 @@ export async function storePartnerRankings(
   const partnerLeagues = await tx.select({ id: leagues.id }).from(leagues).where(eq(leagues.type, 'partner'));
   for (const { id } of partnerLeagues) {
     const roster = await loadLeagueRoster(tx, id);
-    await storeLeagueRace(tx, roster, outcome, extractMemberScores(scores, overallRoster, roster));
+    await storeLeagueRace(tx, roster, outcome, extractMemberScores(overallScores, roster));
     await storeLeagueSeason(tx, roster, outcome.season);
     await storeMissingPickCounts(tx, id, stageIds);
   }

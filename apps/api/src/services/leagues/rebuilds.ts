@@ -5,8 +5,8 @@ import { defineJob, enqueueJob } from '../../db/jobQueue.ts';
 import { type LeagueRow, leagues, memberships, partnerRaceSummaries } from '../../db/schema/leagues.ts';
 import { rankings } from '../../db/schema/scores.ts';
 import type { Context } from '../../dependencies.ts';
+import { calculateRebuildDelay, REBUILD_JOB_OPTIONS } from '../rankings/rebuilds.ts';
 import type { Period } from '../rankings/scope.ts';
-import { calculateRebuildDelay } from '../scoring/scoringRequests.ts';
 import { runSeasonTransaction } from '../scoring/seasonTransaction.ts';
 import { rebuildLeagueRanking } from './partnerRankings.ts';
 import { listScoredRaces } from './periodOutcomes.ts';
@@ -20,10 +20,7 @@ const rebuildPayloadSchema = z.object({
   remainingPeriods: z.array(z.object({ season: z.int(), raceId: z.string().nullable() })).optional(),
 });
 
-export const rebuildLeagueJob = defineJob('rebuild_league', rebuildPayloadSchema, {
-  priority: 10,
-  maxAttempts: 10,
-});
+export const rebuildLeagueJob = defineJob('rebuild_league', rebuildPayloadSchema, REBUILD_JOB_OPTIONS);
 
 /** Ranks a partner league again after a change of members. A private league stores no ranking. */
 export async function requestLeagueRebuild(

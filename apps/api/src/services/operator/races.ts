@@ -6,7 +6,8 @@ import type { Context } from '../../dependencies.ts';
 import { RequestError, requireRow } from '../../errors/requestError.ts';
 import { type Jersey, JERSEYS } from '../../rules/enums.ts';
 import type { RaceInput } from '../../schemas/operator.ts';
-import { requestRebuild, requestScoring } from '../scoring/scoringRequests.ts';
+import { requestRebuild } from '../rankings/rebuilds.ts';
+import { requestScoring } from '../scoring/scoringRequests.ts';
 import { hasRacePicks, hasRow, requireNoResults, requireUpcomingRace } from './guards.ts';
 import { acquireRaceLock } from './locks.ts';
 
@@ -30,7 +31,7 @@ export function createRace({ db }: Context, input: RaceInput): Promise<{ id: str
       .values({ ...input, jerseys, jerseyColors })
       .returning({ id: races.id });
     const race = requireRow(rows, 'Race');
-    await requestRebuild(tx, [race.id]);
+    await requestRebuild(tx, [{ id: race.id, year: input.year }]);
     return race;
   });
 }
@@ -70,7 +71,7 @@ export async function updateRace(
     }
     if (year !== race.year) {
       await requireNoResults(tx, 'raceId', raceId);
-      await requestRebuild(tx, [raceId]);
+      await requestRebuild(tx, [{ id: raceId, year }]);
     }
     if (jerseys.join() !== race.jerseys.join()) {
       await checkJerseyChange(tx, now, race, jerseys);

@@ -6,27 +6,20 @@ import { calculateRaceStandings } from '../../rules/ranking.ts';
 import { storePartnerRankings } from '../leagues/partnerRankings.ts';
 import { findRaceRow, getRace, getRaceRow } from '../races.ts';
 import { storeRanking } from '../rankings/rankingWriter.ts';
-import { loadOverallRoster } from '../rankings/roster.ts';
 import { storeSeasonRanking } from '../rankings/seasonRanking.ts';
 import { storeRaceStatistics } from '../statistics/aggregates.ts';
 import { enqueueFollowUpJobs } from './followUpJobs.ts';
-import {
-  createRaceRankingHeader,
-  loadRaceOutcome,
-  type RaceOutcome,
-  storeRaceOutcome,
-} from './raceOutcome.ts';
-import { loadRaceScores } from './raceScores.ts';
+import { loadOverallScores, type OverallScores } from './overallScores.ts';
+import { createRaceRankingHeader, storeRaceOutcome } from './raceOutcome.ts';
 import { runSeasonTransaction } from './seasonTransaction.ts';
 
-async function storeRankings(tx: Database, outcome: RaceOutcome): Promise<void> {
-  const roster = await loadOverallRoster(tx);
-  const scores = await loadRaceScores(tx, roster, outcome);
-  const standings = calculateRaceStandings(roster.playerKeys.length, scores.stages, scores.jerseyPoints);
+async function storeRankings(tx: Database, overallScores: OverallScores): Promise<void> {
+  const { outcome, roster, stages, jerseyPoints } = overallScores;
+  const standings = calculateRaceStandings(roster.playerKeys.length, stages, jerseyPoints);
   await storeRanking(tx, createRaceRankingHeader(outcome, null), roster, standings);
   await storeSeasonRanking(tx, outcome.season, null, roster);
-  await storePartnerRankings(tx, outcome, roster, scores);
-  await storeRaceStatistics(tx, scores);
+  await storePartnerRankings(tx, overallScores);
+  await storeRaceStatistics(tx, stages);
 }
 
 async function recordFailure({ db, now }: Context, raceId: string, error: unknown): Promise<void> {
@@ -46,20 +39,11 @@ export async function scoreRace(context: Context, raceId: string): Promise<void>
       if (!(await getRace(tx, context.now, raceId)).isScoring) return;
       const race = await getRaceRow(tx, raceId);
       await storeRaceOutcome(tx, race);
-      await storeRankings(tx, await loadRaceOutcome(tx, race));
+      await storeRankings(tx, await loadOverallScores(tx, race));
       await enqueueFollowUpJobs(tx, raceId);
     });
   } catch (error) {
     await recordFailure(context, raceId, error);
     throw error;
   }
-}
-
-/** Ranks the current players again on the outcome of the latest scoring run. */
-export async function rebuildRace({ db, pool }: Context, raceId: string): Promise<void> {
-  const race = await findRaceRow(db, raceId);
-  if (!race) return;
-  await runSeasonTransaction(pool, race.year, async (tx) =>
-    storeRankings(tx, await loadRaceOutcome(tx, race)),
-  );
 }

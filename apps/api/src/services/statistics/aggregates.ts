@@ -2,10 +2,13 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { stageAggregates } from '../../db/schema/statistics.ts';
 import { calculatePickTotals, createPickGroups } from '../../rules/pickStatistics.ts';
-import type { RaceScores } from '../scoring/raceScores.ts';
+import type { RaceOutcome, ScoredStage } from '../scoring/raceOutcome.ts';
+import { countStagePicks } from './pickCounts.ts';
+
+type CountedStage = ScoredStage & { pickCounts: Map<string, number> };
 
 /** Stores one row per scored stage. It reads the counts per selection, and makes no pass over the players. */
-export async function storeRaceStatistics(tx: Database, { stages }: RaceScores): Promise<void> {
+export async function storeRaceStatistics(tx: Database, stages: CountedStage[]): Promise<void> {
   if (stages.length === 0) return;
   const rows = stages.map(({ id, pickCounts, pointsBySelection }) => {
     const countBySelection = Object.fromEntries(pickCounts);
@@ -24,4 +27,13 @@ export async function storeRaceStatistics(tx: Database, { stages }: RaceScores):
         exactWinnerCount: sql`excluded.exact_winner_count`,
       },
     });
+}
+
+/** Counts the picks again, because those of a deleted account are gone. */
+export async function recountRaceStatistics(tx: Database, outcome: RaceOutcome): Promise<void> {
+  const stages = [];
+  for (const stage of outcome.stages) {
+    stages.push({ ...stage, pickCounts: await countStagePicks(tx, stage.id) });
+  }
+  await storeRaceStatistics(tx, stages);
 }

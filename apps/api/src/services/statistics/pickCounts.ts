@@ -9,16 +9,21 @@ import type { CountBySelection } from '../../rules/pickStatistics.ts';
 import { lockStageIfDue } from '../deadlines.ts';
 import { pickSelectionId } from '../stages.ts';
 
-/** The lock makes concurrent callers wait for one scan of the stage's picks. */
-async function storeLockedPickCounts(tx: Database, stageId: string): Promise<void> {
-  await acquireTransactionLock(tx, `pick_counts:${stageId}`);
-  if ((await tx.$count(lockedPickCounts, eq(lockedPickCounts.stageId, stageId))) > 0) return;
-  const rows = await tx
+/** Returns how many players picked each rider or team, by id. It scans all of the stage's picks. */
+export async function countStagePicks(db: Database, stageId: string): Promise<Map<string, number>> {
+  const rows = await db
     .select({ selectionId: pickSelectionId, pickCount: count() })
     .from(picks)
     .where(eq(picks.stageId, stageId))
     .groupBy(picks.riderId, picks.teamId);
-  const countBySelection = Object.fromEntries(rows.map((row) => [row.selectionId, row.pickCount]));
+  return new Map(rows.map(({ selectionId, pickCount }) => [selectionId, pickCount]));
+}
+
+/** The lock makes concurrent callers wait for one scan. */
+async function storeLockedPickCounts(tx: Database, stageId: string): Promise<void> {
+  await acquireTransactionLock(tx, `pick_counts:${stageId}`);
+  if ((await tx.$count(lockedPickCounts, eq(lockedPickCounts.stageId, stageId))) > 0) return;
+  const countBySelection = Object.fromEntries(await countStagePicks(tx, stageId));
   await tx.insert(lockedPickCounts).values({ stageId, countBySelection });
 }
 
