@@ -193,7 +193,11 @@ describe.each(['race', 'season'])('the %s ranking after an account deletion', (p
 
     await deleteAccount(anna);
 
-    expect((await getRanking(newPlayer, query)).ownEntry).toMatchObject({ rank: 4, totalPoints: 100, movement: 0 });
+    expect((await getRanking(newPlayer, query)).ownEntry).toMatchObject({
+      rank: 4,
+      totalPoints: 100,
+      movement: 0,
+    });
   });
 });
 

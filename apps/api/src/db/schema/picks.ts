@@ -53,6 +53,6 @@ export const jerseyPicks = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.playerKey, table.raceId, table.jersey] }),
-    index().on(table.raceId, table.riderId, table.jersey),
+    index('jersey_picks_selection_index').on(table.raceId, table.riderId, table.jersey, table.playerKey),
   ],
 );

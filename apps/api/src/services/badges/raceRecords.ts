@@ -67,9 +67,14 @@ async function fillTables(
 }
 
 /** Returns the index in `stageIds` of each player's joker stage, or NO_JOKER. */
-async function loadJokerIndexes(db: Database, roster: Roster, stageIds: string[]): Promise<Int16Array> {
+async function loadJokerIndexes(
+  db: Database,
+  roster: Roster,
+  outcome: RaceOutcome,
+  stageIds: string[],
+): Promise<Int16Array> {
   const jokerIndexes = new Int16Array(roster.playerKeys.length).fill(NO_JOKER);
-  for (const { stageId, playerKeys } of await listJokerGroups(db, roster, stageIds)) {
+  for (const { stageId, playerKeys } of await listJokerGroups(db, roster, outcome)) {
     const stageIndex = stageIds.indexOf(stageId);
     for (const playerKey of playerKeys) jokerIndexes[roster.findIndex(playerKey)] = stageIndex;
   }
@@ -97,7 +102,7 @@ export async function loadRaceRecords(
   const batches = playerCount > MAX_SINGLE_QUERY_PLAYERS ? tables.map((table) => [table]) : [tables];
   for (const batch of batches) await fillTables(tx, roster, batch, riderIds);
   const stageIds = tables.map(({ id }) => id);
-  const jokerIndexes = await loadJokerIndexes(tx, roster, stageIds);
+  const jokerIndexes = await loadJokerIndexes(tx, roster, outcome, stageIds);
   const jerseyPoints = await loadJerseyPoints(tx, roster, outcome);
 
   function getRecord(playerKey: number): RaceRecord {

@@ -8,10 +8,10 @@ import type { SearchQuery } from '../../schemas/paging.ts';
 import { lockStageIfDue } from '../deadlines.ts';
 import { listJerseyPicks } from '../jerseyPicks.ts';
 import { getRaceRow, hasBindingDeadline } from '../races.ts';
-import { loadRaceOutcome } from '../scoring/raceOutcome.ts';
 import { requireMembership } from './access.ts';
 import { getMemberEntry } from './leagueRankings.ts';
 import { getMember, loadMemberPage } from './members.ts';
+import { loadSharedOutcome } from './periodOutcomes.ts';
 import { loadPickCounts, presentDistribution } from './pickCounts.ts';
 import { openLeagueRanking } from './rankingSources.ts';
 import { type Breakdowns, loadBreakdowns } from './stageBreakdowns.ts';
@@ -32,7 +32,7 @@ async function loadStageBreakdowns(
   stage: StageRow,
   playerKeys: number[],
 ): Promise<Breakdowns> {
-  const outcome = await loadRaceOutcome(tx, await getRaceRow(tx, stage.raceId));
+  const outcome = await loadSharedOutcome(tx, await getRaceRow(tx, stage.raceId));
   const stageOutcome = {
     ...outcome,
     stages: outcome.stages.filter(({ id }) => id === stage.id),
@@ -105,7 +105,7 @@ export async function getMemberRace(
     const race = await getRaceRow(tx, raceId);
     const revealedStages = await listRevealedStages(tx, eq(stages.raceId, raceId));
     const scope = { playerKeys: [playerKey], stageIds: revealedStages.map(({ id }) => id) };
-    const breakdowns = await loadBreakdowns(tx, league, await loadRaceOutcome(tx, race), scope);
+    const breakdowns = await loadBreakdowns(tx, league, await loadSharedOutcome(tx, race), scope);
     const ranking = await openLeagueRanking(tx, league, { season: race.year, raceId });
     const areJerseysRevealed = revealedStages.length > 0;
     return {

@@ -1,6 +1,6 @@
 import { eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
-import { races } from '../../db/schema/races.ts';
+import { type RaceRow, races } from '../../db/schema/races.ts';
 import { raceScorings } from '../../db/schema/scores.ts';
 import { createLruCache } from '../lruCache.ts';
 import type { Period } from '../rankings/scope.ts';
@@ -48,4 +48,10 @@ export async function loadOutcomes(tx: Database, scoredRaces: RaceVersion[]): Pr
 /** As `loadOutcomes`, for the scored races of `period`. `tx` must be a snapshot. */
 export async function loadPeriodOutcomes(tx: Database, period: Period): Promise<RaceOutcome[]> {
   return loadOutcomes(tx, await listScoredRaces(tx, matchPeriod(period)));
+}
+
+/** As `loadOutcomes`, for one race, scored or not. `tx` must be a snapshot. */
+export async function loadSharedOutcome(tx: Database, race: RaceRow): Promise<RaceOutcome> {
+  const [outcome] = await loadPeriodOutcomes(tx, { season: race.year, raceId: race.id });
+  return outcome ?? loadRaceOutcome(tx, race);
 }

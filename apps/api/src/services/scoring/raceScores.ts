@@ -45,12 +45,15 @@ export function listPickGroups(db: Database, roster: Roster, stageIds: string[])
     .groupBy(picks.stageId, picks.riderId, picks.teamId);
 }
 
-/** Lists the players of `roster` by joker stage. */
-export function listJokerGroups(db: Database, roster: Roster, stageIds: string[]) {
+/** Lists the players of `roster` by joker stage, for at least the scored stages. */
+export function listJokerGroups(db: Database, roster: Roster, { raceId, stages }: RaceOutcome) {
+  const stageIds = stages.map(({ id }) => id);
+  // With a condition on the stage, PostgreSQL would scan every player's joker for a small roster too.
+  const isInRace = roster.hasAllPlayers ? equalsAny(jokers.stageId, stageIds) : eq(jokers.raceId, raceId);
   return db
     .select({ stageId: jokers.stageId, playerKeys: aggregateKeys(jokers.playerKey) })
     .from(jokers)
-    .where(and(equalsAny(jokers.stageId, stageIds), matchRoster(jokers.playerKey, roster)))
+    .where(and(isInRace, matchRoster(jokers.playerKey, roster)))
     .groupBy(jokers.stageId);
 }
 
@@ -66,13 +69,27 @@ async function fillPicks(db: Database, roster: Roster, stages: RosterStage[]): P
   }
 }
 
-async function fillJokers(db: Database, roster: Roster, stages: RosterStage[]): Promise<void> {
-  const stageIds = stages.map(({ id }) => id);
-  const groups = await listJokerGroups(db, roster, stageIds);
+async function fillJokers(
+  db: Database,
+  roster: Roster,
+  outcome: RaceOutcome,
+  stages: RosterStage[],
+): Promise<void> {
+  const groups = await listJokerGroups(db, roster, outcome);
   for (const stage of stages) {
     const playerKeys = groups.find(({ stageId }) => stageId === stage.id)?.playerKeys ?? [];
     for (const playerKey of playerKeys) stage.jokerFlags[roster.findIndex(playerKey)] = 1;
   }
+}
+
+/** Lists the players of `roster` by jersey and picked rider. */
+function listJerseyGroups(db: Database, roster: Roster, raceId: string) {
+  const { jersey, riderId, playerKey } = jerseyPicks;
+  return db
+    .select({ jersey, riderId, playerKeys: aggregateKeys(playerKey) })
+    .from(jerseyPicks)
+    .where(and(eq(jerseyPicks.raceId, raceId), matchRoster(playerKey, roster)))
+    .groupBy(riderId, jersey);
 }
 
 export async function loadJerseyPoints(
@@ -81,19 +98,11 @@ export async function loadJerseyPoints(
   { raceId, jerseyWinners }: RaceOutcome,
 ): Promise<Uint8Array> {
   const correctPickCounts = new Uint8Array(roster.playerKeys.length);
-  for (const { jersey, riderId } of jerseyWinners) {
-    const [group] = await db
-      .select({ playerKeys: aggregateKeys(jerseyPicks.playerKey) })
-      .from(jerseyPicks)
-      .where(
-        and(
-          eq(jerseyPicks.raceId, raceId),
-          eq(jerseyPicks.jersey, jersey),
-          eq(jerseyPicks.riderId, riderId),
-          matchRoster(jerseyPicks.playerKey, roster),
-        ),
-      )
-      .groupBy(jerseyPicks.jersey);
+  const groups = jerseyWinners.length > 0 ? await listJerseyGroups(db, roster, raceId) : [];
+  for (const winner of jerseyWinners) {
+    const group = groups.find(
+      ({ jersey, riderId }) => jersey === winner.jersey && riderId === winner.riderId,
+    );
     for (const playerKey of group?.playerKeys ?? []) {
       const index = roster.findIndex(playerKey);
       correctPickCounts[index] = (correctPickCounts[index] ?? 0) + 1;
@@ -120,6 +129,6 @@ export async function loadRaceScores(
   for (let start = 0; start < stages.length; start += stagesPerQuery) {
     await fillPicks(db, roster, stages.slice(start, start + stagesPerQuery));
   }
-  await fillJokers(db, roster, stages);
+  await fillJokers(db, roster, outcome, stages);
   return { stages, jerseyPoints: outcome.finishedAt && (await loadJerseyPoints(db, roster, outcome)) };
 }

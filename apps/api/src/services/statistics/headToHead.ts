@@ -6,9 +6,9 @@ import type { ComparedScore, Comparison, HeadToHead } from '../../schemas/league
 import type { StageReference } from '../../schemas/statistics.ts';
 import { type PlayerIdentity, requireMembership } from '../leagues/access.ts';
 import { getMember } from '../leagues/members.ts';
+import { loadSharedOutcome } from '../leagues/periodOutcomes.ts';
 import { type Breakdowns, loadBreakdowns } from '../leagues/stageBreakdowns.ts';
 import { getRaceRow } from '../races.ts';
-import { loadRaceOutcome } from '../scoring/raceOutcome.ts';
 import { listScoredStages } from './stageReferences.ts';
 
 type Side = 'own' | 'rival';
@@ -67,7 +67,7 @@ export function getHeadToHead(
     const { league } = await requireMembership(tx, leagueId, caller.playerKey);
     const own = await getMember(tx, leagueId, caller.id);
     const rival = await getMember(tx, leagueId, userId);
-    const outcome = await loadRaceOutcome(tx, await getRaceRow(tx, raceId));
+    const outcome = await loadSharedOutcome(tx, await getRaceRow(tx, raceId));
     const stages = await listScoredStages(tx, raceId);
     const breakdowns = await loadBreakdowns(tx, league, outcome, {
       playerKeys: [own.playerKey, rival.playerKey],
