@@ -8,6 +8,7 @@ import type { SearchQuery } from '../../schemas/paging.ts';
 import { lockStageIfDue } from '../deadlines.ts';
 import { listJerseyPicks } from '../jerseyPicks.ts';
 import { getRaceRow, hasBindingDeadline } from '../races.ts';
+import { extractStageOutcome } from '../scoring/raceOutcome.ts';
 import { requireMembership } from './access.ts';
 import { getMemberEntry } from './leagueRankings.ts';
 import { getMember, loadMemberPage } from './members.ts';
@@ -33,12 +34,10 @@ async function loadStageBreakdowns(
   playerKeys: number[],
 ): Promise<Breakdowns> {
   const outcome = await loadSharedOutcome(tx, await getRaceRow(tx, stage.raceId));
-  const stageOutcome = {
-    ...outcome,
-    stages: outcome.stages.filter(({ id }) => id === stage.id),
-    finishedAt: null,
-  };
-  return loadBreakdowns(tx, league, stageOutcome, { playerKeys, stageIds: [stage.id] });
+  return loadBreakdowns(tx, league, extractStageOutcome(outcome, stage.id), {
+    playerKeys,
+    stageIds: [stage.id],
+  });
 }
 
 export async function getLeaguePicksPage(

@@ -6,14 +6,22 @@ import { acquireTransactionLock } from '../../db/locks.ts';
 import { announcedResults, pushDevices } from '../../db/schema/notifications.ts';
 import { jokers, picks } from '../../db/schema/picks.ts';
 import type { RaceRow, StageRow } from '../../db/schema/races.ts';
-import { selectionScores } from '../../db/schema/scores.ts';
 import type { Context } from '../../dependencies.ts';
+import { requireRow } from '../../errors/requestError.ts';
 import { formatResult, RESULT_EDITIONS } from '../../push/texts.ts';
 import { MAX_STAGE_POINTS } from '../../rules/constants.ts';
 import { calculateStagePoints } from '../../rules/points.ts';
+import { loadSharedOutcome } from '../leagues/periodOutcomes.ts';
 import { findRaceRow } from '../races.ts';
 import { findRanking, listRankedPlayers } from '../rankings/rankingReader.ts';
-import { loadRaceOutcome, type RaceOutcome, type ScoredStage } from '../scoring/raceOutcome.ts';
+import { createRoster } from '../rankings/roster.ts';
+import {
+  extractStageOutcome,
+  loadRaceOutcome,
+  type RaceOutcome,
+  type ScoredStage,
+} from '../scoring/raceOutcome.ts';
+import { loadRaceScores } from '../scoring/raceScores.ts';
 import { pickSelectionId } from '../stages.ts';
 import { defineBatchJob, enqueueBatchesFromQuery, type NotificationType, type Push } from './delivery.ts';
 import type { Recipient } from './recipients.ts';
@@ -23,27 +31,15 @@ const subjectSchema = z.object({ raceId: z.string(), stageId: z.string(), editio
 type ResultSubject = z.infer<typeof subjectSchema>;
 
 /** Returns a function from each of `playerKeys` to that player's points on the stage. */
-async function loadStagePoints(tx: Database, stage: StageRow, playerKeys: number[]) {
-  const pickRows = await tx
-    .select({ playerKey: picks.playerKey, points: selectionScores.points })
-    .from(picks)
-    .innerJoin(
-      selectionScores,
-      and(eq(selectionScores.stageId, stage.id), eq(selectionScores.selectionId, pickSelectionId)),
-    )
-    .where(and(equalsAny(picks.playerKey, playerKeys), eq(picks.stageId, stage.id)));
-  // With a condition on the stage, PostgreSQL would scan that stage's jokers for every batch.
-  const jokerRows = await tx
-    .select({ playerKey: jokers.playerKey, stageId: jokers.stageId })
-    .from(jokers)
-    .where(and(equalsAny(jokers.playerKey, playerKeys), eq(jokers.raceId, stage.raceId)));
-  const basePointsByKey = new Map(pickRows.map(({ playerKey, points }) => [playerKey, points]));
-  const jokerStageByKey = new Map(jokerRows.map(({ playerKey, stageId }) => [playerKey, stageId]));
-  return (playerKey: number) =>
-    calculateStagePoints(
-      basePointsByKey.get(playerKey) ?? MAX_STAGE_POINTS,
-      jokerStageByKey.get(playerKey) === stage.id,
-    );
+async function loadStagePoints(tx: Database, race: RaceRow, stageId: string, playerKeys: number[]) {
+  const roster = createRoster(playerKeys);
+  const outcome = extractStageOutcome(await loadSharedOutcome(tx, race), stageId);
+  const { stages } = await loadRaceScores(tx, roster, outcome);
+  const { basePoints, jokerFlags } = requireRow(stages, `Scored stage ${stageId}`);
+  return (playerKey: number) => {
+    const index = roster.findIndex(playerKey);
+    return calculateStagePoints(basePoints[index] ?? MAX_STAGE_POINTS, jokerFlags[index] === 1);
+  };
 }
 
 async function loadStandings(tx: Database, race: RaceRow, stage: StageRow, playerKeys: number[]) {
@@ -68,7 +64,7 @@ async function composeResultPushes(
   if (match?.stage.status !== 'scored') return [];
   const { stage, race } = match;
   const playerKeys = recipients.map(({ playerKey }) => playerKey);
-  const getPoints = await loadStagePoints(tx, stage, playerKeys);
+  const getPoints = await loadStagePoints(tx, race, stageId, playerKeys);
   const standings = await loadStandings(tx, race, stage, playerKeys);
   return recipients.map((recipient) => ({
     recipient,

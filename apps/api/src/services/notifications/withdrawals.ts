@@ -11,6 +11,8 @@ import { isEligible } from '../../rules/eligibility.ts';
 import { getStageStatus } from '../../rules/schedule.ts';
 import type { Selection } from '../../schemas/startLists.ts';
 import { findRaceRow, hasBindingDeadline } from '../races.ts';
+import { createRoster } from '../rankings/roster.ts';
+import { listPickGroups } from '../scoring/raceScores.ts';
 import { loadSelections } from '../startLists.ts';
 import { defineBatchJob, enqueueBatchesFromQuery, type NotificationType } from './delivery.ts';
 import { getStageRoute } from './stageSubjects.ts';
@@ -62,15 +64,21 @@ async function loadAffectedPicks(db: Database, withdrawal: Withdrawal, playerKey
     .select({ playerKey: jerseyPicks.playerKey })
     .from(jerseyPicks)
     .where(and(equalsAny(jerseyPicks.playerKey, playerKeys), matchJerseyPicks(withdrawal)));
-  const stageRows = await db
-    .selectDistinctOn([picks.playerKey], { playerKey: picks.playerKey, stage: stages })
-    .from(picks)
-    .innerJoin(stages, eq(stages.id, picks.stageId))
-    .where(and(equalsAny(picks.playerKey, playerKeys), matchStagePicks(withdrawal)))
-    .orderBy(picks.playerKey, stages.deadline);
+  const { selection, openStages } = withdrawal;
+  // With a condition on the selection, PostgreSQL would scan all of a favourite's picks for every batch.
+  const groups = await listPickGroups(
+    db,
+    createRoster(playerKeys),
+    openStages.map(({ id }) => id),
+  );
   const stageByKey = new Map<number, StageRow | null>();
   for (const { playerKey } of jerseyRows) stageByKey.set(playerKey, null);
-  for (const { playerKey, stage } of stageRows) stageByKey.set(playerKey, stage);
+  for (const stage of openStages.toReversed()) {
+    const group = groups.find(
+      ({ stageId, selectionId }) => stageId === stage.id && selectionId === selection.id,
+    );
+    for (const playerKey of group?.playerKeys ?? []) stageByKey.set(playerKey, stage);
+  }
   return stageByKey;
 }
 

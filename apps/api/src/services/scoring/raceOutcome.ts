@@ -119,6 +119,12 @@ export async function loadRaceOutcome(
   };
 }
 
+/** Returns `outcome` without its other stages and its jerseys. */
+export function extractStageOutcome(outcome: RaceOutcome, stageId: string): RaceOutcome {
+  const matchingStages = outcome.stages.filter(({ id }) => id === stageId);
+  return { ...outcome, stages: matchingStages, finishedAt: null, jerseyWinners: [] };
+}
+
 export function createRaceRankingHeader(outcome: RaceOutcome, leagueId: string | null): RankingHeader {
   const lastStage = outcome.stages.at(-1);
   return {
