@@ -6,7 +6,7 @@ export class StartupError extends Error {}
 
 export const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(10).default(10),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(12).default(12),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),

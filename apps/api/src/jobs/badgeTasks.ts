@@ -4,7 +4,10 @@ import { checkLeagueBadge } from '../services/badges/leagueBadge.ts';
 import { awardBadgesJob } from '../services/scoring/followUpJobs.ts';
 import { defineTask } from './defineTask.ts';
 
-export const badgeTasks = [
+export const raceBadgeTasks = [
   defineTask(awardBadgesJob, (context, { raceId }) => awardBadges(context, raceId)),
+];
+
+export const leagueBadgeTasks = [
   defineTask(checkLeagueBadgeJob, (context, { playerKey }) => checkLeagueBadge(context, playerKey)),
 ];

@@ -1,5 +1,5 @@
 import { accountTasks } from './accountTasks.ts';
-import { badgeTasks } from './badgeTasks.ts';
+import { leagueBadgeTasks, raceBadgeTasks } from './badgeTasks.ts';
 import { chatNotificationTasks, recapTasks } from './chatTasks.ts';
 import type { TaskGroup } from './defineTask.ts';
 import { leagueTasks } from './leagueTasks.ts';
@@ -13,8 +13,13 @@ import { statisticsTasks } from './statisticsTasks.ts';
  * scoring from starting. A group takes one database connection, plus one per slot.
  */
 export const taskGroups: TaskGroup[] = [
-  { slotCount: 2, tasks: [...scoringTasks, ...statisticsTasks, ...accountTasks, ...maintenanceTasks] },
-  { slotCount: 2, tasks: [...rebuildTasks, ...leagueTasks, ...badgeTasks, ...recapTasks] },
+  {
+    slotCount: 2,
+    tasks: [...scoringTasks, ...statisticsTasks, ...leagueBadgeTasks, ...accountTasks, ...maintenanceTasks],
+  },
+  // The jobs of these two groups hold every player's scores. One slot each bounds the worker's memory.
+  { slotCount: 1, tasks: [...raceBadgeTasks, ...recapTasks] },
+  { slotCount: 1, tasks: [...rebuildTasks, ...leagueTasks] },
   { slotCount: 3, tasks: [...notificationTasks, ...chatNotificationTasks] },
 ];
 

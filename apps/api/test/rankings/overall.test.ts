@@ -1,4 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { findRanking, listKeysByRank, listRankedPlayers } from '../../src/services/rankings/rankingReader.ts';
+import { storeRanking } from '../../src/services/rankings/rankingWriter.ts';
+import { createRoster } from '../../src/services/rankings/roster.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { runJobs } from '../support/jobs.ts';
 import { signInAccount, signInPlayer, signInPlayers } from '../support/players.ts';
@@ -221,6 +224,18 @@ describe('paging', () => {
       expect(new Set(entries.map(({ userId }) => userId)).size).toBe(140);
       expect(totals).toEqual(totals.toSorted((a, b) => a - b));
     }
+  });
+
+  it('stores every entry of a ranking that takes several inserts', async () => {
+    const header = { season: 2030, raceId: null, leagueId: null, defaultPoints: 0, scoredStageCount: 0 };
+    const playerKeys = Array.from({ length: 70_000 }, (_, index) => 3 * index + 1);
+    const current = { points: Int32Array.from(playerKeys), exactWinnerCounts: new Int32Array(70_000) };
+
+    await storeRanking(context.db, header, createRoster(playerKeys), { current, previous: null });
+
+    const { id } = await findRanking(context.db, header);
+    const entries = await listRankedPlayers(context.db, id, await listKeysByRank(context.db, id, 0, 70_000));
+    expect(entries.map(({ totalPoints }) => totalPoints)).toEqual(playerKeys);
   });
 
   it('pins the own row on a page that does not list it', async () => {

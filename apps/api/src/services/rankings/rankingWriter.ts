@@ -9,22 +9,24 @@ import { BLOCK_SIZE, matchLeague, matchScope } from './scope.ts';
 
 export type RankingHeader = Omit<RankingRow, 'id' | 'entryCount' | 'lastPlayerKey'>;
 
-/** Splits the ascending `sortKeys` into the byte ranges whose keys share a block. */
+/** Bounds memory: the driver copies a statement's parameters several times. */
+const BLOCKS_PER_INSERT = 1000;
+
+/** Splits the ascending `sortKeys` into the index ranges whose keys share a block. */
 function listBlockRanges(sortKeys: Int32Array) {
-  const elementSize = sortKeys.BYTES_PER_ELEMENT;
   const ranges: { blockIndex: number; start: number; length: number }[] = [];
   sortKeys.forEach((sortKey, index) => {
     const blockIndex = Math.floor(sortKey / BLOCK_SIZE);
     const lastRange = ranges.at(-1);
-    if (lastRange?.blockIndex === blockIndex) lastRange.length += elementSize;
-    else ranges.push({ blockIndex, start: index * elementSize, length: elementSize });
+    if (lastRange?.blockIndex === blockIndex) lastRange.length += 1;
+    else ranges.push({ blockIndex, start: index, length: 1 });
   });
   return ranges;
 }
 
 /**
  * `columns` are the table's array columns, in its order, each parallel to `sortKeys`. PostgreSQL cuts them
- * into blocks, because the driver sends a whole array as binary but a list of blocks as text.
+ * into blocks, because the driver sends one array as binary but a list of arrays as text.
  */
 async function insertBlocks(
   tx: Database,
@@ -33,11 +35,20 @@ async function insertBlocks(
   sortKeys: Int32Array,
   columns: (Int32Array | null)[],
 ): Promise<void> {
-  const slices = columns.map((values) => sql`substr(${sql.param(values)}::bytea, start + 1, length)`);
-  await tx.insert(table).select(sql`
-    select ${rankingId}::integer, "blockIndex", ${sql.join(slices, sql`, `)}
-    from json_to_recordset(${JSON.stringify(listBlockRanges(sortKeys))})
-      as ranges ("blockIndex" int, start int, length int)`);
+  const ranges = listBlockRanges(sortKeys);
+  const elementSize = Int32Array.BYTES_PER_ELEMENT;
+  for (let rangeIndex = 0; rangeIndex < ranges.length; rangeIndex += BLOCKS_PER_INSERT) {
+    const batch = ranges.slice(rangeIndex, rangeIndex + BLOCKS_PER_INSERT);
+    const batchStart = ranges[rangeIndex]?.start;
+    const batchEnd = ranges[rangeIndex + BLOCKS_PER_INSERT]?.start;
+    const cells = columns.map((values) => {
+      const bytes = sql.param(values && values.subarray(batchStart, batchEnd));
+      return sql`substr(${bytes}::bytea, 1 + (start - ${batchStart}) * ${elementSize}, length * ${elementSize})`;
+    });
+    await tx.insert(table).select(sql`
+      select ${rankingId}::integer, "blockIndex", ${sql.join(cells, sql`, `)}
+      from json_to_recordset(${JSON.stringify(batch)}) as ranges ("blockIndex" int, start int, length int)`);
+  }
 }
 
 function insertRankBlocks(
