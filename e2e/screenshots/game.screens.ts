@@ -106,6 +106,16 @@ test('upcoming races only', async ({ api, demo: { player, races }, openApp, capt
   await captureScreen(page, 'home-upcoming');
 });
 
+test('a race that just finished', async ({ api, demo: { player, races }, openApp, captureScreen }) => {
+  const homeRaces = await Promise.all(
+    races.filter(({ status }) => status !== 'live').map(({ id }) => player.callApi('GET', `/races/${id}`)),
+  );
+  const page = await openApp(player, '/how-to-play');
+  await changeResponse(page, api, '/home', (home) => ({ ...home, races: homeRaces }));
+  await page.goto('/');
+  await captureScreen(page, 'home-finished');
+});
+
 test('a player who arrives mid-race', async ({ api, openApp, captureScreen, texts }) => {
   const page = await openApp(await api.createPlayer('Latecomer'));
   await page.getByText(texts.leagues.mine).scrollIntoViewIfNeeded();

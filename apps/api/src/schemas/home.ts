@@ -6,7 +6,10 @@ export const homeSchema = z
   .object({
     races: z
       .array(raceDetailSchema)
-      .meta({ description: 'The live and imminent races, or the next upcoming ones when none is live' }),
+      .meta({
+        description:
+          'The live and imminent races, or the next upcoming ones when none is live; then those that just finished',
+      }),
     leagues: z.array(leagueSummarySchema),
   })
   .meta({ id: 'Home' });

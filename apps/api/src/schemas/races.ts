@@ -35,6 +35,7 @@ export const raceSchema = z
     jerseys: z.array(jerseySchema),
     jerseyColors: jerseyColorsSchema,
     firstDeadline: z.date().nullable(),
+    finishedAt: z.date().nullable(),
     startDate: z.string().nullable(),
     endDate: z.string().nullable(),
     stageCount: z.int(),

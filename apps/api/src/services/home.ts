@@ -10,8 +10,10 @@ import { listRaces } from './races.ts';
 const MAX_UPCOMING_RACE_COUNT = 3;
 /** A race this close to its first deadline joins the live ones, or players would miss its first stage. */
 const IMMINENT_RACE_WINDOW_MS = 2 * DAY_MS;
+/** A finished race stays this long, or Home would never show its last result. */
+const FINISHED_RACE_WINDOW_MS = 2 * DAY_MS;
 
-function selectHomeRaces(races: Race[], now: Date): Race[] {
+function selectUnfinishedRaces(races: Race[], now: Date): Race[] {
   const liveRaces = races.filter(({ status }) => status === 'live');
   const upcomingRaces = races.filter(({ status }) => status === 'upcoming').slice(0, MAX_UPCOMING_RACE_COUNT);
   if (liveRaces.length === 0) return upcomingRaces;
@@ -19,6 +21,14 @@ function selectHomeRaces(races: Race[], now: Date): Race[] {
   return [
     ...liveRaces,
     ...upcomingRaces.filter(({ firstDeadline }) => firstDeadline !== null && firstDeadline <= windowEnd),
+  ];
+}
+
+function selectHomeRaces(races: Race[], now: Date): Race[] {
+  const windowStart = addMilliseconds(now, -FINISHED_RACE_WINDOW_MS);
+  return [
+    ...selectUnfinishedRaces(races, now),
+    ...races.filter(({ finishedAt }) => finishedAt !== null && finishedAt > windowStart),
   ];
 }
 

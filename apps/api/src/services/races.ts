@@ -50,10 +50,7 @@ export async function listRaces(db: Database, now: Date, condition?: SQL): Promi
     .where(condition)
     .groupBy(races.id, raceScorings.raceId)
     .orderBy(min(stages.date), races.name, races.id);
-  return rows.map(({ finishedAt, ...race }) => ({
-    ...race,
-    status: getRaceStatus({ ...race, finishedAt }, now),
-  }));
+  return rows.map((race) => ({ ...race, status: getRaceStatus(race, now) }));
 }
 
 export async function getRace(db: Database, now: Date, raceId: string): Promise<Race> {

@@ -1,3 +1,5 @@
+export const DAY_MS = 24 * 3_600_000;
+
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');
 }

@@ -1,4 +1,5 @@
 import type { Race, RaceDetail, Stage } from '@/api/schema.generated';
+import { DAY_MS } from './localTime';
 
 export function isStageOpen(stage: Pick<Stage, 'status' | 'deadline'>, time: number): boolean {
   return stage.status === 'open' && time < Date.parse(stage.deadline);
@@ -32,13 +33,17 @@ export function findStageAwaitingResult(stages: Stage[], time: number): Stage | 
   );
 }
 
-/** Puts the race with the earliest open deadline first, and races without an open stage last. */
+/**
+ * Puts the race with the earliest open deadline first, and races without an open stage last.
+ * A finished race follows only the races that close within a day.
+ */
 export function sortByNextDeadline(races: RaceDetail[], time: number): RaceDetail[] {
-  function getNextDeadline({ stages }: RaceDetail): number {
+  function getSortTime({ status, stages }: RaceDetail): number {
+    if (status === 'finished') return time + DAY_MS;
     const stage = findNextOpenStage(stages, time);
     return stage ? Date.parse(stage.deadline) : Number.MAX_SAFE_INTEGER;
   }
-  return [...races].sort((a, b) => getNextDeadline(a) - getNextDeadline(b));
+  return [...races].sort((a, b) => getSortTime(a) - getSortTime(b));
 }
 
 /** Returns "Pau – Pla d’Adet", or undefined for a stage without towns. */

@@ -67,6 +67,18 @@ describe('Home', () => {
     expect(screen.getAllByRole('timer')[0]).toHaveTextContent('01:00:00');
   });
 
+  it.each([
+    { position: 'below', deadline: '2030-07-13T11:00:00.000Z', firstText: /No pick yet/ },
+    { position: 'above', deadline: '2030-07-20T11:00:00.000Z', firstText: /The race is over/ },
+  ])('puts a finished race $position one that closes at $deadline', async ({ deadline, firstText }) => {
+    await renderHome(
+      createRace({ stages: [createStage({ deadline })] }),
+      createRace({ id: 'race-2', status: 'finished', stages: [createScoredStage()] }),
+    );
+
+    expect(screen.getAllByText(/No pick yet|The race is over/)[0]).toHaveTextContent(firstText);
+  });
+
   it('shows the rank, its movement and the total', async () => {
     const ownEntry = createRankingEntry({ rank: 212, totalPoints: 164, movement: 38 });
     await renderHome(createRace({ stages: [createScoredStage()], ownEntry }));

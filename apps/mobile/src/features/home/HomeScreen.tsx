@@ -34,12 +34,13 @@ function HomeContent({ home: { races, leagues } }: { home: Home }) {
   const { t } = useTranslation();
   const time = useDeadlineClock(races.flatMap(({ stages }) => stages));
   const [mainRace, ...otherRaces] = sortByNextDeadline(races, time);
+  const hasLiveRace = races.some(({ status }) => status === 'live');
   return (
     <Column gap="xl">
       <Column>
         {mainRace ? (
           <>
-            {races.every(({ status }) => status === 'upcoming') && <PageTitle title={t('home.upcoming')} />}
+            {!hasLiveRace && mainRace.status === 'upcoming' && <PageTitle title={t('home.upcoming')} />}
             <RaceSection race={mainRace} time={time} isMain />
           </>
         ) : (

@@ -19,6 +19,11 @@ interface RaceSectionProps {
   isMain: boolean;
 }
 
+function getClosedMessageKey({ status, stageCount }: RaceDetail) {
+  if (status === 'finished') return 'home.raceFinished';
+  return stageCount === 0 ? 'races.noStagesMessage' : 'home.noOpenStage';
+}
+
 function NoOpenStageCard({ race, isMain }: Omit<RaceSectionProps, 'time'>) {
   const { t } = useTranslation();
   const { formatRaceDates } = useRaceText();
@@ -26,9 +31,7 @@ function NoOpenStageCard({ race, isMain }: Omit<RaceSectionProps, 'time'>) {
     <Card isMain={isMain}>
       <LabelRow label={t(`races.categories.${race.category}`)} detail={formatRaceDates(race)} />
       <Text variant="heading">{race.name}</Text>
-      <Text color="textSecondary">
-        {t(race.stageCount === 0 ? 'races.noStagesMessage' : 'home.noOpenStage')}
-      </Text>
+      <Text color="textSecondary">{t(getClosedMessageKey(race))}</Text>
       <Button variant="secondary" label={t('home.openRace')} onPress={() => openRace(race.id)} />
     </Card>
   );

@@ -1,8 +1,6 @@
 import type { OperatorStage, StageType } from '@/api/schema.generated';
-import { formatLocalDate, formatLocalTime, parseLocalDate } from '../localTime';
+import { DAY_MS, formatLocalDate, formatLocalTime, parseLocalDate } from '../localTime';
 import { isStageOpen } from '../stages';
-
-const DAY_MS = 24 * 3_600_000;
 
 export type StageState = 'open' | 'awaitingResult' | 'scoring' | 'provisional' | 'scored' | 'cancelled';
 

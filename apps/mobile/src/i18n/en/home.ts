@@ -10,6 +10,7 @@ export const home = {
   upcoming: 'Coming up',
   openRace: 'See the race',
   noOpenStage: 'All picks are closed. The last results are on their way.',
+  raceFinished: 'The race is over. The final ranking is in.',
   awaitingResult: '{{stage}} · awaiting result',
   pickJerseys: 'Pick your jerseys',
   emptyTitle: 'The peloton is resting',

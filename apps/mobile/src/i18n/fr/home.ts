@@ -10,6 +10,7 @@ export const home = {
   upcoming: 'Prochainement',
   openRace: 'Voir la course',
   noOpenStage: 'Tous les pronos sont clos. Les derniers résultats arrivent.',
+  raceFinished: 'La course est terminée. Le classement final est tombé.',
   awaitingResult: '{{stage}} · résultat à venir',
   pickJerseys: 'Choisis tes maillots',
   emptyTitle: 'Le peloton se repose',
