@@ -3,6 +3,7 @@ import { type Database, equalsAny } from '../../db/client.ts';
 import { type LeagueRow, tokens } from '../../db/schema/leagues.ts';
 import type { LeagueRecap } from '../../rules/chat.ts';
 import { MAX_NAMED_ITEMS, summarizeStage } from '../../rules/recaps.ts';
+import { groupBy } from '../groupBy.ts';
 import { scoreLeagueBatch } from '../leagues/batchScores.ts';
 import type { OverallScores } from '../scoring/overallScores.ts';
 
@@ -45,14 +46,15 @@ export async function draftRecaps(
   const creationTimes = new Map(batchLeagues.map(({ id, createdAt }) => [id, createdAt.getTime()]));
   const leagueIds = [...creationTimes.keys()];
   const malusGroups = await listMalusGroups(tx, outcome.raceId, leagueIds, stageIds);
+  const malusGroupsByLeague = groupBy(malusGroups, ({ leagueId }) => leagueId);
   const drafts = [];
   for await (const { roster, scores } of scoreLeagueBatch(tx, leagueIds, overallScores)) {
     const { leagueId, playerKeys } = roster;
     const creationTime = creationTimes.get(leagueId) ?? 0;
-    const leagueGroups = malusGroups.filter((group) => group.leagueId === leagueId);
     for (const [stageIndex, { id: stageId, firstPublishedAt }] of outcome.stages.entries()) {
       if (!stageIds.includes(stageId) || firstPublishedAt.getTime() <= creationTime) continue;
-      const { malusCount = 0, maluses = [] } = leagueGroups.find((group) => group.stageId === stageId) ?? {};
+      const { malusCount = 0, maluses = [] } =
+        malusGroupsByLeague.get(leagueId)?.find((group) => group.stageId === stageId) ?? {};
       const recap = { ...summarizeStage(playerKeys, scores, stageIndex), malusCount, maluses };
       drafts.push({ leagueId, stageId, recap });
     }

@@ -2,6 +2,7 @@ import { and, lte } from 'drizzle-orm';
 import { type Database, equalsAny } from '../../db/client.ts';
 import { memberships, tokens } from '../../db/schema/leagues.ts';
 import type { LeagueRaceScores } from '../../rules/leagueScoring.ts';
+import { groupBy } from '../groupBy.ts';
 import { extractMemberScores, type OverallScores } from '../scoring/overallScores.ts';
 import { type LeagueRoster, loadLeagueRosters } from './leagueRoster.ts';
 import { listTokenGroups, scoreWithTokens } from './leagueScores.ts';
@@ -22,8 +23,9 @@ export async function* scoreLeagueBatch(
     and(equalsAny(memberships.leagueId, leagueIds), lte(memberships.playerKey, lastPlayerKey)),
   );
   const tokenGroups = await listTokenGroups(tx, outcome.raceId, equalsAny(tokens.leagueId, leagueIds));
+  const tokenGroupsByLeague = groupBy(tokenGroups, ({ leagueId }) => leagueId);
   for (const roster of rosters) {
-    const leagueTokenGroups = tokenGroups.filter(({ leagueId }) => leagueId === roster.leagueId);
+    const leagueTokenGroups = tokenGroupsByLeague.get(roster.leagueId) ?? [];
     const memberScores = extractMemberScores(overallScores, roster);
     yield { roster, scores: scoreWithTokens(leagueTokenGroups, roster, outcome, memberScores) };
   }

@@ -7,6 +7,7 @@ import type { StageType } from '../../rules/enums.ts';
 import { rankContenders, summarizeResults } from '../../rules/riderResults.ts';
 import type { FormGuide } from '../../schemas/statistics.ts';
 import { getStageRow } from '../deadlines.ts';
+import { groupBy } from '../groupBy.ts';
 import { listScoredRaces } from '../leagues/periodOutcomes.ts';
 import { createLruCache } from '../lruCache.ts';
 import { getRaceRow } from '../races.ts';
@@ -31,11 +32,12 @@ async function buildFullGuide(
     db,
     and(equalsAny(startEntries.riderId, riderIds), equalsAny(startEntries.raceId, raceIds)),
   );
+  const resultsByRider = groupBy(results, ({ riderId }) => riderId);
   const placingsByRider: FormGuide['placingsByRider'] = {};
   const contenders = [];
   for (const riderId of riderIds) {
-    const riderResults = results.filter((result) => result.riderId === riderId);
-    if (riderResults.length === 0) continue;
+    const riderResults = resultsByRider.get(riderId);
+    if (!riderResults) continue;
     placingsByRider[riderId] = riderResults
       .slice(0, RECENT_RESULT_COUNT)
       .map(({ position, status }) => ({ position, status }))
