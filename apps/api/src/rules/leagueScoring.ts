@@ -84,10 +84,10 @@ function applyMedian(
 }
 
 function scoreStage(members: MemberHistory, stage: LeagueStageInput, storedMedian?: number): LeaguePoints {
-  const { basePoints, jokerFlags, bonusCounts, malusCounts } = stage;
+  const { basePoints, hasJoker, bonusCounts, malusCounts } = stage;
   const cutoffTime = stage.firstPublishedAt.getTime();
   const ownPoints = basePoints.map((points, index) =>
-    calculateStagePoints(points, jokerFlags[index] === 1, bonusCounts[index], malusCounts[index]),
+    calculateStagePoints(points, hasJoker(index), bonusCounts[index], malusCounts[index]),
   );
   const exactWinnerFlags = basePoints.map((points, index) =>
     Number(isExactWinner(points) && getScoreSource(members, index, cutoffTime) === 'own'),

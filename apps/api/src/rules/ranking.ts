@@ -6,8 +6,8 @@ import { calculateStagePoints, isExactWinner } from './points.ts';
 export interface StageScores {
   /** The pick's points, before joker and tokens. */
   basePoints: Uint8Array;
-  /** 1 where the player's joker is on this stage. */
-  jokerFlags: Uint8Array;
+  /** True when the player's joker is on this stage. */
+  hasJoker: (playerIndex: number) => boolean;
 }
 
 export interface Totals {
@@ -47,7 +47,7 @@ export function addTotals(sums: Totals, totals: Totals): void {
 function addStage({ points, exactWinnerCounts }: Totals, stage: StageScores): void {
   for (let index = 0; index < points.length; index += 1) {
     const basePoints = stage.basePoints[index] ?? MAX_STAGE_POINTS;
-    points[index] = (points[index] ?? 0) + calculateStagePoints(basePoints, stage.jokerFlags[index] === 1);
+    points[index] = (points[index] ?? 0) + calculateStagePoints(basePoints, stage.hasJoker(index));
     if (isExactWinner(basePoints)) exactWinnerCounts[index] = (exactWinnerCounts[index] ?? 0) + 1;
   }
 }

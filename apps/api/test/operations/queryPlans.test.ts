@@ -6,7 +6,7 @@ import { listJerseyPicks } from '../../src/services/jerseyPicks.ts';
 import { findRanking, listRankedPlayers } from '../../src/services/rankings/rankingReader.ts';
 import { storeRanking } from '../../src/services/rankings/rankingWriter.ts';
 import { createRoster } from '../../src/services/rankings/roster.ts';
-import { listJokerGroups, listPickGroups } from '../../src/services/scoring/raceScores.ts';
+import { listPickGroups, loadJokerIndexes } from '../../src/services/scoring/raceScores.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { createLeagueWithRace, insertMembers } from '../support/leagues.ts';
 import { createOpenStage } from '../support/races.ts';
@@ -64,7 +64,7 @@ it("finds a league's jokers without a scan of the stage", async () => {
   );
 
   const pageCount = await countFetchedPages('jokers', (tx) =>
-    listJokerGroups(tx, createRoster([2, 3]), { raceId: race.id, stages: [stage] }),
+    loadJokerIndexes(tx, createRoster([2, 3]), { raceId: race.id, stages: [stage] }),
   );
 
   expect(pageCount).toBeLessThan(MAX_PAGE_COUNT);

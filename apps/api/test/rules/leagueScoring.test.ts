@@ -15,7 +15,7 @@ function createLeagueInput(members) {
     id: `stage-${index + 1}`,
     firstPublishedAt: new Date(index + 1),
     basePoints: mapMembers((member) => member.stages[index].basePoints),
-    jokerFlags: mapMembers((member) => member.stages[index].hasJoker),
+    hasJoker: (memberIndex) => members[memberIndex].stages[index].hasJoker,
     bonusCounts: mapMembers((member) => member.stages[index].bonusCount),
     malusCounts: mapMembers((member) => member.stages[index].malusCount),
   }));
@@ -124,9 +124,9 @@ describe('in any league', () => {
   it('applying tokens leaves the overall standings unchanged', () => {
     assertProperty(membersArbitrary, (members) => {
       const { history, race } = createLeagueInput(members);
-      const stagesWithoutTokens = race.stages.map(({ basePoints, jokerFlags }) => ({
+      const stagesWithoutTokens = race.stages.map(({ basePoints, hasJoker }) => ({
         basePoints,
-        jokerFlags,
+        hasJoker,
       }));
       const expected = calculateRaceStandings(members.length, stagesWithoutTokens, null);
       scoreLeagueRace(history, race);

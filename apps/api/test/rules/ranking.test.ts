@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { calculateRaceStandings, calculateRanks } from '../../src/rules/ranking.ts';
 
 function createStage(basePoints, jokerFlags = basePoints.map(() => 0)) {
-  return { basePoints: Uint8Array.from(basePoints), jokerFlags: Uint8Array.from(jokerFlags) };
+  return { basePoints: Uint8Array.from(basePoints), hasJoker: (index) => jokerFlags[index] === 1 };
 }
 
 /** Ranks players given as `[points, exactWinnerCount]`, in sign-up order. */

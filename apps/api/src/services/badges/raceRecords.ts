@@ -6,11 +6,10 @@ import { MAX_STAGE_POINTS, WRONG_JERSEY_POINTS } from '../../rules/constants.ts'
 import type { StageType } from '../../rules/enums.ts';
 import type { Roster } from '../rankings/roster.ts';
 import type { RaceOutcome, ScoredStage } from '../scoring/raceOutcome.ts';
-import { listJokerGroups, listPickGroups, loadJerseyPoints } from '../scoring/raceScores.ts';
+import { listPickGroups, loadJerseyPoints, loadJokerIndexes } from '../scoring/raceScores.ts';
 
 /** A larger roster loads its picks one stage at a time, which bounds the memory of a query's result. */
 const MAX_SINGLE_QUERY_PLAYERS = 10_000;
-const NO_JOKER = -1;
 
 /** Players with the same pick share one record, so a stage takes two bytes per player. */
 interface StageTable extends ScoredStage {
@@ -66,21 +65,6 @@ async function fillTables(
   }
 }
 
-/** Returns the index in `stageIds` of each player's joker stage, or NO_JOKER. */
-async function loadJokerIndexes(
-  db: Database,
-  roster: Roster,
-  outcome: RaceOutcome,
-  stageIds: string[],
-): Promise<Int16Array> {
-  const jokerIndexes = new Int16Array(roster.playerKeys.length).fill(NO_JOKER);
-  for (const { stageId, playerKeys } of await listJokerGroups(db, roster, outcome)) {
-    const stageIndex = stageIds.indexOf(stageId);
-    for (const playerKey of playerKeys) jokerIndexes[roster.findIndex(playerKey)] = stageIndex;
-  }
-  return jokerIndexes;
-}
-
 /** Loads what the badge rules read, for every player of `roster`. `tx` must be the snapshot of `outcome`. */
 export async function loadRaceRecords(
   tx: Database,
@@ -101,8 +85,7 @@ export async function loadRaceRecords(
   const riderIds = await loadRiderIds(tx, outcome.raceId);
   const batches = playerCount > MAX_SINGLE_QUERY_PLAYERS ? tables.map((table) => [table]) : [tables];
   for (const batch of batches) await fillTables(tx, roster, batch, riderIds);
-  const stageIds = tables.map(({ id }) => id);
-  const jokerIndexes = await loadJokerIndexes(tx, roster, outcome, stageIds);
+  const jokerIndexes = await loadJokerIndexes(tx, roster, { ...outcome, stages: tables });
   const jerseyPoints = await loadJerseyPoints(tx, roster, outcome);
 
   function getRecord(playerKey: number): RaceRecord {

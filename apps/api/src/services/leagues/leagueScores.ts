@@ -52,11 +52,11 @@ export function scoreWithTokens(
     return counts;
   }
 
-  const stages = memberScores.stages.map(({ id, firstPublishedAt, basePoints, jokerFlags }) => ({
+  const stages = memberScores.stages.map(({ id, firstPublishedAt, basePoints, hasJoker }) => ({
     id,
     firstPublishedAt,
     basePoints,
-    jokerFlags,
+    hasJoker,
     bonusCounts: countTokens(id, 'bonus'),
     malusCounts: countTokens(id, 'malus'),
   }));

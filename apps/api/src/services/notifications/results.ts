@@ -35,10 +35,10 @@ async function loadStagePoints(tx: Database, race: RaceRow, stageId: string, pla
   const roster = createRoster(playerKeys);
   const outcome = extractStageOutcome(await loadSharedOutcome(tx, race), stageId);
   const { stages } = await loadRaceScores(tx, roster, outcome);
-  const { basePoints, jokerFlags } = requireRow(stages, `Scored stage ${stageId}`);
+  const { basePoints, hasJoker } = requireRow(stages, `Scored stage ${stageId}`);
   return (playerKey: number) => {
     const index = roster.findIndex(playerKey);
-    return calculateStagePoints(basePoints[index] ?? MAX_STAGE_POINTS, jokerFlags[index] === 1);
+    return calculateStagePoints(basePoints[index] ?? MAX_STAGE_POINTS, hasJoker(index));
   };
 }
 

@@ -5,7 +5,7 @@ import { loadOverallRoster, type Roster } from '../rankings/roster.ts';
 import { loadRaceOutcome, type RaceOutcome, type ScoredStage } from './raceOutcome.ts';
 import { loadRaceScores, type RaceScores } from './raceScores.ts';
 
-/** What every player scored in a race, before tokens. It takes two bytes per player and stage. */
+/** What every player scored in a race, before tokens. It takes one byte per player and stage. */
 export interface OverallScores extends RaceScores {
   outcome: RaceOutcome;
   roster: Roster;
@@ -39,11 +39,11 @@ export function extractMemberScores(
   }
 
   return {
-    stages: stages.map(({ id, firstPublishedAt, basePoints, jokerFlags }) => ({
+    stages: stages.map(({ id, firstPublishedAt, basePoints, hasJoker }) => ({
       id,
       firstPublishedAt,
       basePoints: extractValues(basePoints),
-      jokerFlags: extractValues(jokerFlags),
+      hasJoker: (index) => hasJoker(overallIndexes[index] ?? -1),
     })),
     jerseyPoints: jerseyPoints && extractValues(jerseyPoints),
   };

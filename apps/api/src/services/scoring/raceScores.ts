@@ -45,16 +45,28 @@ export function listPickGroups(db: Database, roster: Roster, stageIds: string[])
     .groupBy(picks.stageId, picks.riderId, picks.teamId);
 }
 
-/** Lists the players of `roster` by joker stage, for at least the scored stages. */
-export function listJokerGroups(db: Database, roster: Roster, { raceId, stages }: RaceOutcome) {
-  const stageIds = stages.map(({ id }) => id);
+/** Returns the index in `outcome.stages` of each player's joker stage, or -1. */
+export async function loadJokerIndexes(
+  db: Database,
+  roster: Roster,
+  outcome: RaceOutcome,
+): Promise<Int16Array> {
+  const stageIds = outcome.stages.map(({ id }) => id);
   // With a condition on the stage, PostgreSQL would scan every player's joker for a small roster too.
-  const isInRace = roster.hasAllPlayers ? equalsAny(jokers.stageId, stageIds) : eq(jokers.raceId, raceId);
-  return db
+  const isInRace = roster.hasAllPlayers
+    ? equalsAny(jokers.stageId, stageIds)
+    : eq(jokers.raceId, outcome.raceId);
+  const groups = await db
     .select({ stageId: jokers.stageId, playerKeys: aggregateKeys(jokers.playerKey) })
     .from(jokers)
     .where(and(isInRace, matchRoster(jokers.playerKey, roster)))
     .groupBy(jokers.stageId);
+  const jokerIndexes = new Int16Array(roster.playerKeys.length).fill(-1);
+  for (const { stageId, playerKeys } of groups) {
+    const stageIndex = stageIds.indexOf(stageId);
+    for (const playerKey of playerKeys) jokerIndexes[roster.findIndex(playerKey)] = stageIndex;
+  }
+  return jokerIndexes;
 }
 
 async function fillPicks(db: Database, roster: Roster, stages: RosterStage[]): Promise<void> {
@@ -66,19 +78,6 @@ async function fillPicks(db: Database, roster: Roster, stages: RosterStage[]): P
       for (const playerKey of playerKeys) stage.basePoints[roster.findIndex(playerKey)] = points;
       stage.pickCounts.set(selectionId, playerKeys.length);
     }
-  }
-}
-
-async function fillJokers(
-  db: Database,
-  roster: Roster,
-  outcome: RaceOutcome,
-  stages: RosterStage[],
-): Promise<void> {
-  const groups = await listJokerGroups(db, roster, outcome);
-  for (const stage of stages) {
-    const playerKeys = groups.find(({ stageId }) => stageId === stage.id)?.playerKeys ?? [];
-    for (const playerKey of playerKeys) stage.jokerFlags[roster.findIndex(playerKey)] = 1;
   }
 }
 
@@ -119,16 +118,16 @@ export async function loadRaceScores(
   outcome: RaceOutcome,
 ): Promise<RaceScores> {
   const playerCount = roster.playerKeys.length;
-  const stages = outcome.stages.map((stage) => ({
+  const jokerIndexes = await loadJokerIndexes(db, roster, outcome);
+  const stages = outcome.stages.map((stage, stageIndex) => ({
     ...stage,
     basePoints: new Uint8Array(playerCount).fill(MAX_STAGE_POINTS),
-    jokerFlags: new Uint8Array(playerCount),
+    hasJoker: (playerIndex: number) => jokerIndexes[playerIndex] === stageIndex,
     pickCounts: new Map<string, number>(),
   }));
   const stagesPerQuery = Math.ceil(MAX_PICKS_PER_QUERY / Math.max(1, playerCount));
   for (let start = 0; start < stages.length; start += stagesPerQuery) {
     await fillPicks(db, roster, stages.slice(start, start + stagesPerQuery));
   }
-  await fillJokers(db, roster, outcome, stages);
   return { stages, jerseyPoints: outcome.finishedAt && (await loadJerseyPoints(db, roster, outcome)) };
 }

@@ -13,10 +13,17 @@ import { loadOverallScores, type OverallScores } from './overallScores.ts';
 import { createRaceRankingHeader, storeRaceOutcome } from './raceOutcome.ts';
 import { runSeasonTransaction } from './seasonTransaction.ts';
 
-async function storeRankings(tx: Database, overallScores: OverallScores): Promise<void> {
-  const { outcome, roster, stages, jerseyPoints } = overallScores;
+function storeRaceRanking(
+  tx: Database,
+  { outcome, roster, stages, jerseyPoints }: OverallScores,
+): Promise<void> {
   const standings = calculateRaceStandings(roster.playerKeys.length, stages, jerseyPoints);
-  await storeRanking(tx, createRaceRankingHeader(outcome, null), roster, standings);
+  return storeRanking(tx, createRaceRankingHeader(outcome, null), roster, standings);
+}
+
+async function storeRankings(tx: Database, overallScores: OverallScores): Promise<void> {
+  const { outcome, roster, stages } = overallScores;
+  await storeRaceRanking(tx, overallScores);
   await storeSeasonRanking(tx, outcome.season, null, roster);
   await storePartnerRankings(tx, overallScores);
   await storeRaceStatistics(tx, stages);
