@@ -32,7 +32,10 @@ export const selectionScores = pgTable(
     status: resultStatusEnum().notNull(),
     points: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.stageId, table.selectionId] }), index().on(table.selectionId)],
+  (table) => [
+    primaryKey({ columns: [table.stageId, table.selectionId] }),
+    index().on(table.selectionId, table.stageId),
+  ],
 );
 
 /** A stored ranking: of a race or, without `raceId`, a season; of a partner league or, without `leagueId`, everyone. */
