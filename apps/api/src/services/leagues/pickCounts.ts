@@ -1,22 +1,8 @@
-import { and, count, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { type Database, equalsAny } from '../../db/client.ts';
-import { type LeagueRow, memberships, partnerPickCounts } from '../../db/schema/leagues.ts';
-import { picks } from '../../db/schema/picks.ts';
+import { type LeagueRow, partnerPickCounts } from '../../db/schema/leagues.ts';
 import type { Selection } from '../../schemas/startLists.ts';
-import { pickSelectionId } from '../stages.ts';
-
-/** How many members picked each rider or team, by id. */
-type PickCounts = Map<string, number>;
-
-async function countPicks(db: Database, leagueId: string, stageId: string): Promise<PickCounts> {
-  const rows = await db
-    .select({ selectionId: pickSelectionId, pickCount: count() })
-    .from(memberships)
-    .innerJoin(picks, and(eq(picks.playerKey, memberships.playerKey), eq(picks.stageId, stageId)))
-    .where(eq(memberships.leagueId, leagueId))
-    .groupBy(picks.riderId, picks.teamId);
-  return new Map(rows.map(({ selectionId, pickCount }) => [selectionId, pickCount]));
-}
+import { countStagePicks, type PickCounts } from '../statistics/pickCounts.ts';
 
 export async function storePickCounts(
   tx: Database,
@@ -46,13 +32,13 @@ export async function storeMissingPickCounts(
     .where(and(eq(partnerPickCounts.leagueId, leagueId), equalsAny(partnerPickCounts.stageId, stageIds)));
   for (const stageId of stageIds) {
     if (storedRows.some((row) => row.stageId === stageId)) continue;
-    await storePickCounts(tx, leagueId, stageId, await countPicks(tx, leagueId, stageId));
+    await storePickCounts(tx, leagueId, stageId, await countStagePicks(tx, stageId, leagueId));
   }
 }
 
 /** Returns the counts of a scored stage. */
 export async function loadPickCounts(db: Database, league: LeagueRow, stageId: string): Promise<PickCounts> {
-  if (league.type === 'private') return countPicks(db, league.id, stageId);
+  if (league.type === 'private') return countStagePicks(db, stageId, league.id);
   const [row] = await db
     .select()
     .from(partnerPickCounts)

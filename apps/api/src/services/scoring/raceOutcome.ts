@@ -6,6 +6,7 @@ import { raceScorings, selectionScores } from '../../db/schema/scores.ts';
 import type { Jersey } from '../../rules/enums.ts';
 import { calculateDefaultPoints } from '../../rules/points.ts';
 import { scoreSelections } from '../../rules/results.ts';
+import { groupBy } from '../groupBy.ts';
 import type { RankingHeader } from '../rankings/rankingWriter.ts';
 
 export interface ScoredStage {
@@ -38,8 +39,8 @@ async function replaceSelectionScores(tx: Database, raceId: string, stageIds: st
       and(eq(startEntries.raceId, raceId), eq(startEntries.riderId, stageResults.riderId)),
     )
     .where(equalsAny(stageResults.stageId, stageIds));
-  const scores = stageIds.flatMap((stageId) =>
-    scoreSelections(results.filter((row) => row.stageId === stageId)).map((score) => ({ stageId, ...score })),
+  const scores = [...groupBy(results, ({ stageId }) => stageId)].flatMap(([stageId, rows]) =>
+    scoreSelections(rows).map((score) => ({ stageId, ...score })),
   );
   await tx.delete(selectionScores).where(equalsAny(selectionScores.stageId, stageIds));
   // Drizzle's `values` is slow to build one parameter for each cell of thousands of rows.

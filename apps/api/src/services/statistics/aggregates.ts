@@ -3,9 +3,9 @@ import type { Database } from '../../db/client.ts';
 import { stageAggregates } from '../../db/schema/statistics.ts';
 import { calculatePickTotals, createPickGroups } from '../../rules/pickStatistics.ts';
 import type { RaceOutcome, ScoredStage } from '../scoring/raceOutcome.ts';
-import { countStagePicks } from './pickCounts.ts';
+import { countStagePicks, type PickCounts } from './pickCounts.ts';
 
-type CountedStage = ScoredStage & { pickCounts: Map<string, number> };
+type CountedStage = ScoredStage & { pickCounts: PickCounts };
 
 /** Stores one row per scored stage. It reads the counts per selection, and makes no pass over the players. */
 export async function storeRaceStatistics(tx: Database, stages: CountedStage[]): Promise<void> {

@@ -1,6 +1,7 @@
 import { and, count, eq, inArray, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { acquireTransactionLock } from '../../db/locks.ts';
+import { memberships } from '../../db/schema/leagues.ts';
 import { picks } from '../../db/schema/picks.ts';
 import { stages } from '../../db/schema/races.ts';
 import { lockedPickCounts, stageAggregates } from '../../db/schema/statistics.ts';
@@ -9,13 +10,17 @@ import type { CountBySelection } from '../../rules/pickStatistics.ts';
 import { lockStageIfDue } from '../deadlines.ts';
 import { pickSelectionId } from '../stages.ts';
 
-/** Returns how many players picked each rider or team, by id. It scans all of the stage's picks. */
-export async function countStagePicks(db: Database, stageId: string): Promise<Map<string, number>> {
-  const rows = await db
-    .select({ selectionId: pickSelectionId, pickCount: count() })
-    .from(picks)
-    .where(eq(picks.stageId, stageId))
-    .groupBy(picks.riderId, picks.teamId);
+/** How many players picked each rider or team, by id. */
+export type PickCounts = Map<string, number>;
+
+/** Counts the picks of the members of `leagueId`, or without it scans those of all players. */
+export async function countStagePicks(db: Database, stageId: string, leagueId?: string): Promise<PickCounts> {
+  let query = db.select({ selectionId: pickSelectionId, pickCount: count() }).from(picks).$dynamic();
+  if (leagueId !== undefined) {
+    const isMemberPick = and(eq(memberships.playerKey, picks.playerKey), eq(memberships.leagueId, leagueId));
+    query = query.innerJoin(memberships, isMemberPick);
+  }
+  const rows = await query.where(eq(picks.stageId, stageId)).groupBy(picks.riderId, picks.teamId);
   return new Map(rows.map(({ selectionId, pickCount }) => [selectionId, pickCount]));
 }
 
